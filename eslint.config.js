@@ -1,0 +1,56 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+/** Each entry may import only from the entries after it. */
+const LAYERS = [
+  ["app"],
+  ["components"],
+  ["hooks"],
+  ["state"],
+  ["api"],
+  ["services"],
+  ["domain"],
+  ["utils", "constants", "i18n"],
+];
+
+const layerZones = LAYERS.slice(1).map((directories, index) => ({
+  target: directories.map((directory) => `./src/${directory}`),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map((directory) => `./src/${directory}`),
+  message: "A layer imports only from the layers below it.",
+}));
+
+module.exports = defineConfig([
+  { ignores: ["server", "**/dist", "**/.expo", "src/api/generated-types.ts", "src/state/migrations"] },
+  expoConfig,
+  { settings: { "import/resolver": { typescript: true } } },
+  {
+    files: ["src/**/*.{ts,tsx}", "index.tsx"],
+    ignores: ["**/__tests__/**"],
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            ...layerZones,
+            {
+              target: ["./src", "./index.tsx"],
+              from: "./dev",
+              message: "Production code must not import dev/.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx,mts}"],
+    ignores: ["**/__tests__/**", "e2e/**"],
+    rules: {
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-explicit-any": "error",
+    },
+  },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+]);

@@ -1,0 +1,10 @@
+import { deburr } from "es-toolkit/string";
+
+/** Returns `text` in lower case without diacritics or apostrophes, with one space between words. */
+export function normalizeSearchText(text: string): string {
+  return deburr(text)
+    .toLowerCase()
+    .replace(/['’]/g, "")
+    .replace(/[\s\-‐–—.,()]+/g, " ")
+    .trim();
+}

@@ -1,0 +1,32 @@
+export type TemperatureUnit = "celsius" | "fahrenheit";
+export type LengthUnit = "cm" | "in";
+export type WeightUnit = "g" | "oz";
+
+export type Units = { temperature: TemperatureUnit; length: LengthUnit; weight: WeightUnit };
+
+const CENTIMETRES_PER_INCH = 2.54;
+const GRAMS_PER_OUNCE = 28.349523125;
+
+export function convertToCelsius(value: number, unit: TemperatureUnit): number {
+  return unit === "celsius" ? value : ((value - 32) * 5) / 9;
+}
+
+export function convertFromCelsius(celsius: number, unit: TemperatureUnit): number {
+  return unit === "celsius" ? celsius : (celsius * 9) / 5 + 32;
+}
+
+export function convertToCentimetres(value: number, unit: LengthUnit): number {
+  return unit === "cm" ? value : value * CENTIMETRES_PER_INCH;
+}
+
+export function convertFromCentimetres(centimetres: number, unit: LengthUnit): number {
+  return unit === "cm" ? centimetres : centimetres / CENTIMETRES_PER_INCH;
+}
+
+export function convertToGrams(value: number, unit: WeightUnit): number {
+  return unit === "g" ? value : value * GRAMS_PER_OUNCE;
+}
+
+export function convertFromGrams(grams: number, unit: WeightUnit): number {
+  return unit === "g" ? grams : grams / GRAMS_PER_OUNCE;
+}
