@@ -1,0 +1,4 @@
+family: Agamidae
+commonName: Agamas and Dragons
+order: Squamata
+group: agamas

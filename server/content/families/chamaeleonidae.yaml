@@ -1,0 +1,4 @@
+family: Chamaeleonidae
+commonName: Chameleons
+order: Squamata
+group: chameleons

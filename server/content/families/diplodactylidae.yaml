@@ -1,0 +1,4 @@
+family: Diplodactylidae
+commonName: Australasian Geckos
+order: Squamata
+group: geckos

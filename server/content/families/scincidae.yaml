@@ -1,0 +1,4 @@
+family: Scincidae
+commonName: Skinks
+order: Squamata
+group: skinks
