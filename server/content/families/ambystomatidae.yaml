@@ -1,0 +1,4 @@
+family: Ambystomatidae
+commonName: Mole Salamanders
+order: Caudata
+group: salamanders

@@ -1,0 +1,4 @@
+family: Bombinatoridae
+commonName: Fire-bellied Toads
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Ceratophryidae
+commonName: Horned Frogs
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Salamandridae
+commonName: Newts and True Salamanders
+order: Caudata
+group: salamanders
