@@ -1,0 +1,148 @@
+genus: Anolis
+family: Anolidae
+species:
+  - id: anolis-carolinensis
+    scientificName: Anolis carolinensis
+    commonName: Green Anole
+    aliases: [Carolina Anole, American Chameleon]
+    keepingRank: 66
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/carolinensis
+    habitat: temperate_forest
+    activityPeriod: diurnal
+    lifestyle: arboreal
+    adultLengthCm: 18
+    lifespanYears: [4, 8]
+    reproductiveMode: eggs
+    incubationDays: 40
+    temperature:
+      day: [24, 28]
+      night: [19, 23]
+      baskingMax: 33
+    humidity:
+      percent: [60, 75]
+    enclosure:
+      sizeCm: [60, 45, 75]
+      type: terrarium
+    uvb:
+      zone: 2
+      indexMax: 3
+      derived: Placed in Ferguson zone 2 by a keepers' magazine; the index is chosen to suit that zone
+      derivedFrom: animal_scene_2022
+    range:
+      lat: 32.25
+      lon: -88.75
+      label: Mississippi, United States
+      source: gard_1_1
+    text:
+      diet: >-
+        Feed two or three small insects every other day, and youngsters daily. Rotate crickets, flies, small
+        locusts and roach nymphs, none longer than the width of the head, and gut-load them on greens first.
+        Waxworms are a rare treat. Dust with calcium at most meals and a multivitamin once a fortnight. Anoles
+        lap droplets rather than drink from bowls, so spray the foliage morning and evening.
+      breeding: >-
+        Give six to eight weeks of ten-hour days at about 18-22 °C with cooler nights, then lengthen the day
+        to fourteen hours and spray more. The male bobs and spreads his pink dewlap; never house two males
+        together. Females bury one egg every week or two through summer in damp soil. Eggs hatch in 35-45 days
+        at 27-28 °C. Rear hatchlings separately on fruit flies.
+      health: >-
+        Changing between green and brown is normal, but staying dark with a black patch behind the eye signals
+        stress, cold or illness. Most shop animals are wild-caught and may carry mites and worms. Sunken eyes
+        mean dehydration, and a soft jaw or weak grip means too little UVB or calcium. Avoid handling, as the
+        tail drops easily. See a vet for mouth swelling, weight loss or several days without food.
+  - id: anolis-equestris
+    scientificName: Anolis equestris
+    commonName: Knight Anole
+    aliases: [Cuban Knight Anole, Cuban Giant Anole]
+    keepingRank: 143
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/equestris
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: arboreal
+    adultLengthCm: 45
+    lifespanYears: [10, 15]
+    reproductiveMode: eggs
+    incubationDays: 62
+    citesAppendix: III
+    temperature:
+      day: [26, 30]
+      night: [21, 24]
+      baskingMax: 35
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [90, 60, 150]
+      type: terrarium
+    uvb:
+      zone: 3
+      indexMax: 3.5
+    range:
+      lat: 22.25
+      lon: -78.75
+      label: Ciego de Ávila, Cuba
+      source: gard_1_1
+    cautions:
+      - Bites hard when restrained; keep fingers away from the head.
+    text:
+      diet: >-
+        Feed adults three times a week on locusts, roaches, crickets, silkworms and captive-bred snails, and
+        youngsters daily on smaller prey. Offer a little papaya, fig or berry once a week, as wild animals eat
+        much fruit. Rodents are unnecessary and fattening. Dust insects with calcium at most meals and a
+        multivitamin fortnightly. Spray well twice a day or run a dripper, since they rarely use a bowl.
+      breeding: >-
+        Two months of shorter, drier days about 4 °C cooler, followed by warmth and heavy spraying, start
+        courtship. Both sexes have a pink dewlap and can fight, so watch introductions. The female buries one
+        large egg every two to four weeks in summer, often in a plant pot. Incubate at 26-28 °C for about
+        55-75 days. Rear the white-banded hatchlings alone, as adults eat smaller lizards.
+      health: >-
+        Wild-caught animals often arrive dehydrated, with worms and a snout rubbed raw on glass. Give high,
+        thick branches, dense cover and screened sides, and have droppings tested. Gaping at you is a threat
+        display, but gaping at rest with mucus suggests a chest infection. See a vet for that, for cheesy
+        matter in the mouth, sunken eyes, a soft jaw or a weakening grip.
+  - id: anolis-sagrei
+    scientificName: Anolis sagrei
+    commonName: Brown Anole
+    aliases: [Bahaman Anole, Cuban Brown Anole, Norops sagrei]
+    keepingRank: 158
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/sagrei
+    habitat: savanna
+    activityPeriod: diurnal
+    lifestyle: semi_arboreal
+    adultLengthCm: 18
+    lifespanYears: [4, 6]
+    reproductiveMode: eggs
+    incubationDays: 32
+    temperature:
+      day: [25, 30]
+      night: [21, 24]
+      baskingMax: 35
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [60, 45, 60]
+      type: terrarium
+    uvb:
+      zone: 3
+      indexMax: 3.5
+    range:
+      lat: 22.4
+      lon: -80
+      label: Villa Clara, Cuba
+    cautions:
+      - >-
+        Highly invasive in warm climates; never release animals or discard soil that may hold eggs.
+    text:
+      diet: >-
+        Brown anoles pounce on prey from low perches, so release small crickets, roach nymphs, woodlice and
+        flies near the ground. Give adults three or four insects every other day and feed youngsters daily,
+        with nothing longer than the head is wide. Gut-load the insects, dust with calcium at most meals and
+        use a multivitamin fortnightly. Spray once or twice a day to provide droplets to drink.
+      breeding: >-
+        They breed readily once days reach thirteen or fourteen hours and spraying increases. Keep one male,
+        which displays an orange dewlap, with two or three females in a larger, well-planted enclosure. Each
+        female lays a single egg every one to two weeks in damp litter and stores sperm for months. Eggs hatch
+        in 28-40 days at 27-28 °C. Remove hatchlings before the adults eat them.
+      health: >-
+        These hardy lizards are usually wild-caught, so quarantine them and have droppings checked for worms
+        and coccidia. Constant laying drains females of calcium, causing tremors, a kinked tail or a soft jaw.
+        Thin, dark animals that stay on the floor are often being bullied, and they should not share with
+        green anoles. See a vet for a rubbed snout, swollen eyes, bite abscesses or continued weight loss.

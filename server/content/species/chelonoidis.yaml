@@ -1,0 +1,112 @@
+genus: Chelonoidis
+family: Testudinidae
+species:
+  - id: chelonoidis-carbonarius
+    scientificName: Chelonoidis carbonarius
+    commonName: Red-footed Tortoise
+    aliases: [Redfoot, Cherry-head Tortoise, Geochelone carbonaria, Chelonoidis carbonaria]
+    keepingRank: 29
+    taxonUrl: https://reptile-database.reptarium.cz/Chelonoidis/carbonarius
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: terrestrial
+    adultLengthCm: 32
+    lifespanYears: [40, 60]
+    reproductiveMode: eggs
+    incubationDays: 145
+    citesAppendix: II
+    temperature:
+      day: [25, 30]
+      night: [22, 25]
+      baskingMax: 33
+      derived: >-
+        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
+        current practice
+      derivedFrom: austria_annex_3
+    humidity:
+      percent: [70, 90]
+    enclosure:
+      sizeCm: [270, 135, 60]
+      type: terrarium
+      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derivedFrom: bmel_quote_tortoise
+    uvb:
+      zone: 2
+      indexMax: 2.5
+      derived: Placed in Ferguson zone 2 by a keepers' magazine; the index is chosen to suit that zone
+      derivedFrom: animal_scene_2022
+    range:
+      lat: -3.75
+      lon: -53.75
+      label: Pará, Brazil
+      source: gard_1_1
+    text:
+      diet: >-
+        Feed daily, with about two thirds leaves and flowers such as dandelion, hibiscus, mulberry and endive.
+        Make up the rest with papaya, fig, mango, squash and edible mushrooms. Unlike grassland tortoises it
+        needs some animal protein: give earthworms, snails or a little boiled egg once a week. Dust with
+        calcium three times a week and a multivitamin weekly, and keep a soaking dish filled with clean water.
+      breeding: >-
+        Adults breed from about 20-25 cm, and heavier spraying after a drier spell sets off courtship, with
+        males clucking and swinging their heads. Never hibernate them. Females lay 3-8 eggs several times a
+        year in damp soil at least 25 cm deep. Incubate at 28-29.5 °C and high humidity for 120-170 days.
+        Warmer eggs give more females, but temperatures above 31 °C cause deformities.
+      health: >-
+        Aim for humid air over a surface that is not sodden. Dry air causes pyramiding and watery eyes, while
+        constantly wet bedding causes flaky, pitted shell rot underneath. Provide deep shade as well as UVB.
+        Weak back legs may mean calcium shortage, poor diet or retained eggs. See a vet for this, for nasal
+        bubbles, lasting diarrhoea or soft, smelly patches, and have droppings checked yearly.
+  - id: chelonoidis-denticulatus
+    scientificName: Chelonoidis denticulatus
+    commonName: Yellow-footed Tortoise
+    aliases: [Yellowfoot, Geochelone denticulata, Chelonoidis denticulata]
+    keepingRank: 64
+    taxonUrl: https://reptile-database.reptarium.cz/Chelonoidis/denticulatus
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: terrestrial
+    adultLengthCm: 42
+    lifespanYears: [50, 70]
+    reproductiveMode: eggs
+    incubationDays: 140
+    citesAppendix: II
+    temperature:
+      day: [25, 29]
+      night: [22, 25]
+      baskingMax: 32
+      derived: >-
+        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
+        current practice
+      derivedFrom: austria_annex_3
+    humidity:
+      percent: [75, 90]
+    enclosure:
+      sizeCm: [360, 200, 70]
+      type: terrarium
+      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derivedFrom: bmel_quote_tortoise
+    uvb:
+      zone: 2
+      indexMax: 2
+    range:
+      lat: -5.75
+      lon: -60.25
+      label: Amazonas, Brazil
+      source: gard_1_1
+    cautions: [Some individuals exceed 60 cm and 25 kg.]
+    text:
+      diet: >-
+        Give a daily mix of roughly 60% leaves and flowers, such as mulberry, hibiscus, dandelion and chicory,
+        and 30% ripe papaya, fig, melon and squash. Make up the remainder with edible mushrooms and a weekly
+        portion of earthworms, snails or boiled egg. Dust with calcium three times a week and a multivitamin
+        weekly. It drinks and soaks often, so change the water in its shallow pool every day.
+      breeding: >-
+        Courtship rises with a simulated rainy season of heavy daily showers; no cooling is needed. Males ram
+        rivals and should be housed separately. Females mature at about 28-30 cm and lay several clutches of
+        3-8 eggs a year, in a shallow nest or just under leaf litter, so search carefully. Incubate in damp
+        vermiculite at 27-29 °C with high humidity for about 125-160 days.
+      health: >-
+        This deep-forest tortoise copes with heat, dryness and bright light less well than the red-foot.
+        Sunken or weeping eyes and constant hiding suggest dehydration or too little shade. Imports commonly
+        carry ticks, worms and amoebae, so quarantine them and have droppings tested. See a vet for slimy or
+        bloody diarrhoea, noisy breathing, pitted shell or weight loss, and never let it become chilled.

@@ -1,0 +1,69 @@
+genus: Trachemys
+family: Emydidae
+species:
+  - id: trachemys-scripta
+    scientificName: Trachemys scripta
+    commonName: Red-eared Slider
+    aliases:
+      [
+        Pond Slider,
+        Yellow-bellied Slider,
+        Cumberland Slider,
+        Red-eared Terrapin,
+        Trachemys scripta elegans,
+        Pseudemys scripta
+      ]
+    keepingRank: 8
+    taxonUrl: https://reptile-database.reptarium.cz/Trachemys/scripta
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 26
+    lifespanYears: [25, 40]
+    reproductiveMode: eggs
+    incubationDays: 65
+    temperature:
+      day: [24, 28]
+      night: [18, 23]
+      baskingMax: 35
+      water: [22, 26]
+      derived: >-
+        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
+        current practice
+      derivedFrom: austria_annex_3
+    humidity:
+      percent: [50, 70]
+    enclosure:
+      sizeCm: [180, 80, 80]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4
+    range:
+      lat: 34.75
+      lon: -93.25
+      label: Arkansas, United States
+      source: gard_1_1
+    cautions:
+      - >-
+        Banned from sale, breeding and release in the EU and UK as an invasive species; animals owned before
+        the ban may usually be kept.
+    text:
+      diet: >-
+        Hatchlings eat mostly animal food and need a small meal daily. Adults should get over half their diet
+        as plants: keep duckweed, pondweed, dandelion and romaine available, and give a head-sized portion of
+        turtle pellets, earthworms, snails or insects two or three times a week. Always feed in water and
+        ignore begging. Avoid goldfish, plain meat and a diet of dried shrimp. Float cuttlebone for calcium.
+      breeding: >-
+        Breeding is illegal in the EU, the UK and some other countries. Where it is allowed, eight to ten
+        weeks at 6-10 °C brings on courtship, in which males flutter their long claws. Females lay 5-20 eggs
+        up to three times a year, even without a male, so always provide 25 cm of damp, sandy soil. Eggs hatch
+        in 60-80 days: 26 °C gives males and 31 °C females.
+      health: >-
+        Most illness comes from dirty water, weak UVB or nowhere to dry off. Use an oversized filter, change a
+        third of the water weekly and guard the heater. Watch for pitted, smelly shell, a soft or curling
+        shell edge, swollen eyelids and lumps at the ear. Tilted floating or gaping suggests pneumonia and
+        needs a vet urgently, as does a female that digs without laying. Wash your hands, as sliders carry
+        salmonella.
