@@ -1,0 +1,42 @@
+import compression from "compression";
+import cors from "cors";
+import express, { type Express, type Router } from "express";
+import helmet from "helmet";
+import type { Config } from "./config.ts";
+import type { Database } from "./database/connection.ts";
+import { createHealthRouter } from "./health/router.ts";
+import { handleError, handleUnknownRoute } from "./http/error-handler.ts";
+import { createRateLimiter } from "./http/rate-limit.ts";
+import { createRequestLogger } from "./http/request-logger.ts";
+import type { Logger } from "./logger.ts";
+
+export interface AppDependencies {
+  config: Config;
+  database: Database;
+  logger: Logger;
+  /** Routers that an entry point mounts after the API's own. */
+  additionalRouters?: Router[];
+}
+
+const JSON_BODY_LIMIT = "1mb";
+
+export function createApp(dependencies: AppDependencies): Express {
+  const { config, logger, additionalRouters = [] } = dependencies;
+  const app = express();
+  app.set("trust proxy", config.TRUST_PROXY_HOPS);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  // Any origin may call the API: the guides are public, and accounts use bearer tokens, not cookies.
+  app.use(cors({ exposedHeaders: ["ETag", "Retry-After"], maxAge: 7200 }));
+  app.use(createHealthRouter(dependencies));
+  app.use(createRateLimiter(config.RATE_LIMIT_PER_MINUTE));
+  app.use(compression());
+  app.use(express.json({ limit: JSON_BODY_LIMIT }));
+
+  for (const router of additionalRouters) app.use(router);
+
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,20 @@
+import { parseConfig, productionConfigSchema } from "./config.ts";
+import { connectDatabase } from "./database/connection.ts";
+import { migrateDatabase } from "./database/migrate.ts";
+import { createLogger } from "./logger.ts";
+import { runEntryPoint } from "./operator-error.ts";
+import { serveUntilShutdown } from "./serve.ts";
+
+await runEntryPoint(async () => {
+  const config = parseConfig(productionConfigSchema, process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = await connectDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(database);
+
+  await serveUntilShutdown({
+    config,
+    database,
+    logger,
+  });
+  await database.$client.end();
+});
