@@ -1,5 +1,20 @@
 genus: Correlophus
 family: Diplodactylidae
+text:
+  diet: >-
+    Use a complete powdered fruit-and-insect gecko diet, freshly mixed and served on a raised ledge three
+    evenings a week, or daily for juveniles. Remove leftovers the next day. Add well-fed crickets or roaches
+    dusted with calcium once or twice a week. No further vitamins are needed with a complete diet. Mist each
+    evening and provide a water dish.
+  breeding: >-
+    Pair only full-grown animals at least two years old, and check both for bite wounds. Laying starts as
+    temperatures rise in spring, with eggs buried in a box of damp soil every five to six weeks. Incubate
+    unturned at 22-25 °C. Give the female three cooler months without the male each year to rebuild her
+    calcium.
+  health: >-
+    Temperatures above 29 °C cause heat stress and can kill. Let surfaces dry between mistings to prevent skin
+    infections, and check the toes after shedding. A soft jaw or wavy tail points to metabolic bone disease.
+    See a reptile vet for these signs, weight loss, a prolapse or eggs that are overdue.
 species:
   - id: correlophus-ciliatus
     scientificName: Correlophus ciliatus
@@ -56,3 +71,36 @@ species:
         indicate metabolic bone disease. Plenty of horizontal perches help prevent floppy tail syndrome. A
         dropped tail heals but never regrows. See a reptile vet for weight loss, a prolapse, tremors or
         overdue eggs.
+  - id: correlophus-sarasinorum
+    scientificName: Correlophus sarasinorum
+    commonName: Sarasin's Giant Gecko
+    aliases: [Suras Gecko, Roux's Giant Gecko, Rhacodactylus sarasinorum]
+    keepingRank: 259
+    taxonUrl: https://reptile-database.reptarium.cz/Correlophus/sarasinorum
+    habitat: rainforest
+    activityPeriod: nocturnal
+    lifestyle: arboreal
+    adultLengthCm: 24
+    lifespanYears: [15, 25]
+    reproductiveMode: eggs
+    incubationDays: 75
+    temperature:
+      day: [22, 26]
+      night: [18, 22]
+      baskingMax: 28
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [60, 45, 90]
+      type: terrarium
+    uvb:
+      zone: 1
+      indexMax: 1.4
+    range:
+      lat: -22.25
+      lon: 166.75
+      label: South Province, New Caledonia
+      source: gard_1_1
+    notes:
+      breeding: Lays two eggs, which hatch in about 65-90 days.
+      health: It is faster and more nervous than a crested gecko, but regrows a dropped tail.
