@@ -1,0 +1,4 @@
+family: Xenopeltidae
+commonName: Sunbeam Snakes
+order: Squamata
+group: snakes

@@ -1,0 +1,48 @@
+genus: Acrantophis
+family: Boidae
+species:
+  - id: acrantophis-dumerili
+    scientificName: Acrantophis dumerili
+    commonName: Dumeril's Boa
+    aliases: [Boa dumerili]
+    keepingRank: 166
+    taxonUrl: https://reptile-database.reptarium.cz/Acrantophis/dumerili
+    habitat: savanna
+    activityPeriod: nocturnal
+    lifestyle: terrestrial
+    adultLengthCm: 180
+    lifespanYears: [20, 30]
+    reproductiveMode: live
+    citesAppendix: I
+    temperature:
+      day: [25, 30]
+      night: [22, 24]
+      baskingMax: 33
+      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derivedFrom: austria_annex_3
+    humidity:
+      percent: [45, 65]
+      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derivedFrom: austria_annex_3
+    enclosure:
+      sizeCm: [180, 90, 60]
+      type: terrarium
+      derived: >-
+        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+      derivedFrom: rspca_corn_snake
+    uvb:
+      zone: 1
+      indexMax: 1
+    range:
+      lat: -21.75
+      lon: 45.75
+      label: South-central Madagascar
+      source: gard_1_1
+    cautions:
+      - >-
+        CITES Appendix I: buy only captive-bred animals with the certificates and marking that your country
+        requires.
+    notes:
+      diet: "A shy ambush feeder: offer food at night, beside the leaf litter in which it hides."
+      breeding: >-
+        Bears 6 to 15 large young after seven to nine months. Winter nights can fall to 18 to 20 °C.
