@@ -1,0 +1,4 @@
+family: Varanidae
+commonName: Monitor Lizards
+order: Squamata
+group: monitors
