@@ -56,6 +56,51 @@ species:
         constantly wet bedding causes flaky, pitted shell rot underneath. Provide deep shade as well as UVB.
         Weak back legs may mean calcium shortage, poor diet or retained eggs. See a vet for this, for nasal
         bubbles, lasting diarrhoea or soft, smelly patches, and have droppings checked yearly.
+  - id: chelonoidis-chilensis
+    scientificName: Chelonoidis chilensis
+    commonName: Chaco Tortoise
+    aliases: [Argentine Tortoise, Geochelone chilensis]
+    keepingRank: 416
+    taxonUrl: https://reptile-database.reptarium.cz/Chelonoidis/chilensis
+    habitat: savanna
+    activityPeriod: diurnal
+    lifestyle: terrestrial
+    adultLengthCm: 24
+    lifespanYears: [30, 50]
+    reproductiveMode: eggs
+    incubationDays: 240
+    citesAppendix: II
+    temperature:
+      day: [22, 35]
+      night: [16, 20]
+      baskingMax: 40
+      derived: >-
+        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
+        current practice
+      derivedFrom: austria_annex_3
+    humidity:
+      percent: [40, 60]
+      published: austria_annex_3
+    enclosure:
+      sizeCm: [200, 100, 50]
+      type: terrarium
+      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derivedFrom: bmel_quote_tortoise
+    uvb:
+      zone: 3
+      indexMax: 5
+    range:
+      lat: -30.25
+      lon: -63.75
+      label: Córdoba Province, Argentina
+      source: gard_1_1
+    notes:
+      breeding: >-
+        Females lay 1-6 eggs after a dry winter rest. Incubation lasts from four months to over a year, and a
+        cool spell may be needed to start it.
+      health: >-
+        Cold, damp conditions quickly cause pneumonia, and imports are delicate. Southern animals hibernate,
+        while northern ones only slow down.
   - id: chelonoidis-denticulatus
     scientificName: Chelonoidis denticulatus
     commonName: Yellow-footed Tortoise
@@ -110,3 +155,51 @@ species:
         Sunken or weeping eyes and constant hiding suggest dehydration or too little shade. Imports commonly
         carry ticks, worms and amoebae, so quarantine them and have droppings tested. See a vet for slimy or
         bloody diarrhoea, noisy breathing, pitted shell or weight loss, and never let it become chilled.
+  - id: chelonoidis-niger
+    scientificName: Chelonoidis niger
+    commonName: Galápagos Giant Tortoise
+    aliases: [Galapagos Tortoise, Geochelone nigra, Geochelone elephantopus]
+    keepingRank: 711
+    taxonUrl: https://reptile-database.reptarium.cz/Chelonoidis/niger
+    habitat: savanna
+    activityPeriod: diurnal
+    lifestyle: terrestrial
+    adultLengthCm: 120
+    lifespanYears: [100, 150]
+    reproductiveMode: eggs
+    incubationDays: 130
+    citesAppendix: I
+    temperature:
+      day: [23, 29]
+      night: [20, 24]
+      baskingMax: 35
+      derived: >-
+        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
+        current practice
+      derivedFrom: austria_annex_3
+    humidity:
+      percent: [60, 80]
+      published: austria_annex_3
+    enclosure:
+      sizeCm: [1000, 600, 150]
+      type: terrarium
+    uvb:
+      zone: 3
+      indexMax: 5
+    range:
+      lat: -0.67
+      lon: -90.4
+      label: Santa Cruz, Galápagos, Ecuador
+    cautions:
+      - Can exceed 250 kg and needs zoo-scale heated housing with grazing.
+      - >-
+        Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
+        must register them.
+    notes:
+      breeding: >-
+        Pair only animals from the same island form. Females mature at 20-25 years and lay 2-16 eggs, which
+        hatch in 110-160 days at 28-29.5 °C.
+      diet: Feed mostly grass, hay, leafy branches and cactus pads.
+      health: >-
+        Rich food and slippery floors cause obesity and splayed legs, and a swollen neck may be goitre.
+        Provide a wallow and never hibernate it.

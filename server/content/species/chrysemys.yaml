@@ -1,6 +1,42 @@
 genus: Chrysemys
 family: Emydidae
 species:
+  - id: chrysemys-dorsalis
+    scientificName: Chrysemys dorsalis
+    commonName: Southern Painted Turtle
+    aliases: [Chrysemys picta dorsalis]
+    keepingRank: 540
+    taxonUrl: https://reptile-database.reptarium.cz/Chrysemys/dorsalis
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 14
+    lifespanYears: [20, 35]
+    reproductiveMode: eggs
+    incubationDays: 62
+    temperature:
+      day: [24, 28]
+      night: [18, 23]
+      baskingMax: 34
+      water: [22, 26]
+    humidity:
+      percent: [50, 70]
+    enclosure:
+      sizeCm: [100, 50, 50]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4
+    range:
+      lat: 33.25
+      lon: -90.75
+      label: Mississippi Delta region, United States
+      source: gard_1_1
+    notes:
+      breeding: Six to eight weeks at 8-12 °C is enough. Females lay up to three clutches of 2-6 eggs.
+      diet: Adults should get about half their food as water plants and leaves.
   - id: chrysemys-picta
     scientificName: Chrysemys picta
     commonName: Painted Turtle

@@ -1,6 +1,164 @@
 genus: Graptemys
 family: Emydidae
 species:
+  - id: graptemys-caglei
+    scientificName: Graptemys caglei
+    commonName: Cagle's Map Turtle
+    keepingRank: 874
+    taxonUrl: https://reptile-database.reptarium.cz/Graptemys/caglei
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 18
+    lifespanYears: [20, 35]
+    reproductiveMode: eggs
+    incubationDays: 62
+    citesAppendix: III
+    temperature:
+      day: [24, 29]
+      night: [18, 23]
+      baskingMax: 35
+      water: [23, 26]
+    humidity:
+      percent: [50, 70]
+    enclosure:
+      sizeCm: [120, 60, 60]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4
+    range:
+      lat: 29.1
+      lon: -97.3
+      label: Guadalupe River, Texas, United States
+    cautions:
+      - Protected in parts of its native range; check local law and buy only captive-bred animals.
+    notes:
+      breeding: After two months at 10-13 °C, females lay two or three clutches of 1-6 eggs.
+      diet: Females crush snails, while the small males prefer insect larvae.
+      health: It needs very clean, flowing water to avoid shell fungus.
+  - id: graptemys-geographica
+    scientificName: Graptemys geographica
+    commonName: Northern Map Turtle
+    aliases: [Common Map Turtle]
+    keepingRank: 319
+    taxonUrl: https://reptile-database.reptarium.cz/Graptemys/geographica
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 24
+    lifespanYears: [20, 35]
+    reproductiveMode: eggs
+    incubationDays: 70
+    citesAppendix: III
+    temperature:
+      day: [22, 27]
+      night: [17, 22]
+      baskingMax: 34
+      water: [20, 25]
+    humidity:
+      percent: [50, 70]
+    enclosure:
+      sizeCm: [150, 75, 70]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4
+    range:
+      lat: 39.75
+      lon: -88.75
+      label: Illinois, United States
+      source: gard_1_1
+    notes:
+      breeding: >-
+        Females lay two clutches of 6-16 eggs after three months at 4-7 °C in well-oxygenated water.
+      diet: Give females plenty of snails and crayfish to wear the jaws.
+      health: Stale water quickly causes shell fungus; provide a current.
+  - id: graptemys-gibbonsi
+    scientificName: Graptemys gibbonsi
+    commonName: Pascagoula Map Turtle
+    aliases: [Gibbons' Map Turtle]
+    keepingRank: 616
+    taxonUrl: https://reptile-database.reptarium.cz/Graptemys/gibbonsi
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 26
+    lifespanYears: [25, 35]
+    reproductiveMode: eggs
+    incubationDays: 72
+    citesAppendix: II
+    temperature:
+      day: [24, 28]
+      night: [18, 23]
+      baskingMax: 35
+      water: [23, 26]
+    humidity:
+      percent: [50, 70]
+    enclosure:
+      sizeCm: [180, 80, 80]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4
+    range:
+      lat: 31.75
+      lon: -89.25
+      label: Leaf River, Mississippi, United States
+      source: gard_1_1
+    cautions:
+      - Protected in parts of its native range; check local law and buy only captive-bred animals.
+    notes:
+      breeding: >-
+        Females, twice the length of males, lay about 5-10 eggs a clutch after two months at 10-13 °C.
+      diet: The broad-headed females need snails and clams; males take insects.
+      health: It is nervous and intolerant of poor water quality.
+  - id: graptemys-nigrinoda
+    scientificName: Graptemys nigrinoda
+    commonName: Black-knobbed Map Turtle
+    aliases: [Black-knobbed Sawback]
+    keepingRank: 335
+    taxonUrl: https://reptile-database.reptarium.cz/Graptemys/nigrinoda
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 18
+    lifespanYears: [20, 35]
+    reproductiveMode: eggs
+    incubationDays: 63
+    citesAppendix: III
+    temperature:
+      day: [24, 28]
+      night: [18, 23]
+      baskingMax: 35
+      water: [23, 26]
+    humidity:
+      percent: [50, 70]
+    enclosure:
+      sizeCm: [120, 60, 60]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4
+    range:
+      lat: 32.25
+      lon: -87.75
+      label: Alabama, United States
+      source: gard_1_1
+    cautions:
+      - Protected in parts of its native range; check local law and buy only captive-bred animals.
+    notes:
+      breeding: Females lay three or four clutches of 3-7 eggs after two months at 10-13 °C.
+      diet: Its narrow jaws suit insects, shrimps and small pellets.
+      health: Provide clean, flowing water and a quiet basking site, as shell fungus starts easily.
   - id: graptemys-pseudogeographica
     scientificName: Graptemys pseudogeographica
     commonName: False Map Turtle

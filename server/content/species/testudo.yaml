@@ -161,6 +161,55 @@ species:
         quarantine them and have droppings tested. Overfeeding brings bulging legs, fatty liver and a lumpy
         shell. See a vet for nasal discharge, mouth plaques, an overgrown beak, straining or steady weight
         loss.
+  - id: testudo-kleinmanni
+    scientificName: Testudo kleinmanni
+    commonName: Egyptian Tortoise
+    aliases: [Kleinmann's Tortoise, Testudo werneri]
+    keepingRank: 803
+    taxonUrl: https://reptile-database.reptarium.cz/Testudo/kleinmanni
+    habitat: desert
+    activityPeriod: diurnal
+    lifestyle: terrestrial
+    adultLengthCm: 12
+    lifespanYears: [30, 60]
+    reproductiveMode: eggs
+    incubationDays: 100
+    citesAppendix: I
+    temperature:
+      day: [23, 30]
+      night: [17, 22]
+      baskingMax: 36
+      derived: >-
+        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
+        current practice
+      derivedFrom: austria_annex_3
+    humidity:
+      percent: [40, 60]
+      published: austria_annex_3
+    enclosure:
+      sizeCm: [120, 60, 40]
+      type: terrarium
+      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derivedFrom: bmel_quote_tortoise
+    uvb:
+      zone: 3
+      indexMax: 4.5
+    range:
+      lat: 32.25
+      lon: 22.75
+      label: Cyrenaica, Libya
+      source: gard_1_1
+    cautions:
+      - >-
+        Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
+        must register them.
+    notes:
+      breeding: >-
+        It breeds from autumn to spring and rests in summer heat. Females lay 1-3 eggs a clutch, hatching in
+        80-120 days at 30-32 °C.
+      health: >-
+        Never hibernate it. Keep the ground dry, with a light morning mist; cold, damp bedding causes
+        pneumonia.
   - id: testudo-marginata
     scientificName: Testudo marginata
     commonName: Marginated Tortoise

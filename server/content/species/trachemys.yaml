@@ -1,6 +1,82 @@
 genus: Trachemys
 family: Emydidae
 species:
+  - id: trachemys-dorbigni
+    scientificName: Trachemys dorbigni
+    commonName: D'Orbigny's Slider
+    aliases: [Brazilian Slider, Black-bellied Slider]
+    keepingRank: 728
+    taxonUrl: https://reptile-database.reptarium.cz/Trachemys/dorbigni
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 24
+    lifespanYears: [25, 35]
+    reproductiveMode: eggs
+    incubationDays: 70
+    temperature:
+      day: [23, 28]
+      night: [17, 22]
+      baskingMax: 35
+      water: [22, 26]
+    humidity:
+      percent: [50, 70]
+    enclosure:
+      sizeCm: [160, 75, 75]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4
+    range:
+      lat: -31.25
+      lon: -56.75
+      label: Salto, Uruguay
+      source: gard_1_1
+    notes:
+      breeding: After two months at 10-14 °C, females lay up to three clutches of 8-14 eggs.
+      diet: Adults need about half their food as plants.
+  - id: trachemys-grayi
+    scientificName: Trachemys grayi
+    commonName: Gray's Slider
+    aliases: [Nicaraguan Slider, Trachemys emolli, Trachemys venusta grayi]
+    keepingRank: 501
+    taxonUrl: https://reptile-database.reptarium.cz/Trachemys/grayi
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 35
+    lifespanYears: [25, 35]
+    reproductiveMode: eggs
+    incubationDays: 70
+    temperature:
+      day: [26, 30]
+      night: [23, 25]
+      baskingMax: 36
+      water: [25, 28]
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [240, 110, 90]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4.5
+    range:
+      lat: 15.25
+      lon: -92.75
+      label: Chiapas coast, Mexico
+      source: gard_1_1
+    cautions:
+      - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+    notes:
+      breeding: >-
+        This tropical slider must not be hibernated. It lays 10-25 eggs a clutch in the dry season and needs
+        30 cm of soil.
+      diet: Adults need more than half their food as plants.
   - id: trachemys-scripta
     scientificName: Trachemys scripta
     commonName: Red-eared Slider
@@ -67,3 +143,43 @@ species:
         shell edge, swollen eyelids and lumps at the ear. Tilted floating or gaping suggests pneumonia and
         needs a vet urgently, as does a female that digs without laying. Wash your hands, as sliders carry
         salmonella.
+  - id: trachemys-venusta
+    scientificName: Trachemys venusta
+    commonName: Mesoamerican Slider
+    aliases: [Central American Ornate Slider, Peacock Slider]
+    keepingRank: 476
+    taxonUrl: https://reptile-database.reptarium.cz/Trachemys/venusta
+    habitat: wetland
+    activityPeriod: diurnal
+    lifestyle: aquatic
+    adultLengthCm: 36
+    lifespanYears: [25, 35]
+    reproductiveMode: eggs
+    incubationDays: 70
+    temperature:
+      day: [26, 30]
+      night: [23, 25]
+      baskingMax: 36
+      water: [25, 28]
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [240, 110, 90]
+      type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
+    uvb:
+      zone: 3
+      indexMax: 4.5
+    range:
+      lat: 15.25
+      lon: -87.75
+      label: Northern Honduras
+      source: gard_1_1
+    cautions:
+      - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+    notes:
+      breeding: >-
+        Never hibernate it. Females lay several clutches of 10-25 eggs in the dry season and need 30 cm of
+        soil.
+      diet: Adults need more than half their food as plants.
