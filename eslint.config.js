@@ -1,7 +1,7 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
-/** Each entry may import only from the entries after it. */
+/** Each entry may import only from the entries after it, and from the generated API types. */
 const LAYERS = [
   ["app"],
   ["components"],
@@ -18,6 +18,7 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
   from: LAYERS.slice(0, index + 1)
     .flat()
     .map((directory) => `./src/${directory}`),
+  except: ["./generated-types.ts"],
   message: "A layer imports only from the layers below it.",
 }));
 

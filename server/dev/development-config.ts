@@ -9,6 +9,9 @@ const SHARED_ASSET_DIRECTORY = path.resolve(SERVER_DIRECTORY, "../../shared");
 const DEVELOPMENT_DEFAULTS: Environment = {
   DATABASE_URL: "postgres://scute:scute@localhost:5432/scute",
   TRUST_PROXY_HOPS: "0",
+  SIGN_IN_RATE_LIMIT_PER_MINUTE: "600",
+  SIGN_IN_SECRET: "development-only-sign-in-secret-value",
+  MAIL_FROM: "Scute <scute@example.com>",
   ASSET_DIRECTORY: existsSync(SHARED_ASSET_DIRECTORY) ? SHARED_ASSET_DIRECTORY : undefined,
 };
 

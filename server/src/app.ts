@@ -2,6 +2,8 @@ import compression from "compression";
 import cors from "cors";
 import express, { type Express, type Router } from "express";
 import helmet from "helmet";
+import type { Mailer } from "./auth/mailer.ts";
+import { createAuthRouter } from "./auth/router.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/connection.ts";
 import { createHealthRouter } from "./health/router.ts";
@@ -9,11 +11,14 @@ import { handleError, handleUnknownRoute } from "./http/error-handler.ts";
 import { createRateLimiter } from "./http/rate-limit.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
 import type { Logger } from "./logger.ts";
+import { createPhotosRouter } from "./photos/router.ts";
+import { createSyncRouter } from "./sync/router.ts";
 
 export interface AppDependencies {
   config: Config;
   database: Database;
   logger: Logger;
+  mailer: Mailer;
   /** Routers that an entry point mounts after the API's own. */
   additionalRouters?: Router[];
 }
@@ -34,6 +39,9 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(compression());
   app.use(express.json({ limit: JSON_BODY_LIMIT }));
 
+  app.use(createAuthRouter(dependencies));
+  app.use(createSyncRouter(dependencies));
+  app.use(createPhotosRouter(dependencies));
   for (const router of additionalRouters) app.use(router);
 
   app.use(handleUnknownRoute);

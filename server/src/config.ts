@@ -6,6 +6,7 @@ import { OperatorError } from "./operator-error.ts";
 export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, "..");
 
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ""));
+const smtpUrlSchema = z.url({ protocol: /^smtps?$/ });
 
 /** Every environment variable of the server. `.env.example` documents them. */
 export const configSchema = z.object({
@@ -15,6 +16,10 @@ export const configSchema = z.object({
   PUBLIC_URL: baseUrlSchema.optional(),
   TRUST_PROXY_HOPS: z.string().pipe(z.coerce.number<string>().int().min(0)),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  SIGN_IN_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(20),
+  SIGN_IN_SECRET: z.string().min(32),
+  SMTP_URL: smtpUrlSchema.optional(),
+  MAIL_FROM: z.string().includes("@"),
   LOG_LEVEL: z.enum(["silent", "fatal", "error", "warn", "info", "debug", "trace"]).default("info"),
   ASSET_DIRECTORY: z.string().default(path.join(SERVER_DIRECTORY, "assets")),
   WEATHER_BASE_URL: baseUrlSchema.optional(),
@@ -24,6 +29,7 @@ export const configSchema = z.object({
 /** Production has no stand-in or fallback for the settings that development may omit. */
 export const productionConfigSchema = configSchema.extend({
   PUBLIC_URL: baseUrlSchema,
+  SMTP_URL: smtpUrlSchema,
   WEATHER_BASE_URL: baseUrlSchema,
 });
 

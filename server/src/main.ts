@@ -1,7 +1,9 @@
+import { createMailer } from "./auth/mailer.ts";
 import { parseConfig, productionConfigSchema } from "./config.ts";
 import { connectDatabase } from "./database/connection.ts";
 import { migrateDatabase } from "./database/migrate.ts";
 import { createLogger } from "./logger.ts";
+import { scheduleMaintenance } from "./maintenance.ts";
 import { runEntryPoint } from "./operator-error.ts";
 import { serveUntilShutdown } from "./serve.ts";
 
@@ -10,11 +12,13 @@ await runEntryPoint(async () => {
   const logger = createLogger(config.LOG_LEVEL);
   const database = await connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database);
+  scheduleMaintenance(database, logger);
 
   await serveUntilShutdown({
     config,
     database,
     logger,
+    mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
   });
   await database.$client.end();
 });

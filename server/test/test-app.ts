@@ -14,6 +14,7 @@ export async function createTestApp(overrides: TestAppOverrides = {}) {
   const dependencies: AppDependencies = {
     database,
     logger: createLogger("silent"),
+    mailer: { sendMail: () => Promise.reject(new Error("The test app has no mailer.")) },
     ...overrides,
     config: { ...parseDevelopmentConfig({}), RATE_LIMIT_PER_MINUTE: 1_000_000, ...overrides.config },
   };

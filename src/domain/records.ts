@@ -1,3 +1,5 @@
+import type { SyncRecord } from "@/api/generated-types";
+
 /** A `YYYY-MM-DD` date in the keeper's time zone. */
 export type CalendarDate = string;
 /** An ISO 8601 UTC instant with milliseconds, as returned by `Date.prototype.toISOString`. */
@@ -29,81 +31,8 @@ export type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
 export type ClutchState = (typeof CLUTCH_STATES)[number];
 export type CareEventKind = (typeof CARE_EVENT_KINDS)[number];
 
-/** The fields of each record type, without those of `RecordMetadata`. */
-export type RecordData = {
-  room: { name: string; routeIndex: number };
-  rack: { roomId: string; name: string; routeIndex: number; columnCount: number };
-  enclosure: {
-    /** Superseded by the rack's `roomId` while `rackId` is set. */
-    roomId: string;
-    rackId: string | null;
-    name: string;
-    lengthCm: number | null;
-    widthCm: number | null;
-    heightCm: number | null;
-    type: EnclosureType | null;
-    routeIndex: number;
-    labelCode: string;
-  };
-  animal: {
-    enclosureId: string | null;
-    speciesId: string | null;
-    /** The guide's common name, or free text when `speciesId` is null. */
-    speciesName: string | null;
-    name: string;
-    morph: string | null;
-    sex: Sex;
-    hatchDate: CalendarDate | null;
-    hatchDatePrecision: DatePrecision;
-    acquiredOn: CalendarDate | null;
-    clutchId: string | null;
-    status: AnimalStatus;
-    statusChangedOn: CalendarDate | null;
-    photoId: string | null;
-    externalId: string | null;
-    routeIndex: number;
-  };
-  schedule: {
-    enclosureId: string;
-    kind: ScheduleKind;
-    itemName: string | null;
-    intervalDays: number;
-    nextDue: CalendarDate;
-    pausedUntil: CalendarDate | null;
-    lastCompletedOn: CalendarDate | null;
-  };
-  /** Shares its schedule's `id`. A separate record, so that a stale snooze cannot overwrite `nextDue`. */
-  scheduleSnooze: { snoozedUntil: CalendarDate | null };
-  careEvent: {
-    animalId: string | null;
-    enclosureId: string | null;
-    kind: CareEventKind;
-    /** Grams, for the kind `weight`. */
-    value: number | null;
-    text: string | null;
-    itemName: string | null;
-    at: Instant;
-    /** The schedule that this event counted toward, and its `nextDue` before that. */
-    scheduleId: string | null;
-    previousDue: CalendarDate | null;
-  };
-  clutch: {
-    femaleId: string;
-    maleId: string | null;
-    matedOn: CalendarDate;
-    laidOn: CalendarDate | null;
-    eggCount: number | null;
-    fertileCount: number | null;
-    incubationTempC: number | null;
-    expectedHatch: CalendarDate | null;
-    isExpectedHatchEdited: boolean;
-    hatchedOn: CalendarDate | null;
-    hatchlingCount: number | null;
-    state: ClutchState;
-    isLiveBirth: boolean;
-  };
-  searchEntry: { query: string; searchedAt: Instant };
-};
+/** The fields of each record type, without those of `RecordMetadata`, as the server's API defines them. */
+export type RecordData = { [Record in SyncRecord as Record["type"]]: Record["data"] };
 
 export type RecordType = keyof RecordData;
 export type RecordMetadata = { id: string; updatedAt: Instant; deleted: boolean };

@@ -1,6 +1,9 @@
 import { createDocument } from "zod-openapi";
+import { authPaths } from "../auth/openapi.ts";
 import { healthPaths } from "../health/openapi.ts";
+import { photoPaths } from "../photos/openapi.ts";
 import { speciesPaths } from "../species/openapi.ts";
+import { syncPaths } from "../sync/openapi.ts";
 import { taxaPaths } from "../taxa/openapi.ts";
 import { weatherPaths } from "../weather/openapi.ts";
 
@@ -15,6 +18,9 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
     components: { securitySchemes: { bearerAuth: { type: "http", scheme: "bearer" } } },
     paths: {
       ...healthPaths,
+      ...authPaths,
+      ...syncPaths,
+      ...photoPaths,
       ...speciesPaths,
       ...taxaPaths,
       ...weatherPaths,
