@@ -17,6 +17,82 @@ text:
     gloves, and have wild-caught animals tested for worms, chytrid fungus and ranavirus. See an exotics vet
     for ulcers, bloating, cloudy eyes or weight loss.
 species:
+  - id: ambystoma-maculatum
+    scientificName: Ambystoma maculatum
+    commonName: Spotted Salamander
+    aliases: [Yellow-spotted Salamander]
+    keepingRank: 410
+    taxonUrl: https://amphibiaweb.org/species/3841
+    habitat: temperate_forest
+    activityPeriod: nocturnal
+    lifestyle: burrowing
+    adultLengthCm: 19
+    lifespanYears: [15, 25]
+    reproductiveMode: eggs
+    incubationDays: 40
+    temperature:
+      day: [15, 20]
+      night: [12, 17]
+      baskingMax: null
+    humidity:
+      percent: [70, 85]
+    enclosure:
+      sizeCm: [75, 40, 35]
+      type: terrarium
+    uvb:
+      zone: 1
+      indexMax: 0.5
+    range:
+      lat: 41.25
+      lon: -81.25
+      label: Ohio, United States
+      source: iucn_amphibians_2017
+    cautions:
+      - >-
+        The skin, especially on the tail, gives off a sticky irritant: wash your hands after contact.
+    notes:
+      breeding: >-
+        Cold early-spring rain draws adults to pools, where females fix 100–300 eggs to twigs in firm jelly
+        masses.
+      health: It stays underground most of the time and does best below 22 °C, so weigh it monthly.
+  - id: ambystoma-mavortium
+    scientificName: Ambystoma mavortium
+    commonName: Barred Tiger Salamander
+    aliases: [Western Tiger Salamander, Waterdog, Ambystoma tigrinum mavortium]
+    keepingRank: 870
+    taxonUrl: https://amphibiaweb.org/species/5887
+    habitat: savanna
+    activityPeriod: nocturnal
+    lifestyle: burrowing
+    adultLengthCm: 23
+    lifespanYears: [12, 25]
+    reproductiveMode: eggs
+    incubationDays: 18
+    temperature:
+      day: [17, 22]
+      night: [13, 18]
+      baskingMax: null
+    humidity:
+      percent: [60, 75]
+    enclosure:
+      sizeCm: [90, 45, 40]
+      type: terrarium
+    uvb:
+      zone: 1
+      indexMax: 0.7
+    range:
+      lat: 41.75
+      lon: -104.75
+      label: Wyoming, United States
+      source: iucn_amphibians_2017
+    cautions:
+      - >-
+        The skin, especially on the tail, gives off a sticky irritant: wash your hands after contact.
+    notes:
+      breeding: >-
+        Females lay several hundred to a few thousand eggs, singly or in small clusters. Crowded larvae turn
+        cannibal.
+      health: Gilled larvae sold as waterdogs need a cool, cycled aquarium until they transform.
   - id: ambystoma-mexicanum
     scientificName: Ambystoma mexicanum
     commonName: Axolotl
@@ -71,3 +147,74 @@ species:
         stress, and above 24 °C can kill. Swallowed gravel blocks the gut, so use fine sand or a bare floor.
         Forward-curled gills are an early warning. See a vet for cottony growth, sores, bloating or persistent
         floating; many fish medicines are toxic.
+  - id: ambystoma-opacum
+    scientificName: Ambystoma opacum
+    commonName: Marbled Salamander
+    keepingRank: 375
+    taxonUrl: https://amphibiaweb.org/species/3843
+    habitat: temperate_forest
+    activityPeriod: nocturnal
+    lifestyle: burrowing
+    adultLengthCm: 10
+    lifespanYears: [8, 15]
+    reproductiveMode: eggs
+    temperature:
+      day: [16, 21]
+      night: [13, 18]
+      baskingMax: null
+    humidity:
+      percent: [70, 85]
+    enclosure:
+      sizeCm: [60, 35, 30]
+      type: terrarium
+    uvb:
+      zone: 1
+      indexMax: 0.5
+    range:
+      lat: 35.75
+      lon: -85.25
+      label: Tennessee, United States
+      source: iucn_amphibians_2017
+    cautions:
+      - >-
+        The skin, especially on the tail, gives off a sticky irritant: wash your hands after contact.
+    notes:
+      breeding: >-
+        Unlike its relatives it breeds on land in autumn, before the cold. The female guards 50–150 eggs in a
+        dry pool bed, and they hatch when flooded.
+      health: Adults swim poorly, so keep the water dish shallow.
+  - id: ambystoma-tigrinum
+    scientificName: Ambystoma tigrinum
+    commonName: Eastern Tiger Salamander
+    aliases: [Tiger Salamander]
+    keepingRank: 336
+    taxonUrl: https://amphibiaweb.org/species/3850
+    habitat: temperate_forest
+    activityPeriod: nocturnal
+    lifestyle: burrowing
+    adultLengthCm: 22
+    lifespanYears: [12, 25]
+    reproductiveMode: eggs
+    incubationDays: 24
+    temperature:
+      day: [17, 22]
+      night: [13, 18]
+      baskingMax: null
+    humidity:
+      percent: [65, 80]
+    enclosure:
+      sizeCm: [90, 45, 40]
+      type: terrarium
+    uvb:
+      zone: 1
+      indexMax: 0.7
+    range:
+      lat: 40
+      lon: -89
+      label: Illinois, United States
+    cautions:
+      - >-
+        The skin, especially on the tail, gives off a sticky irritant: wash your hands after contact.
+    notes:
+      diet: It begs constantly and becomes obese easily; two or three large worms make a meal.
+      breeding: Spawns in late winter in deep ponds, laying several hundred eggs in masses of 25–100.

@@ -1,0 +1,4 @@
+family: Cryptobranchidae
+commonName: Giant Salamanders
+order: Caudata
+group: salamanders

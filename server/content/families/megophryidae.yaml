@@ -1,0 +1,4 @@
+family: Megophryidae
+commonName: Asian Horned and Litter Frogs
+order: Anura
+group: frogs

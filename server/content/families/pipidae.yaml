@@ -1,0 +1,4 @@
+family: Pipidae
+commonName: Clawed Frogs and Surinam Toads
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Pyxicephalidae
+commonName: African Bullfrogs
+order: Anura
+group: frogs
