@@ -1,0 +1,4 @@
+family: Arthroleptidae
+commonName: African Forest Tree Frogs and Squeakers
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Calyptocephalellidae
+commonName: Helmeted Water Toads
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Centrolenidae
+commonName: Glass Frogs
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Ceratobatrachidae
+commonName: Triangle Frogs and Relatives
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Hemiphractidae
+commonName: Marsupial Frogs
+order: Anura
+group: frogs

@@ -1,0 +1,4 @@
+family: Hemisotidae
+commonName: Shovel-nosed Frogs
+order: Anura
+group: frogs

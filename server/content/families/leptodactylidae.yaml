@@ -1,0 +1,4 @@
+family: Leptodactylidae
+commonName: Southern Foam-nest Frogs
+order: Anura
+group: frogs

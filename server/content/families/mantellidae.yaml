@@ -1,0 +1,4 @@
+family: Mantellidae
+commonName: Mantellas and Bright-eyed Frogs
+order: Anura
+group: frogs

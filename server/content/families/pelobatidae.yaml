@@ -1,0 +1,4 @@
+family: Pelobatidae
+commonName: European Spadefoots
+order: Anura
+group: frogs
