@@ -72,7 +72,7 @@ species:
     range:
       lat: 19.25
       lon: -71.75
-      label: Central Hispaniola
+      label: Central Plateau, Haiti
       source: gard_1_1
     notes:
       diet: Newborns often want lizard-scented pinky mice.

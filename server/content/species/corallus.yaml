@@ -36,7 +36,7 @@ species:
     range:
       lat: 1.75
       lon: -57.25
-      label: Southern Guyana and Suriname border region
+      label: Northern Pará, Brazil
       source: gard_1_1
     cautions:
       - >-
@@ -92,7 +92,7 @@ species:
     range:
       lat: -6.75
       lon: -58.25
-      label: Southern Amazon basin, Brazil
+      label: South-eastern Amazonas, Brazil
       source: gard_1_1
     cautions:
       - >-

@@ -38,7 +38,7 @@ species:
     range:
       lat: 36.25
       lon: -90.75
-      label: Southern Missouri and Arkansas border, United States
+      label: North-eastern Arkansas, United States
       source: gard_1_1
     cautions:
       - "Mostly wild-caught and often short-lived in captivity: for experienced keepers only."

@@ -37,7 +37,7 @@ species:
     range:
       lat: -6.75
       lon: -58.25
-      label: Southern Amazon basin, Brazil
+      label: South-eastern Amazonas, Brazil
       source: gard_1_1
     cautions:
       - >-

@@ -93,7 +93,7 @@ species:
     range:
       lat: -6.25
       lon: 146.25
-      label: Huon Peninsula highlands, Papua New Guinea
+      label: Morobe Province, Papua New Guinea
       source: gard_1_1
     cautions:
       - >-

@@ -32,7 +32,7 @@ species:
     range:
       lat: 19.25
       lon: -71.75
-      label: Central Hispaniola
+      label: Central Plateau, Haiti
       source: gard_1_1
     notes:
       breeding: Litters number 4 to 9.

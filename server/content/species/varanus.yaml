@@ -393,7 +393,7 @@ species:
     range:
       lat: -25.75
       lon: 132.75
-      label: Northern South Australia
+      label: Southern Northern Territory, Australia
       source: gard_1_1
     cautions:
       - >-
