@@ -30,7 +30,7 @@ species:
     range:
       lat: 15.25
       lon: -87.75
-      label: Cortés, Honduras
+      label: North-western Honduras
       source: iucn_amphibians_2017
     text:
       diet: >-

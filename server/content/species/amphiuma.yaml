@@ -64,7 +64,7 @@ species:
     range:
       lat: 32.75
       lon: -91.25
-      label: Louisiana and Mississippi, United States
+      label: Louisiana, United States
       source: iucn_amphibians_2017
     cautions:
       - "Bites deeply and without warning: move it in a net or tub, never by hand."

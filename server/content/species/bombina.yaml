@@ -45,7 +45,7 @@ species:
     range:
       lat: 50.75
       lon: 32.75
-      label: Sumy region, Ukraine
+      label: Chernihiv region, Ukraine
       source: iucn_amphibians_2017
     cautions:
       - >-

@@ -29,7 +29,7 @@ species:
     range:
       lat: 55.25
       lon: 41.75
-      label: Vladimir region, Russia
+      label: Oka basin, Russia
       source: iucn_amphibians_2017
     cautions:
       - >-

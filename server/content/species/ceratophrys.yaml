@@ -43,10 +43,9 @@ species:
       zone: 1
       indexMax: 1
     range:
-      lat: -20.75
-      lon: -44.75
-      label: Minas Gerais, Brazil
-      source: iucn_amphibians_2017
+      lat: -22.45
+      lon: -43
+      label: Serra do Mar, Rio de Janeiro, Brazil
     cautions:
       - "Bites hard and holds on: feed with tongs. It will eat any tank mate, so house it alone."
     notes:

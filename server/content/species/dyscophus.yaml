@@ -72,7 +72,7 @@ species:
     range:
       lat: -18.25
       lon: 48.75
-      label: Alaotra-Mangoro, Madagascar
+      label: Eastern Madagascar
       source: iucn_amphibians_2017
     cautions:
       - >-

@@ -30,7 +30,7 @@ species:
     range:
       lat: 22.75
       lon: 106.75
-      label: Guangxi–Cao Bang border, China and Vietnam
+      label: Cao Bang, Vietnam
       source: iucn_amphibians_2017
     notes:
       breeding: Females lay 600–2,000 or more floating eggs, and tadpoles transform in about a month.

@@ -190,7 +190,7 @@ species:
     range:
       lat: -14.75
       lon: 35.75
-      label: Southern Malawi and Mozambique border
+      label: Southern Region, Malawi
       source: iucn_amphibians_2017
     notes:
       breeding: A sticky mass of 240–400 eggs is fixed to stems above the water.
@@ -221,7 +221,7 @@ species:
     range:
       lat: 4.75
       lon: 30.75
-      label: Central Equatoria, South Sudan
+      label: Equatoria, South Sudan
       source: iucn_amphibians_2017
     notes:
       breeding: Females lay up to 650 eggs underwater and spawn repeatedly through one wet season.

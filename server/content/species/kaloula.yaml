@@ -63,7 +63,7 @@ species:
     range:
       lat: 17.75
       lon: 102.25
-      label: Loei, Thailand
+      label: North-eastern Thailand
       source: iucn_amphibians_2017
     cautions:
       - "When alarmed it inflates and oozes a sticky irritant: wash your hands after contact."

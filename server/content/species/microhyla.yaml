@@ -29,7 +29,7 @@ species:
     range:
       lat: 19.75
       lon: 104.75
-      label: Northern Laos and Vietnam
+      label: Nghe An, Vietnam
       source: iucn_amphibians_2017
     notes:
       diet: Only springtails and small fruit flies are small enough.

@@ -30,7 +30,7 @@ species:
     range:
       lat: 18.25
       lon: 103.25
-      label: North-eastern Thailand and central Laos
+      label: Bueng Kan, Thailand
       source: iucn_amphibians_2017
     text:
       diet: >-

@@ -144,7 +144,7 @@ species:
     range:
       lat: -23.75
       lon: -60.25
-      label: Boquerón, Paraguay
+      label: Gran Chaco, Paraguay
       source: iucn_amphibians_2017
     cautions:
       - >-

@@ -201,7 +201,7 @@ species:
     range:
       lat: -10.75
       lon: -74.75
-      label: Junín, Peru
+      label: Selva Central, Peru
       source: iucn_amphibians_2017
     cautions:
       - Small enough to escape through a 3 mm gap. Wild-caught frogs carry skin toxins.
@@ -239,7 +239,7 @@ species:
     range:
       lat: -9.75
       lon: -72.75
-      label: Acre and Ucayali, Brazil–Peru border
+      label: Ucayali, Peru
       source: iucn_amphibians_2017
     cautions:
       - Small enough to escape through a 3 mm gap. Wild-caught frogs carry skin toxins.

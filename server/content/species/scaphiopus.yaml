@@ -63,7 +63,7 @@ species:
     range:
       lat: 34.75
       lon: -83.25
-      label: South Carolina and Georgia, United States
+      label: South Carolina, United States
       source: iucn_amphibians_2017
     cautions:
       - "Its skin secretion causes sneezing and stings eyes and cuts: wear gloves."

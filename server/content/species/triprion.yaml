@@ -29,7 +29,7 @@ species:
     range:
       lat: 19.25
       lon: -89.25
-      label: Quintana Roo, Mexico
+      label: Yucatán Peninsula, Mexico
       source: iucn_amphibians_2017
     notes:
       breeding: After a long dry season, females lay up to 1,750 eggs in clumps in the water.
