@@ -2,7 +2,7 @@
 export class OperatorError extends Error {}
 
 /** Runs an entry point. An `OperatorError` prints its message and exits with status 1. */
-export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
+export async function runEntryPoint(main: () => Promise<void> | void): Promise<void> {
   try {
     await main();
   } catch (error) {
