@@ -1,6 +1,41 @@
 genus: Anolis
 family: Anolidae
 species:
+  - id: anolis-barbatus
+    scientificName: Anolis barbatus
+    commonName: Cuban False Chameleon
+    aliases: [Western Bearded Anole, Chamaeleolis barbatus]
+    keepingRank: 392
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/barbatus
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: arboreal
+    adultLengthCm: 32
+    lifespanYears: [8, 12]
+    reproductiveMode: eggs
+    incubationDays: 58
+    citesAppendix: III
+    temperature:
+      day: [24, 28]
+      night: [20, 23]
+      baskingMax: 31
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [60, 60, 90]
+      type: terrarium
+    uvb:
+      zone: 2
+      indexMax: 2.5
+    range:
+      lat: 22.8
+      lon: -83.05
+      label: Sierra del Rosario, Artemisa, Cuba
+    notes:
+      breeding: It lays one egg every three to five weeks in summer; incubate at 24-26 °C.
+      diet: >-
+        It is a snail specialist: offer captive-bred snails at least weekly, with slow insects from tongs or a
+        cup.
   - id: anolis-carolinensis
     scientificName: Anolis carolinensis
     commonName: Green Anole
@@ -49,6 +84,69 @@ species:
         stress, cold or illness. Most shop animals are wild-caught and may carry mites and worms. Sunken eyes
         mean dehydration, and a soft jaw or weak grip means too little UVB or calcium. Avoid handling, as the
         tail drops easily. See a vet for mouth swelling, weight loss or several days without food.
+  - id: anolis-cristatellus
+    scientificName: Anolis cristatellus
+    commonName: Puerto Rican Crested Anole
+    aliases: [Crested Anole]
+    keepingRank: 478
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/cristatellus
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: semi_arboreal
+    adultLengthCm: 19
+    lifespanYears: [4, 7]
+    reproductiveMode: eggs
+    incubationDays: 38
+    temperature:
+      day: [25, 29]
+      night: [21, 24]
+      baskingMax: 34
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [60, 45, 75]
+      type: terrarium
+    uvb:
+      zone: 2
+      indexMax: 3
+    range:
+      lat: 18.25
+      lon: -66.25
+      label: Central Puerto Rico
+      source: gard_1_1
+    notes:
+      breeding: Females lay one egg about every two weeks in the warm season.
+  - id: anolis-cybotes
+    scientificName: Anolis cybotes
+    commonName: Large-headed Anole
+    aliases: [Hispaniolan Stout Anole, Tiburon Stout Anole]
+    keepingRank: 446
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/cybotes
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: semi_arboreal
+    adultLengthCm: 20
+    lifespanYears: [4, 7]
+    reproductiveMode: eggs
+    incubationDays: 45
+    temperature:
+      day: [25, 30]
+      night: [21, 24]
+      baskingMax: 34
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [60, 45, 75]
+      type: terrarium
+    uvb:
+      zone: 2
+      indexMax: 3
+    range:
+      lat: 18.35
+      lon: -73.3
+      label: Tiburon Peninsula, Haiti
+    notes:
+      breeding: Females lay one egg every two or three weeks. Adults eat hatchlings and smaller lizards.
   - id: anolis-equestris
     scientificName: Anolis equestris
     commonName: Knight Anole
@@ -98,6 +196,75 @@ species:
         thick branches, dense cover and screened sides, and have droppings tested. Gaping at you is a threat
         display, but gaping at rest with mucus suggests a chest infection. See a vet for that, for cheesy
         matter in the mouth, sunken eyes, a soft jaw or a weakening grip.
+  - id: anolis-porcus
+    scientificName: Anolis porcus
+    commonName: Oriente Bearded Anole
+    aliases: [Eastern Cuban False Chameleon, Chamaeleolis porcus]
+    keepingRank: 622
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/porcus
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: arboreal
+    adultLengthCm: 32
+    lifespanYears: [8, 12]
+    reproductiveMode: eggs
+    incubationDays: 58
+    citesAppendix: III
+    temperature:
+      day: [24, 28]
+      night: [20, 23]
+      baskingMax: 31
+    humidity:
+      percent: [65, 85]
+    enclosure:
+      sizeCm: [60, 60, 90]
+      type: terrarium
+    uvb:
+      zone: 2
+      indexMax: 2.5
+    range:
+      lat: 20.25
+      lon: -75.75
+      label: Eastern Cuba
+      source: gard_1_1
+    notes:
+      breeding: Single eggs are laid about a month apart; incubate at 24-26 °C.
+      diet: >-
+        It is a snail specialist: offer captive-bred snails at least weekly, with slow insects from tongs or a
+        cup.
+  - id: anolis-roquet
+    scientificName: Anolis roquet
+    commonName: Martinique Anole
+    aliases: [Savannah Anole]
+    keepingRank: 535
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/roquet
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: arboreal
+    adultLengthCm: 20
+    lifespanYears: [5, 8]
+    reproductiveMode: eggs
+    incubationDays: 45
+    temperature:
+      day: [25, 29]
+      night: [21, 24]
+      baskingMax: 33
+    humidity:
+      percent: [65, 85]
+    enclosure:
+      sizeCm: [60, 45, 75]
+      type: terrarium
+    uvb:
+      zone: 2
+      indexMax: 3
+    range:
+      lat: 14.727
+      lon: -61.09
+      label: Martinique, Lesser Antilles
+      source: gard_1_1
+    notes:
+      breeding: Females lay one egg about every two weeks.
+      health: The mountain form, summus, needs conditions about 3 °C cooler.
   - id: anolis-sagrei
     scientificName: Anolis sagrei
     commonName: Brown Anole
@@ -146,3 +313,38 @@ species:
         and coccidia. Constant laying drains females of calcium, causing tremors, a kinked tail or a soft jaw.
         Thin, dark animals that stay on the floor are often being bullied, and they should not share with
         green anoles. See a vet for a rubbed snout, swollen eyes, bite abscesses or continued weight loss.
+  - id: anolis-smallwoodi
+    scientificName: Anolis smallwoodi
+    commonName: Smallwood's Giant Anole
+    aliases: [Smallwood's Anole, Green-blotched Giant Anole]
+    keepingRank: 826
+    taxonUrl: https://reptile-database.reptarium.cz/Anolis/smallwoodi
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: arboreal
+    adultLengthCm: 45
+    lifespanYears: [10, 15]
+    reproductiveMode: eggs
+    incubationDays: 62
+    temperature:
+      day: [26, 30]
+      night: [21, 24]
+      baskingMax: 35
+    humidity:
+      percent: [60, 80]
+    enclosure:
+      sizeCm: [90, 60, 150]
+      type: terrarium
+    uvb:
+      zone: 3
+      indexMax: 3.5
+    range:
+      lat: 20.25
+      lon: -75.25
+      label: Guantánamo, Cuba
+      source: gard_1_1
+    cautions:
+      - Bites hard when restrained; keep fingers away from the head.
+    notes:
+      breeding: Females bury one large egg every two to four weeks in summer.
+      diet: Feed adults three times a week on large insects and snails, with soft fruit weekly.

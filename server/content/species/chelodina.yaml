@@ -22,8 +22,10 @@ species:
     humidity:
       percent: [50, 70]
     enclosure:
-      sizeCm: [150, 70, 70]
+      sizeCm: [150, 75, 70]
       type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
       indexMax: 3

@@ -59,8 +59,10 @@ species:
     humidity:
       percent: [60, 80]
     enclosure:
-      sizeCm: [150, 60, 70]
+      sizeCm: [150, 70, 70]
       type: aquaterrarium
+      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
       indexMax: 3.5

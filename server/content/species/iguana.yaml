@@ -1,6 +1,44 @@
 genus: Iguana
 family: Iguanidae
 species:
+  - id: iguana-delicatissima
+    scientificName: Iguana delicatissima
+    commonName: Lesser Antillean Iguana
+    aliases: [West Indian Iguana]
+    keepingRank: 721
+    taxonUrl: https://reptile-database.reptarium.cz/Iguana/delicatissima
+    habitat: rainforest
+    activityPeriod: diurnal
+    lifestyle: arboreal
+    adultLengthCm: 120
+    lifespanYears: [15, 25]
+    reproductiveMode: eggs
+    incubationDays: 90
+    citesAppendix: II
+    temperature:
+      day: [27, 31]
+      night: [22, 25]
+      baskingMax: 39
+    humidity:
+      percent: [65, 85]
+    enclosure:
+      sizeCm: [300, 150, 220]
+      type: terrarium
+    uvb:
+      zone: 3
+      indexMax: 5
+    range:
+      lat: 16.25
+      lon: -61.75
+      label: Guadeloupe, Lesser Antilles
+      source: gard_1_1
+    cautions:
+      - >-
+        Critically endangered and protected throughout its range; legal animals are almost all in conservation
+        programmes.
+    notes:
+      breeding: >-
+        It is rarely bred. Clutches hold 8-18 eggs; never keep it with green iguanas, with which it hybridises.
   - id: iguana-iguana
     scientificName: Iguana iguana
     commonName: Green Iguana
