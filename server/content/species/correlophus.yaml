@@ -30,7 +30,7 @@ species:
     reproductiveMode: eggs
     incubationDays: 75
     temperature:
-      day: [21, 25]
+      day: [21, 24]
       night: [18, 22]
       baskingMax: 27
       derived: >-

@@ -200,7 +200,7 @@ species:
     range:
       lat: -17.75
       lon: 44.25
-      label: North-western Madagascar
+      label: Melaky, Madagascar
       source: gard_1_1
     notes:
       diet: Needs fruit flies and very small crickets.
