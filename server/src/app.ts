@@ -6,11 +6,17 @@ import type { Mailer } from "./auth/mailer.ts";
 import { createAuthRouter } from "./auth/router.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/connection.ts";
+import type { GuideViewCounter } from "./guide-views/counter.ts";
 import { createHealthRouter } from "./health/router.ts";
 import { handleError, handleUnknownRoute } from "./http/error-handler.ts";
 import { createRateLimiter } from "./http/rate-limit.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
 import type { Logger } from "./logger.ts";
+import { createMediaRouter } from "./media/router.ts";
+import { createSpeciesRouter } from "./species/router.ts";
+import { createTaxaRouter } from "./taxa/router.ts";
+import type { WeatherProvider } from "./weather/provider.ts";
+import { createWeatherRouter } from "./weather/router.ts";
 import { createPhotosRouter } from "./photos/router.ts";
 import { createSyncRouter } from "./sync/router.ts";
 
@@ -18,6 +24,8 @@ export interface AppDependencies {
   config: Config;
   database: Database;
   logger: Logger;
+  guideViewCounter: GuideViewCounter;
+  weatherProvider: WeatherProvider;
   mailer: Mailer;
   /** Routers that an entry point mounts after the API's own. */
   additionalRouters?: Router[];
@@ -39,6 +47,10 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(compression());
   app.use(express.json({ limit: JSON_BODY_LIMIT }));
 
+  app.use(createSpeciesRouter(dependencies));
+  app.use(createTaxaRouter(dependencies));
+  app.use(createMediaRouter(dependencies));
+  app.use(createWeatherRouter(dependencies));
   app.use(createAuthRouter(dependencies));
   app.use(createSyncRouter(dependencies));
   app.use(createPhotosRouter(dependencies));

@@ -2,10 +2,12 @@ import { createMailer } from "./auth/mailer.ts";
 import { parseConfig, productionConfigSchema } from "./config.ts";
 import { connectDatabase } from "./database/connection.ts";
 import { migrateDatabase } from "./database/migrate.ts";
+import { createGuideViewCounter } from "./guide-views/counter.ts";
 import { createLogger } from "./logger.ts";
 import { scheduleMaintenance } from "./maintenance.ts";
 import { runEntryPoint } from "./operator-error.ts";
 import { serveUntilShutdown } from "./serve.ts";
+import { createOpenMeteoProvider } from "./weather/open-meteo.ts";
 
 await runEntryPoint(async () => {
   const config = parseConfig(productionConfigSchema, process.env);
@@ -18,6 +20,11 @@ await runEntryPoint(async () => {
     config,
     database,
     logger,
+    guideViewCounter: createGuideViewCounter(database, logger),
+    weatherProvider: createOpenMeteoProvider({
+      baseUrl: config.WEATHER_BASE_URL,
+      apiKey: config.WEATHER_API_KEY,
+    }),
     mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
   });
   await database.$client.end();

@@ -3,6 +3,7 @@ import { createServer } from "node:http";
 import { createApp, type AppDependencies } from "./app.ts";
 import { OperatorError } from "./operator-error.ts";
 
+const GUIDE_VIEW_FLUSH_INTERVAL_MS = 10_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 /** Longer than the 60 s idle timeout of common load balancers, so that they close the connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -15,13 +16,14 @@ function waitForShutdownSignal(): Promise<void> {
 
 /** Serves the API. After SIGINT or SIGTERM, resolves when the requests in progress have finished. */
 export async function serveUntilShutdown(dependencies: AppDependencies): Promise<void> {
-  const { config, logger } = dependencies;
+  const { config, logger, guideViewCounter } = dependencies;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
   try {
     await once(server.listen(config.PORT, config.HOST), "listening");
   } catch (error) {
     throw new OperatorError(`Cannot listen on PORT ${config.PORT} (${String(error)}).`, { cause: error });
   }
+  const flushTimer = setInterval(() => void guideViewCounter.flushViews(), GUIDE_VIEW_FLUSH_INTERVAL_MS);
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ address: server.address() }, "Server listening");
 
@@ -32,4 +34,6 @@ export async function serveUntilShutdown(dependencies: AppDependencies): Promise
   await once(server.close(), "close");
   clearInterval(sweepTimer);
   clearTimeout(timeoutTimer);
+  clearInterval(flushTimer);
+  await guideViewCounter.flushViews();
 }

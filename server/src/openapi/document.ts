@@ -2,6 +2,7 @@ import { createDocument } from "zod-openapi";
 import { authPaths } from "../auth/openapi.ts";
 import { healthPaths } from "../health/openapi.ts";
 import { photoPaths } from "../photos/openapi.ts";
+import { mediaPaths } from "../media/openapi.ts";
 import { speciesPaths } from "../species/openapi.ts";
 import { syncPaths } from "../sync/openapi.ts";
 import { taxaPaths } from "../taxa/openapi.ts";
@@ -23,6 +24,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
       ...photoPaths,
       ...speciesPaths,
       ...taxaPaths,
+      ...mediaPaths,
       ...weatherPaths,
     },
   });

@@ -140,6 +140,11 @@ export const speciesParametersSchema = z.object({ id: speciesIdSchema });
 export const speciesListQuerySchema = z.object({
   updatedSince: z
     .union([z.iso.datetime({ offset: true }), z.iso.date()], "Expected an ISO 8601 date or instant")
+    .transform((text) => new Date(text))
+    .refine(
+      (date) => date.getUTCFullYear() >= 1 && date.getUTCFullYear() <= 9999,
+      "Expected a year from 1 to 9999",
+    )
     .optional(),
 });
 export const speciesSearchQuerySchema = z.object({

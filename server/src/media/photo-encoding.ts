@@ -1,0 +1,26 @@
+import sharp from "sharp";
+
+const FULL_EDGE_PX = 1280;
+const THUMBNAIL_EDGE_PX = 320;
+const WEBP_QUALITY = 75;
+
+/** Returns `image` as upright WebP of at most 1,280 px without metadata, which can hold a GPS position. */
+export async function encodeFullPhoto(image: Buffer): Promise<Buffer> {
+  const { format, width, height, exif, xmp } = await sharp(image).metadata();
+  // A second lossy encoding would only lose detail.
+  if (format === "webp" && Math.max(width, height) <= FULL_EDGE_PX && !exif && !xmp) return image;
+  return sharp(image)
+    .autoOrient()
+    .resize(FULL_EDGE_PX, FULL_EDGE_PX, { fit: "inside", withoutEnlargement: true })
+    .webp({ quality: WEBP_QUALITY })
+    .toBuffer();
+}
+
+/** Crops the centre, where photographers put the animal. Sharp's attention strategy prefers bright scenery. */
+export function encodeThumbnail(image: Buffer): Promise<Buffer> {
+  return sharp(image)
+    .autoOrient()
+    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX)
+    .webp({ quality: WEBP_QUALITY, effort: 2 })
+    .toBuffer();
+}
