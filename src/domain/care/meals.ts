@@ -1,0 +1,31 @@
+import type { Animal, CalendarDate, CareEvent, Schedule } from "../records";
+import { isPaused } from "./due-dates";
+
+/** A refused meal completes a food task just as an eaten one does. */
+export type MealKind = "fed" | "refused";
+
+/** Returns the schedule that a meal counts toward: the unpaused food schedule that is due first. */
+export function findMealSchedule(schedules: readonly Schedule[], today: CalendarDate): Schedule | undefined {
+  return schedules
+    .filter((schedule) => schedule.kind === "food" && !isPaused(schedule, today))
+    .sort((first, second) => (first.nextDue + first.id < second.nextDue + second.id ? -1 : 1))[0];
+}
+
+/**
+ * Returns the animals that have no meal for `schedule` among one day's `events`. A meal of another
+ * food schedule of the enclosure (insects beside greens) does not count.
+ */
+export function listUnfedAnimals(
+  animals: readonly Animal[],
+  events: readonly CareEvent[],
+  schedule: Schedule,
+): Animal[] {
+  const countsTowardSchedule = (event: CareEvent): boolean =>
+    (event.kind === "fed" || event.kind === "refused") &&
+    (event.scheduleId === schedule.id ||
+      event.scheduleId === null ||
+      event.enclosureId !== schedule.enclosureId);
+  return animals.filter(
+    (animal) => !events.some((event) => event.animalId === animal.id && countsTowardSchedule(event)),
+  );
+}

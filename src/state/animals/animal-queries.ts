@@ -1,0 +1,57 @@
+import { and, eq } from "drizzle-orm";
+
+import type { RouteStop } from "@/domain/collection/layout";
+import type { Animal, CareEvent, RecordType } from "@/domain/records";
+
+import { findLatestEvent, listWeights, type WeightPoint } from "../care/event-queries";
+import { findRouteStop, LAYOUT_TYPES } from "../collection/layout-queries";
+import type { CollectionStore } from "../database/collection-store";
+import { findRecord, selectRows } from "../database/record-rows";
+import { animals } from "../database/schema";
+
+/** The record types that `findAnimalDetail` reads. */
+export const ANIMAL_DETAIL_TYPES = [...LAYOUT_TYPES, "careEvent"] as const satisfies RecordType[];
+
+export type AnimalDetail = {
+  animal: Animal;
+  /** Null for an unplaced, sold or deceased animal. */
+  location: RouteStop | null;
+  lastFed: CareEvent | null;
+  lastShed: CareEvent | null;
+  weights: WeightPoint[];
+};
+
+export function findAnimalDetail(store: CollectionStore, animalId: string): AnimalDetail | undefined {
+  const animal = findRecord(store, "animal", animalId);
+  if (!animal) return undefined;
+  return {
+    animal,
+    location: findRouteStop(store, animal.enclosureId) ?? null,
+    lastFed: findLatestEvent(store, animalId, "fed") ?? null,
+    lastShed: findLatestEvent(store, animalId, "shed") ?? null,
+    weights: listWeights(store, animalId),
+  };
+}
+
+/** Returns the animals of every status, ordered by name. */
+export function listAnimals(store: CollectionStore): Animal[] {
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  return selectRows(store, "animal", eq(animals.deleted, false)).sort((first, second) =>
+    collator.compare(first.name, second.name),
+  );
+}
+
+/** Returns the sold and deceased animals, ordered by name. */
+export function listArchivedAnimals(store: CollectionStore): Animal[] {
+  return listAnimals(store).filter((animal) => animal.status !== "active");
+}
+
+/** Returns the distinct guide ids of the active animals. */
+export function listKeptSpeciesIds(store: CollectionStore): string[] {
+  return store.database
+    .selectDistinct({ speciesId: animals.speciesId })
+    .from(animals)
+    .where(and(eq(animals.deleted, false), eq(animals.status, "active")))
+    .all()
+    .flatMap(({ speciesId }) => speciesId ?? []);
+}
