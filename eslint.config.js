@@ -1,7 +1,7 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
-/** Each entry may import only from the entries after it, and from the generated API types. */
+/** Each entry may import only from the entries after it. */
 const LAYERS = [
   ["app"],
   ["components"],
@@ -13,14 +13,17 @@ const LAYERS = [
   ["utils", "constants", "i18n"],
 ];
 
-const layerZones = LAYERS.slice(1).map((directories, index) => ({
-  target: directories.map((directory) => `./src/${directory}`),
-  from: LAYERS.slice(0, index + 1)
+const layerZones = LAYERS.flatMap((directories, index) =>
+  LAYERS.slice(0, index)
     .flat()
-    .map((directory) => `./src/${directory}`),
-  except: ["./generated-types.ts"],
-  message: "A layer imports only from the layers below it.",
-}));
+    .map((higherDirectory) => ({
+      target: directories.map((directory) => `./src/${directory}`),
+      from: `./src/${higherDirectory}`,
+      // The generated API types have no runtime code, so every layer may use them.
+      except: ["./generated-types.ts"],
+      message: "A layer imports only from the layers below it.",
+    })),
+);
 
 module.exports = defineConfig([
   { ignores: ["server", "**/dist", "**/.expo", "src/api/generated-types.ts", "src/state/migrations"] },

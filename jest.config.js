@@ -6,7 +6,7 @@ module.exports = {
   roots: ["<rootDir>/src", "<rootDir>/dev"],
   testMatch: ["**/__tests__/**/*.test.ts?(x)"],
   resolver: "react-native-reanimated/jest/resolver",
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@dev/(.*)$": "<rootDir>/dev/$1" },
   setupFilesAfterEnv: ["<rootDir>/jest.setup.ts"],
   transformIgnorePatterns: [
     "/node_modules/(?!react-native|@react-native|expo|@expo|@sentry|@shopify|standard-navigation|gifted-charts-core|uuid)",

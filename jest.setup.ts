@@ -8,3 +8,16 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("react-native-nitro-modules", () => ({}));
 // expo-router/testing-library installs Reanimated's mock, which react-native-sortables cannot run on.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+// Jest has no layout engine, so FlashList gets fixed sizes: a tall viewport and 100-point rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const viewport = { x: 0, y: 0, width: 400, height: 3000 };
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+  };
+});

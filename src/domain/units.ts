@@ -30,3 +30,10 @@ export function convertToGrams(value: number, unit: WeightUnit): number {
 export function convertFromGrams(grams: number, unit: WeightUnit): number {
   return unit === "g" ? grams : grams / GRAMS_PER_OUNCE;
 }
+
+/** Converts a minimum length and rounds it up to one decimal, so that the result still meets the minimum. */
+export function convertMinimumFromCentimetres(centimetres: number, unit: LengthUnit): number {
+  const tenths = convertFromCentimetres(centimetres, unit) * 10;
+  // toFixed removes floating-point error, which would otherwise round an exact 36 in up to 36.1 in.
+  return Math.ceil(Number(tenths.toFixed(6))) / 10;
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+
+import { toCalendarDate } from "@/domain/calendar-date";
+import { useColors } from "@/hooks/ui/use-theme";
+import type { DateTimeInputProps } from "@/services/native-controls";
+
+export function PreviewDateTimeInput({
+  accessibilityLabel,
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DateTimeInputProps): ReactElement {
+  const colors = useColors();
+  const parts = { date: toCalendarDate(value), time: value.toTimeString().slice(0, 5) };
+
+  function handleChange(text: string): void {
+    if (text === "") return;
+    const { date, time } = { ...parts, [mode]: text };
+    onChange(new Date(`${date}T${time}`));
+  }
+
+  return (
+    <input
+      type={mode}
+      aria-label={accessibilityLabel}
+      value={parts[mode]}
+      min={minimumDate && toCalendarDate(minimumDate)}
+      max={maximumDate && toCalendarDate(maximumDate)}
+      onChange={(event) => handleChange(event.target.value)}
+      style={{
+        minHeight: 44,
+        border: 0,
+        background: "none",
+        color: colors.text,
+        font: "16px Roboto, sans-serif",
+      }}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { deviceSystem } from "@/services/system";
+import type { Services } from "@/services/services";
+
+import { PreviewDateTimeInput } from "./preview-date-time-input";
+import { previewDialogs } from "./preview-dialogs";
+import { PreviewMenu } from "./preview-menu";
+import { PreviewTabNavigator } from "./preview-tab-navigator";
+
+/** Browser stand-ins for the device services that have no web implementation. */
+export const previewServices: Partial<Services> = {
+  DateTimeInput: PreviewDateTimeInput,
+  dialogs: previewDialogs,
+  Menu: PreviewMenu,
+  system: {
+    ...deviceSystem,
+    openAppSettings: async () => {
+      await previewDialogs.showDialog({ title: "On a phone, this opens the system settings.", choices: [] });
+    },
+    setColorScheme: (scheme) => {
+      document.documentElement.style.colorScheme = scheme === "system" ? "light dark" : scheme;
+    },
+  },
+  TabNavigator: PreviewTabNavigator,
+};

@@ -1,0 +1,60 @@
+import { test as baseTest, expect, type BrowserContext, type Locator, type Page } from "@playwright/test";
+
+import { API_URL } from "./environment";
+
+/** Points a browser context at the test server. Each context is one device. */
+export async function prepareDevice(context: BrowserContext): Promise<void> {
+  await context.addInitScript((apiUrl) => {
+    if (location.protocol === "http:") localStorage.setItem("apiUrl", apiUrl);
+  }, API_URL);
+}
+
+/** Playwright's `test` on a fresh install. An uncaught error in the app fails the test. */
+export const test = baseTest.extend({
+  context: async ({ context }, runTest) => {
+    const uncaughtErrors: string[] = [];
+    context.on("weberror", (webError) => uncaughtErrors.push(webError.error().stack ?? ""));
+    await prepareDevice(context);
+    await runTest(context);
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };
+
+/** Screens below the top one stay in the document, so a text locator must ignore hidden matches. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("button", { name, exact: true }).tap();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole("tab", { name }).tap();
+}
+
+type Point = { x: number; y: number };
+const TOUCH_STEP_COUNT = 12;
+
+/** Drags one finger by `offset` from the centre of `locator`, after holding it still for `holdMs`. */
+export async function dragWithTouch(locator: Locator, offset: Point, holdMs = 0): Promise<void> {
+  const page = locator.page();
+  const box = (await locator.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (progress: number) => [
+    { x: box.x + box.width / 2 + offset.x * progress, y: box.y + box.height / 2 + offset.y * progress },
+  ];
+
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: getTouchPoints(0) });
+  await page.waitForTimeout(holdMs);
+  for (let step = 1; step <= TOUCH_STEP_COUNT; step++) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchMove",
+      touchPoints: getTouchPoints(step / TOUCH_STEP_COUNT),
+    });
+    await page.waitForTimeout(20);
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/ui/screen/screen";
+import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
+import { Column, TabletColumns } from "@/components/ui/stack";
+
+import { AppearanceSection, UnitsSection } from "./preference-sections";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen variant="large" title={t("common.tabs.settings")}>
+      <ScreenScrollView>
+        <TabletColumns>
+          <Column gap="lg">
+            {/* Account and sync, then reminders. */}
+            <UnitsSection />
+          </Column>
+          <Column gap="lg">
+            <AppearanceSection />
+            {/* Data, then About. */}
+          </Column>
+        </TabletColumns>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { GuideCacheProvider } from "@/components/guides/guide-cache-provider";
+import { useSetting } from "@/hooks/settings/use-setting";
+import { useColors, useColorScheme } from "@/hooks/ui/use-theme";
+import { ToastProvider } from "@/hooks/ui/use-toast";
+import { useServices } from "@/services/services";
+
+export function AppProviders({ children }: PropsWithChildren): ReactElement {
+  const { system } = useServices();
+  const appearance = useSetting("appearance");
+  const isDark = useColorScheme() === "dark";
+  const { background, border, primary, text } = useColors();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  useEffect(() => system.setColorScheme(appearance), [system, appearance]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      <KeyboardProvider>
+        <ThemeProvider
+          value={{
+            ...baseTheme,
+            colors: { ...baseTheme.colors, background, card: background, border, primary, text },
+          }}
+        >
+          <StatusBar style={isDark ? "light" : "dark"} />
+          <GuideCacheProvider>
+            <ToastProvider>{children}</ToastProvider>
+          </GuideCacheProvider>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

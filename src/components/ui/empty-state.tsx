@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { HabitatScene, type Scene } from "@/components/illustrations/habitat-scene";
+import { RADIUS, SPACING } from "@/constants/theme";
+
+import { Button, type ButtonProps } from "./button";
+import { Column } from "./stack";
+import { Text } from "./text";
+
+const MAX_ILLUSTRATION_SIZE = 208;
+
+type EmptyStateProps = {
+  scene: Scene;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
+};
+
+/** The layout of every empty, error, offline, denied and not-found state. */
+export function EmptyState({
+  scene,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  const size = Math.min(MAX_ILLUSTRATION_SIZE, useWindowDimensions().height * 0.22);
+  return (
+    <Column gap="xl" style={styles.container}>
+      <View style={[styles.illustration, { width: size, height: size }]}>
+        <HabitatScene {...scene} />
+      </View>
+      <Column gap="sm">
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {message}
+        </Text>
+      </Column>
+      <Column gap="sm">
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="text" {...secondaryAction} />}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: "center",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 360,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
+  illustration: { alignSelf: "center", borderRadius: RADIUS.pill, overflow: "hidden" },
+});

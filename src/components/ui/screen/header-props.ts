@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+
+import type { SearchFieldProps } from "../search-field";
+
+export type HeaderProps = {
+  title: string;
+  /** "large" is a tab's root, "hero" floats over an image, and "sheet" has Cancel in place of Back. */
+  variant: "large" | "standard" | "hero" | "sheet";
+  /** For "hero": the image has scrolled away, so the header shows its background and title. */
+  isCollapsed?: boolean;
+  actions?: ReactNode;
+  search?: SearchFieldProps;
+};

@@ -1,0 +1,31 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/ui/use-layout";
+import { useColors } from "@/hooks/ui/use-theme";
+
+/** A full-width image area that fades into the page, first in the content of a "hero" screen. */
+export function Hero({ children }: PropsWithChildren): ReactElement {
+  const { background } = useColors();
+  const { horizontalMargin } = useLayout();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const height = insets.top + Math.min(window.width * 0.78, window.height * 0.42);
+  return (
+    <View style={{ height, marginHorizontal: -horizontalMargin, marginBottom: -SPACING.lg }}>
+      {children}
+      <LinearGradient
+        colors={[`${background}00`, `${background}B3`, background]}
+        locations={[0, 0.6, 1]}
+        style={styles.fade}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: { position: "absolute", left: 0, right: 0, bottom: -1, height: "26%", pointerEvents: "none" },
+});

@@ -1,0 +1,89 @@
+import { useIsFocused } from "expo-router";
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { FORM_MAX_WIDTH, SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/ui/use-layout";
+import { createStylesHook } from "@/hooks/ui/use-theme";
+
+import { AppBar } from "./app-bar";
+import type { HeaderProps } from "./header-props";
+import { NavigationBar } from "./navigation-bar";
+import { ScreenScrollContext, type ScreenScrollProps } from "./screen-context";
+import { ToastBar } from "./toast-bar";
+
+const HERO_COLLAPSE_OFFSET = 180;
+const Header = Platform.OS === "ios" ? NavigationBar : AppBar;
+
+type ScreenProps = PropsWithChildren<{
+  title: string;
+  variant?: HeaderProps["variant"];
+  actions?: HeaderProps["actions"];
+  search?: HeaderProps["search"];
+  /** Floats above the tab bar; the scroll view leaves room for it. */
+  footer?: ReactNode;
+  maxContentWidth?: number;
+}>;
+
+/** A header, a footer and the toast around one `ScreenScrollView` or `ScreenList`. */
+export function Screen({
+  variant = "standard",
+  footer,
+  maxContentWidth,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const { horizontalMargin } = useLayout(maxContentWidth);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const isHero = variant === "hero";
+  // Android's tab bar takes the bottom inset for the screens inside it; on iOS they extend under the bar.
+  const bottomInset = Platform.OS === "ios" || variant === "sheet" ? insets.bottom : 0;
+  const adjustsInsets = Platform.OS === "ios" && !isHero;
+  const scrollProps: ScreenScrollProps = {
+    contentInsetAdjustmentBehavior: adjustsInsets ? "automatic" : "never",
+    contentContainerStyle: {
+      paddingHorizontal: horizontalMargin,
+      paddingTop: isHero ? 0 : SPACING.xs,
+      paddingBottom: SPACING.xxl + (footer ? footerHeight : 0) + (adjustsInsets ? 0 : bottomInset),
+    },
+    keyboardShouldPersistTaps: "handled",
+    keyboardDismissMode: Platform.select({ ios: "interactive", android: "on-drag" }),
+    scrollEventThrottle: 32,
+    onScroll: isHero
+      ? (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > HERO_COLLAPSE_OFFSET)
+      : undefined,
+  };
+
+  return (
+    <View style={styles.screen}>
+      <Header {...header} variant={variant} isCollapsed={isCollapsed} />
+      <ScreenScrollContext value={scrollProps}>{children}</ScreenScrollContext>
+      <View style={[styles.overlay, { bottom: bottomInset + SPACING.md }]}>
+        {isFocused && <ToastBar />}
+        {footer ? (
+          <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  overlay: {
+    position: "absolute",
+    left: SPACING.lg,
+    right: SPACING.lg,
+    gap: SPACING.sm,
+    pointerEvents: "box-none",
+  },
+  footer: { alignSelf: "center", width: "100%", maxWidth: FORM_MAX_WIDTH },
+}));

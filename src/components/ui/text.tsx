@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { MAX_FONT_SCALE, TEXT_STYLES, type ColorToken, type TextVariant } from "@/constants/theme";
+import { useColors } from "@/hooks/ui/use-theme";
+
+const SECONDARY_VARIANTS: TextVariant[] = ["caption", "label"];
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorToken;
+  isItalic?: boolean;
+  isCentered?: boolean;
+};
+
+export function Text({
+  variant = "body",
+  color,
+  isItalic,
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const defaultColor = SECONDARY_VARIANTS.includes(variant) ? "textSecondary" : "text";
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color ?? defaultColor] },
+        isItalic && { fontStyle: "italic" },
+        isCentered && { textAlign: "center" },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { createApiClient } from "@/api/client";
+import { NativeDateTimeInput } from "@/components/ui/native/native-date-time-input";
+import { NativeMenu } from "@/components/ui/native/native-menu";
+import { NativeTabNavigator } from "@/components/ui/native/native-tab-navigator";
+import { deviceDialogs } from "@/services/dialogs";
+import type { Services } from "@/services/services";
+import { deviceSystem } from "@/services/system";
+
+/** Returns the services of a phone or tablet that uses the server at `apiUrl`. */
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiClient: createApiClient(apiUrl),
+    DateTimeInput: NativeDateTimeInput,
+    dialogs: deviceDialogs,
+    Menu: NativeMenu,
+    system: deviceSystem,
+    TabNavigator: NativeTabNavigator,
+  };
+}

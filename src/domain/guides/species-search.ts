@@ -1,0 +1,50 @@
+import type { SpeciesSummary } from "@/api/generated-types";
+
+import { normalizeSearchText } from "../search-text";
+
+type SearchEntry = {
+  species: SpeciesSummary;
+  /** Normalized names with a space on each side, so that word boundaries are plain substrings. */
+  names: string[];
+  compactNames: string;
+};
+
+export type SpeciesSearchIndex = SearchEntry[];
+
+/** Lower is better. */
+const MATCH_RANKS = { wholeName: 0, wholeWords: 1, wordStart: 2, allWords: 3, substring: 4 };
+
+/** Returns the index of `summaries`, ordered with the most kept species first. */
+export function createSpeciesSearchIndex(summaries: readonly SpeciesSummary[]): SpeciesSearchIndex {
+  return summaries
+    .map((species) => {
+      const names = [species.commonName, species.scientificName, ...species.aliases].map(
+        (name) => ` ${normalizeSearchText(name)} `,
+      );
+      return { species, names, compactNames: names.join("|").replaceAll(" ", "") };
+    })
+    .sort((first, second) => first.species.keepingRank - second.species.keepingRank);
+}
+
+function rankMatch({ names }: SearchEntry, phrase: string, words: string[]): number {
+  if (names.includes(` ${phrase} `)) return MATCH_RANKS.wholeName;
+  if (names.some((name) => name.includes(` ${phrase} `))) return MATCH_RANKS.wholeWords;
+  if (names.some((name) => name.includes(` ${phrase}`))) return MATCH_RANKS.wordStart;
+  if (names.some((name) => words.every((word) => name.includes(` ${word}`)))) return MATCH_RANKS.allWords;
+  return MATCH_RANKS.substring;
+}
+
+/**
+ * Returns the species whose names contain every word of `query`: best match first, then most kept.
+ * Spaces inside a name are ignored, so "treefrog" finds "Tree Frog". An empty query returns all species.
+ */
+export function searchSpecies(index: SpeciesSearchIndex, query: string): SpeciesSummary[] {
+  const phrase = normalizeSearchText(query);
+  if (phrase === "") return index.map((entry) => entry.species);
+  const words = phrase.split(" ");
+  return index
+    .filter((entry) => words.every((word) => entry.compactNames.includes(word)))
+    .map((entry) => ({ species: entry.species, rank: rankMatch(entry, phrase, words) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map((match) => match.species);
+}

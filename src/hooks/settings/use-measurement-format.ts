@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+
+import { convertFromCelsius, convertFromCentimetres, convertMinimumFromCentimetres } from "@/domain/units";
+import { formatNumber } from "@/utils/format-number";
+
+import { useUnits } from "./use-units";
+
+type Size = readonly [lengthCm: number, widthCm: number, heightCm: number];
+
+export type MeasurementFormat = {
+  formatTemperature: (celsius: number, maximumFractionDigits?: number) => string;
+  formatTemperatureRange: (minimumCelsius: number, maximumCelsius: number) => string;
+  formatLength: (centimetres: number) => string;
+  formatSize: (size: Size) => string;
+  /** Rounds up, so that an enclosure of the displayed size meets the minimum. */
+  formatMinimumSize: (size: Size) => string;
+};
+
+/** Returns formatters for stored °C and cm values in the keeper's units. */
+export function useMeasurementFormat(): MeasurementFormat {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const temperatureSymbol = t(`common.units.${units.temperature}`);
+  const lengthSymbol = t(`common.units.${units.length}`);
+
+  const formatDegrees = (celsius: number, digitCount = 0): string =>
+    formatNumber(convertFromCelsius(celsius, units.temperature), digitCount);
+  const formatLengths = (lengths: number[]): string =>
+    `${lengths.map((length) => formatNumber(length, 1)).join("×")} ${lengthSymbol}`;
+
+  return {
+    formatTemperature: (celsius, digitCount) => `${formatDegrees(celsius, digitCount)} ${temperatureSymbol}`,
+    formatTemperatureRange: (minimum, maximum) =>
+      `${formatDegrees(minimum)}–${formatDegrees(maximum)} ${temperatureSymbol}`,
+    formatLength: (centimetres) => formatLengths([convertFromCentimetres(centimetres, units.length)]),
+    formatSize: (size) => formatLengths(size.map((side) => convertFromCentimetres(side, units.length))),
+    formatMinimumSize: (size) =>
+      formatLengths(size.map((side) => convertMinimumFromCentimetres(side, units.length))),
+  };
+}

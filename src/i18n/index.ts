@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import "intl-pluralrules";
+import i18next, { type ParseKeys } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import { en } from "./locales/en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export type TranslationKey = ParseKeys;
+
+export const i18n = i18next.createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "en",
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders strings as text; the print templates escape their own values.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,21 @@
+import type { AxiosInstance } from "axios";
+import { createContext, use } from "react";
+
+import type { DialogService } from "./dialogs";
+import type { NativeControls } from "./native-controls";
+import type { SystemService } from "./system";
+
+/** The device boundaries that an entry point hands to the app. */
+export type Services = NativeControls & {
+  apiClient: AxiosInstance;
+  dialogs: DialogService;
+  system: SystemService;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error("useServices requires a ServicesContext provider.");
+  return services;
+}
