@@ -17,8 +17,8 @@ export function PreviewDateTimeInput({
 
   function handleChange(text: string): void {
     if (text === "") return;
-    const { date, time } = { ...parts, [mode]: text };
-    onChange(new Date(`${date}T${time}`));
+    const nextParts = { ...parts, [mode]: text };
+    onChange(new Date(`${nextParts.date}T${nextParts.time}`));
   }
 
   return (

@@ -18,7 +18,7 @@ export function PreviewTabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 16, marginTop: 2 },
+        tabBarLabelStyle: { fontFamily: "System", fontSize: 11, lineHeight: 16, marginTop: 2 },
         tabBarStyle: { height: 66, paddingTop: 4, backgroundColor: colors.surface },
       }}
     >

@@ -1,4 +1,10 @@
-import { StyleSheet, useColorScheme as useSystemColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useColorScheme as useSystemColorScheme,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from "react-native";
 
 import { COLORS, type Colors, type ColorScheme } from "@/constants/theme";
 import { useSetting } from "@/hooks/settings/use-setting";
