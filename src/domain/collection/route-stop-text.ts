@@ -1,0 +1,24 @@
+import { normalizeSearchText } from "../search-text";
+import type { RouteStop } from "./layout";
+
+export const TEXT_SEPARATOR = " · ";
+
+/** Joins the non-empty `parts` into one line. */
+export function joinTextParts(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(TEXT_SEPARATOR);
+}
+
+/** Returns "Rack A · A2" for an enclosure in a rack, and otherwise the enclosure's name. */
+export function formatStopName({ rack, enclosure }: RouteStop): string {
+  return joinTextParts([rack?.name, enclosure.name]);
+}
+
+/** Returns the stops whose room, rack, enclosure and animal names together contain every word of `query`. */
+export function filterRouteStops(stops: readonly RouteStop[], query: string): RouteStop[] {
+  const words = normalizeSearchText(query).split(" ");
+  return stops.filter(({ room, rack, enclosure }) => {
+    const names = [room, rack, enclosure, ...enclosure.animals].map((record) => record?.name);
+    const text = normalizeSearchText(names.join(" "));
+    return words.every((word) => text.includes(word));
+  });
+}

@@ -1,0 +1,7 @@
+import type { Layout } from "@/domain/collection/layout";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { LAYOUT_TYPES, readLayout } from "@/state/collection/layout-queries";
+
+export function useCollectionLayout(): Layout {
+  return useCollectionQuery(LAYOUT_TYPES, readLayout);
+}
