@@ -3,6 +3,7 @@ import { NativeDateTimeInput } from "@/components/ui/native/native-date-time-inp
 import { NativeMenu } from "@/components/ui/native/native-menu";
 import { NativeTabNavigator } from "@/components/ui/native/native-tab-navigator";
 import { deviceDialogs } from "@/services/dialogs";
+import { deviceFiles } from "@/services/files";
 import type { Services } from "@/services/services";
 import { deviceSystem } from "@/services/system";
 
@@ -12,6 +13,7 @@ export function createDeviceServices(apiUrl: string): Services {
     apiClient: createApiClient(apiUrl),
     DateTimeInput: NativeDateTimeInput,
     dialogs: deviceDialogs,
+    files: deviceFiles,
     Menu: NativeMenu,
     system: deviceSystem,
     TabNavigator: NativeTabNavigator,

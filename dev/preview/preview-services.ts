@@ -3,6 +3,7 @@ import type { Services } from "@/services/services";
 
 import { PreviewDateTimeInput } from "./preview-date-time-input";
 import { previewDialogs } from "./preview-dialogs";
+import { previewFiles } from "./preview-files";
 import { PreviewMenu } from "./preview-menu";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
@@ -10,6 +11,7 @@ import { PreviewTabNavigator } from "./preview-tab-navigator";
 export const previewServices: Partial<Services> = {
   DateTimeInput: PreviewDateTimeInput,
   dialogs: previewDialogs,
+  files: previewFiles,
   Menu: PreviewMenu,
   system: {
     ...deviceSystem,

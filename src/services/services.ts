@@ -2,6 +2,7 @@ import type { AxiosInstance } from "axios";
 import { createContext, use } from "react";
 
 import type { DialogService } from "./dialogs";
+import type { FileService } from "./files";
 import type { NativeControls } from "./native-controls";
 import type { SystemService } from "./system";
 
@@ -9,6 +10,7 @@ import type { SystemService } from "./system";
 export type Services = NativeControls & {
   apiClient: AxiosInstance;
   dialogs: DialogService;
+  files: FileService;
   system: SystemService;
 };
 
