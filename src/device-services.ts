@@ -4,6 +4,7 @@ import { NativeMenu } from "@/components/ui/native/native-menu";
 import { NativeTabNavigator } from "@/components/ui/native/native-tab-navigator";
 import { deviceDialogs } from "@/services/dialogs";
 import { deviceFiles } from "@/services/files";
+import { createDevicePhotoStorage } from "@/services/photo-storage";
 import type { Services } from "@/services/services";
 import { deviceSystem } from "@/services/system";
 
@@ -15,6 +16,7 @@ export function createDeviceServices(apiUrl: string): Services {
     dialogs: deviceDialogs,
     files: deviceFiles,
     Menu: NativeMenu,
+    photoStorage: createDevicePhotoStorage(),
     system: deviceSystem,
     TabNavigator: NativeTabNavigator,
   };

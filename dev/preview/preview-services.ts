@@ -5,6 +5,7 @@ import { PreviewDateTimeInput } from "./preview-date-time-input";
 import { previewDialogs } from "./preview-dialogs";
 import { previewFiles } from "./preview-files";
 import { PreviewMenu } from "./preview-menu";
+import { createPreviewPhotoStorage } from "./preview-photo-storage";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
 /** Browser stand-ins for the device services that have no web implementation. */
@@ -13,6 +14,7 @@ export const previewServices: Partial<Services> = {
   dialogs: previewDialogs,
   files: previewFiles,
   Menu: PreviewMenu,
+  photoStorage: createPreviewPhotoStorage(),
   system: {
     ...deviceSystem,
     openAppSettings: async () => {

@@ -13,6 +13,7 @@ import { createTestStore } from "../database/create-test-store";
 import { PreviewMenu } from "../preview/preview-menu";
 import { createFakeApiClient, type FakeRoutes } from "./fake-api";
 import { createGuideRoutes } from "./guide-fixtures";
+import { createMemoryPhotoStorage } from "./memory-photo-storage";
 import { createTestDialogs, TestDateTimeInput, type TestDialogs } from "./test-controls";
 
 const METRIC_UNITS = { temperatureUnit: "celsius", lengthUnit: "cm", weightUnit: "g" };
@@ -39,6 +40,7 @@ export async function renderApp(
     DateTimeInput: TestDateTimeInput,
     dialogs,
     Menu: PreviewMenu,
+    photoStorage: createMemoryPhotoStorage(),
     ...services,
   };
   await renderRouter("src/app", {

@@ -4,6 +4,7 @@ import { createContext, use } from "react";
 import type { DialogService } from "./dialogs";
 import type { FileService } from "./files";
 import type { NativeControls } from "./native-controls";
+import type { PhotoStorage } from "./photo-storage";
 import type { SystemService } from "./system";
 
 /** The device boundaries that an entry point hands to the app. */
@@ -11,6 +12,7 @@ export type Services = NativeControls & {
   apiClient: AxiosInstance;
   dialogs: DialogService;
   files: FileService;
+  photoStorage: PhotoStorage;
   system: SystemService;
 };
 

@@ -1,22 +1,27 @@
 import { useTranslation } from "react-i18next";
 
+import { getDisplayWeight } from "@/domain/care/weights";
 import { convertFromCelsius, convertFromCentimetres, convertMinimumFromCentimetres } from "@/domain/units";
 import { formatNumber } from "@/utils/format-number";
 
 import { useUnits } from "./use-units";
+
+/** `getDisplayWeight` has rounded already; this only keeps its digits. */
+export const WEIGHT_FRACTION_DIGITS = 6;
 
 type Size = readonly [lengthCm: number, widthCm: number, heightCm: number];
 
 export type MeasurementFormat = {
   formatTemperature: (celsius: number, maximumFractionDigits?: number) => string;
   formatTemperatureRange: (minimumCelsius: number, maximumCelsius: number) => string;
+  formatWeight: (grams: number) => string;
   formatLength: (centimetres: number) => string;
   formatSize: (size: Size) => string;
   /** Rounds up, so that an enclosure of the displayed size meets the minimum. */
   formatMinimumSize: (size: Size) => string;
 };
 
-/** Returns formatters for stored °C and cm values in the keeper's units. */
+/** Returns formatters for stored °C, cm and g values in the keeper's units. */
 export function useMeasurementFormat(): MeasurementFormat {
   const { t } = useTranslation();
   const units = useUnits();
@@ -32,6 +37,8 @@ export function useMeasurementFormat(): MeasurementFormat {
     formatTemperature: (celsius, digitCount) => `${formatDegrees(celsius, digitCount)} ${temperatureSymbol}`,
     formatTemperatureRange: (minimum, maximum) =>
       `${formatDegrees(minimum)}–${formatDegrees(maximum)} ${temperatureSymbol}`,
+    formatWeight: (grams) =>
+      `${formatNumber(getDisplayWeight(grams, units.weight), WEIGHT_FRACTION_DIGITS)} ${t(`common.units.${units.weight}`)}`,
     formatLength: (centimetres) => formatLengths([convertFromCentimetres(centimetres, units.length)]),
     formatSize: (size) => formatLengths(size.map((side) => convertFromCentimetres(side, units.length))),
     formatMinimumSize: (size) =>

@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+
+import { SpeciesThumbnail } from "@/components/guides/species-image";
+import type { Animal } from "@/domain/records";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { usePhotoUri } from "@/hooks/photos/use-photo-uri";
+
+type AnimalAvatarProps = { animal: Pick<Animal, "speciesId" | "photoId">; size?: number; isRound?: boolean };
+
+/** The animal's own photo, or else its species' photo or illustration. */
+export function AnimalAvatar({ animal, size = 44, isRound = true }: AnimalAvatarProps): ReactElement {
+  const species = useSpeciesSummary(animal.speciesId);
+  const photoUri = usePhotoUri(animal.photoId);
+  return (
+    <SpeciesThumbnail species={species} photoUrl={photoUri ?? undefined} size={size} isRound={isRound} />
+  );
+}

@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Card, CardSegment } from "@/components/ui/card";
+import { ScreenList } from "@/components/ui/screen/screen-list";
+import { SectionHeader } from "@/components/ui/section";
+import { Column } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { SPACING } from "@/constants/theme";
+import { useToday } from "@/hooks/collection-data/use-today";
+import { useTimeline, type TimelineOwnerType } from "@/hooks/timeline/use-timeline";
+
+import { TimelineRow } from "./timeline-row";
+
+type TimelineListProps = PropsWithChildren<{
+  ownerType: TimelineOwnerType;
+  ownerId: string;
+  /** A control beside the timeline's heading. */
+  headerAction?: ReactNode;
+}>;
+
+/** A screen's scroll view: `children`, and below them the virtualized, paged timeline. */
+export function TimelineList({
+  ownerType,
+  ownerId,
+  headerAction,
+  children,
+}: TimelineListProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { events, loadNextPage } = useTimeline(ownerType, ownerId);
+  return (
+    <ScreenList
+      data={events}
+      keyExtractor={(event) => event.id}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        <Column gap="lg" style={styles.header}>
+          {children}
+          <SectionHeader title={t("animals.timeline.title")} trailing={headerAction} />
+        </Column>
+      }
+      ListEmptyComponent={
+        <Card>
+          <Text color="textSecondary">{t(`animals.timeline.empty.${ownerType}`)}</Text>
+        </Card>
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === events.length - 1}>
+          <TimelineRow event={item} today={today} showsAnimalName={ownerType === "enclosure"} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
