@@ -174,3 +174,14 @@ export const syncState = sqliteTable("sync_state", {
   accountId: text("account_id"),
   lastSyncedAt: text("last_synced_at"),
 });
+
+/** The validated records of a restore that are not applied yet, as one JSON array per row. */
+export const restoreBatches = sqliteTable("restore_batches", {
+  id: integer("id").primaryKey(),
+  records: text("records").notNull(),
+});
+
+/** Has one row from the moment that `restore_batches` is complete until all of it is applied. */
+export const restoreCommit = sqliteTable("restore_commit", {
+  revivesDeleted: integer("revives_deleted", { mode: "boolean" }).notNull(),
+});

@@ -95,6 +95,15 @@ CREATE TABLE `racks` (
 );
 --> statement-breakpoint
 CREATE INDEX `racks_dirty` ON `racks` (`is_dirty`);--> statement-breakpoint
+CREATE TABLE `restore_batches` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`records` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `restore_commit` (
+	`revives_deleted` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `rooms` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
