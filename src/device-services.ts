@@ -5,6 +5,7 @@ import { NativeTabNavigator } from "@/components/ui/native/native-tab-navigator"
 import { deviceDialogs } from "@/services/dialogs";
 import { deviceFiles } from "@/services/files";
 import { createDevicePhotoStorage } from "@/services/photo-storage";
+import { devicePhotos } from "@/services/photos";
 import type { Services } from "@/services/services";
 import { deviceSystem } from "@/services/system";
 
@@ -17,6 +18,7 @@ export function createDeviceServices(apiUrl: string): Services {
     files: deviceFiles,
     Menu: NativeMenu,
     photoStorage: createDevicePhotoStorage(),
+    photos: devicePhotos,
     system: deviceSystem,
     TabNavigator: NativeTabNavigator,
   };

@@ -1,3 +1,4 @@
+import { devicePhotos } from "@/services/photos";
 import { deviceSystem } from "@/services/system";
 import type { Services } from "@/services/services";
 
@@ -15,6 +16,7 @@ export const previewServices: Partial<Services> = {
   files: previewFiles,
   Menu: PreviewMenu,
   photoStorage: createPreviewPhotoStorage(),
+  photos: { ...devicePhotos, createFormDataFile: async (jpegUri) => (await fetch(jpegUri)).blob() },
   system: {
     ...deviceSystem,
     openAppSettings: async () => {

@@ -15,6 +15,7 @@ import { createFakeApiClient, type FakeRoutes } from "./fake-api";
 import { createGuideRoutes } from "./guide-fixtures";
 import { createMemoryPhotoStorage } from "./memory-photo-storage";
 import { createTestDialogs, TestDateTimeInput, type TestDialogs } from "./test-controls";
+import { createTestPhotos } from "./test-photos";
 
 const METRIC_UNITS = { temperatureUnit: "celsius", lengthUnit: "cm", weightUnit: "g" };
 
@@ -41,6 +42,7 @@ export async function renderApp(
     dialogs,
     Menu: PreviewMenu,
     photoStorage: createMemoryPhotoStorage(),
+    photos: createTestPhotos(),
     ...services,
   };
   await renderRouter("src/app", {

@@ -5,6 +5,7 @@ import type { DialogService } from "./dialogs";
 import type { FileService } from "./files";
 import type { NativeControls } from "./native-controls";
 import type { PhotoStorage } from "./photo-storage";
+import type { PhotoService } from "./photos";
 import type { SystemService } from "./system";
 
 /** The device boundaries that an entry point hands to the app. */
@@ -13,6 +14,7 @@ export type Services = NativeControls & {
   dialogs: DialogService;
   files: FileService;
   photoStorage: PhotoStorage;
+  photos: PhotoService;
   system: SystemService;
 };
 
