@@ -1,7 +1,7 @@
 import { filterAnimals } from "@/domain/collection/animal-search";
 
-import { createTestEnclosure } from "../../../../dev/database/create-test-enclosure";
-import { createTestStore } from "../../../../dev/database/create-test-store";
+import { createTestEnclosure } from "@dev/database/create-test-enclosure";
+import { createTestStore } from "@dev/database/create-test-store";
 import { logAnimalEvent } from "../../care/animal-care";
 import { createSchedule } from "../../care/schedules";
 import { readLayout } from "../../collection/layout-queries";

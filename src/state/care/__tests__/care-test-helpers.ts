@@ -2,11 +2,8 @@ import { toCalendarDate } from "@/domain/calendar-date";
 import { countOverdueDays } from "@/domain/care/due-dates";
 import { listDueTasks } from "@/domain/care/tasks";
 
-import {
-  createTestEnclosure,
-  type TestEnclosureOptions,
-} from "../../../../dev/database/create-test-enclosure";
-import { createTestStore } from "../../../../dev/database/create-test-store";
+import { createTestEnclosure, type TestEnclosureOptions } from "@dev/database/create-test-enclosure";
+import { createTestStore } from "@dev/database/create-test-store";
 import { getRow } from "../../database/record-rows";
 import { getToday } from "../../database/store-clock";
 import { readEnclosureTimeline } from "../event-queries";

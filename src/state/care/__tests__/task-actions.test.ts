@@ -1,5 +1,5 @@
-import { createTestEnclosure } from "../../../../dev/database/create-test-enclosure";
-import { createTestStore } from "../../../../dev/database/create-test-store";
+import { createTestEnclosure } from "@dev/database/create-test-enclosure";
+import { createTestStore } from "@dev/database/create-test-store";
 import { findAnimalDetail } from "../../animals/animal-queries";
 import { getRow, selectRows, upsertRows } from "../../database/record-rows";
 import { RECORD_TYPES } from "../../database/record-tables";

@@ -1,7 +1,7 @@
 import { listRouteStops } from "@/domain/collection/layout";
 
-import { createTestEnclosure } from "../../../../dev/database/create-test-enclosure";
-import { createTestStore } from "../../../../dev/database/create-test-store";
+import { createTestEnclosure } from "@dev/database/create-test-enclosure";
+import { createTestStore } from "@dev/database/create-test-store";
 import { createAnimal } from "../../animals/animal-writes";
 import { createSchedule, createSchedules, listSchedules } from "../../care/schedules";
 import { readTasks } from "../../care/task-queries";

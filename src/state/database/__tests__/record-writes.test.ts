@@ -1,4 +1,4 @@
-import { createTestStore } from "../../../../dev/database/create-test-store";
+import { createTestStore } from "@dev/database/create-test-store";
 import { findRecord, findRow, selectRows, upsertRows } from "../record-rows";
 import {
   deleteRecord,
