@@ -7,8 +7,8 @@ import { Platform } from "react-native";
 import { App } from "@/app-root";
 import { createDeviceServices } from "@/device-services";
 import { observeConnectivity } from "@/services/connectivity";
-import { openCollectionDatabase } from "@/state/database/open-collection-database";
 
+import { openStoreWithConsole } from "./development-console";
 import { previewServices } from "./preview/preview-services";
 
 const isPreview = Platform.OS === "web";
@@ -25,4 +25,4 @@ const apiUrl = getApiUrl();
 const services = { ...createDeviceServices(apiUrl), ...(isPreview && previewServices) };
 observeConnectivity(apiUrl);
 
-registerRootComponent(() => <App services={services} openStore={openCollectionDatabase} />);
+registerRootComponent(() => <App services={services} openStore={openStoreWithConsole} />);
