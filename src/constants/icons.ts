@@ -57,6 +57,7 @@ export const ICONS = {
   reminder: { sf: "bell", md: "notifications" },
   remove: { sf: "minus", md: "remove" },
   reorder: { sf: "arrow.up.arrow.down", md: "swap_vert" },
+  resume: { sf: "play.circle", md: "play_circle" },
   room: { sf: "door.left.hand.open", md: "meeting_room" },
   scan: { sf: "qrcode.viewfinder", md: "qr_code_scanner" },
   search: { sf: "magnifyingglass", md: "search" },

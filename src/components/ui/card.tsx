@@ -9,13 +9,27 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
   return <View style={[styles.surface, styles.padded, style]} {...props} />;
 }
 
-type CardSegmentProps = PropsWithChildren<{ isFirst: boolean; isLast: boolean }>;
+type CardSegmentProps = PropsWithChildren<{ isFirst: boolean; isLast: boolean; hasSeparator?: boolean }>;
 
 /** One row's slice of a card, for virtualized lists that cannot wrap their rows in a `RowGroup`. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+export function CardSegment({
+  isFirst,
+  isLast,
+  hasSeparator = true,
+  children,
+}: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.surface, !isFirst && styles.openTop, !isLast && styles.openBottom]}>{children}</View>
+    <View
+      style={[
+        styles.surface,
+        !isFirst && styles.openTop,
+        !isLast && styles.openBottom,
+        !isLast && !hasSeparator && styles.unseparated,
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -43,6 +57,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   separated: { borderTopWidth: 1, borderColor: colors.border },
+  unseparated: { borderBottomWidth: 0 },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));

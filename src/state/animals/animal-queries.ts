@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, count, eq, ne } from "drizzle-orm";
 
 import type { RouteStop } from "@/domain/collection/layout";
 import type { Animal, CareEvent, RecordType } from "@/domain/records";
@@ -44,6 +44,11 @@ export function listAnimals(store: CollectionStore): Animal[] {
 /** Returns the sold and deceased animals, ordered by name. */
 export function listArchivedAnimals(store: CollectionStore): Animal[] {
   return listAnimals(store).filter((animal) => animal.status !== "active");
+}
+
+export function countArchivedAnimals(store: CollectionStore): number {
+  const isArchived = and(eq(animals.deleted, false), ne(animals.status, "active"));
+  return store.database.select({ count: count() }).from(animals).where(isArchived).get()?.count ?? 0;
 }
 
 /** Returns the distinct guide ids of the active animals. */

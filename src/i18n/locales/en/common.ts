@@ -24,6 +24,7 @@ export const common = {
   setField: "Set {{label}}",
   undo: "Undo",
   saveFailed: "That could not be saved. What you typed is still here, so you can try again.",
+  writeFailed: "That could not be saved, and nothing was changed. Try again.",
   discard: {
     title: "Discard your changes?",
     message: "What you entered has not been saved.",

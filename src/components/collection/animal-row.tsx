@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AnimalAvatar } from "@/components/animals/animal-avatar";
+import { ListRow, type ListRowProps } from "@/components/ui/list-row";
+import { joinTextParts } from "@/domain/collection/route-stop-text";
+import type { Animal } from "@/domain/records";
+
+type AnimalRowProps = Pick<ListRowProps, "control"> & {
+  animal: Animal;
+  /** A further line, such as the animal's location. */
+  detail?: string;
+};
+
+export function AnimalRow({ animal, detail, control }: AnimalRowProps): ReactElement {
+  const lines = [joinTextParts([animal.speciesName, animal.morph]), detail].filter(Boolean);
+  return (
+    <ListRow
+      title={animal.name}
+      subtitle={lines.join("\n")}
+      accessibilityLabel={[animal.name, ...lines].join(", ")}
+      leading={<AnimalAvatar animal={animal} size={48} />}
+      control={control}
+      onPress={() => router.push(`/animals/${animal.id}`)}
+    />
+  );
+}

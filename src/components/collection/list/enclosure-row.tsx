@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { Row } from "@/components/ui/stack";
+import type { CareStatus } from "@/domain/collection/care-status";
+import { getKnownSize } from "@/domain/collection/enclosure-size";
+import type { EnclosureNode } from "@/domain/collection/layout";
+import { joinTextParts } from "@/domain/collection/route-stop-text";
+import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+
+import { EnclosureThumbnail } from "../enclosure-thumbnail";
+import { formatOccupants } from "../occupant-text";
+import { CareMarkers, describeCareStatus } from "./care-markers";
+
+type EnclosureRowProps = { enclosure: EnclosureNode; careStatus: CareStatus | undefined };
+
+export function EnclosureRow({ enclosure, careStatus }: EnclosureRowProps): ReactElement {
+  const { formatSize } = useMeasurementFormat();
+  const size = getKnownSize(enclosure);
+  const subtitle = joinTextParts([formatOccupants(enclosure.animals), size && formatSize(size)]);
+  return (
+    <ListRow
+      title={enclosure.name}
+      subtitle={subtitle}
+      accessibilityLabel={[enclosure.name, subtitle, ...describeCareStatus(careStatus)].join(", ")}
+      leading={<EnclosureThumbnail enclosure={enclosure} />}
+      trailing={
+        <Row gap="xs">
+          <CareMarkers status={careStatus} size={16} maxCount={3} />
+          <Icon name="chevronRight" size={18} color="textSecondary" />
+        </Row>
+      }
+      onPress={() => router.push(`/enclosures/${enclosure.id}`)}
+    />
+  );
+}

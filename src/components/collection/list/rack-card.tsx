@@ -1,0 +1,122 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { CardSegment } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { MenuButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { SPACING } from "@/constants/theme";
+import type { CareStatuses } from "@/domain/collection/care-status";
+import type { RackNode } from "@/domain/collection/layout";
+import type { RackListItem } from "@/domain/collection/list-items";
+import { useContainerMenus } from "@/hooks/collection/use-container-menus";
+
+import { formatOccupants } from "../occupant-text";
+import { Tub, TUB_GAP } from "../tub";
+import { CareMarkers, describeCareStatus } from "./care-markers";
+
+/** A rack whose tubs would be narrower than this scrolls sideways instead. */
+const MIN_TUB_WIDTH = 68;
+const MIN_TUB_WIDTH_FOR_TWO_MARKERS = 88;
+const CARD_INSET = SPACING.md + 1;
+
+function RackHeader({ rack, careStatuses }: { rack: RackNode; careStatuses: CareStatuses }): ReactElement {
+  const { t } = useTranslation();
+  const { listRackActions } = useContainerMenus(careStatuses);
+  const totalCount = rack.enclosures.length;
+  const usedCount = rack.enclosures.filter(({ animals }) => animals.length > 0).length;
+  return (
+    <Row style={styles.header}>
+      <Icon name="rack" color="textSecondary" />
+      <Row isFlexible isSpread wraps style={styles.title}>
+        <Text variant="strong" style={styles.name}>
+          {rack.name}
+        </Text>
+        <Text variant="caption">
+          {totalCount > 0
+            ? t("collection.list.tubsInUse", { usedCount, totalCount })
+            : t("collection.list.emptyRack")}
+        </Text>
+      </Row>
+      <MenuButton
+        accessibilityLabel={t("collection.actionsFor", { name: rack.name })}
+        items={listRackActions(rack)}
+      />
+    </Row>
+  );
+}
+
+type RackCardProps = { item: RackListItem; width: number; careStatuses: CareStatuses };
+
+/** Draws the shelves of `item` as a grid. The items of one rack join into one card. */
+export function RackCard({
+  item: { rack, shelves, isFirst, isLast },
+  width,
+  careStatuses,
+}: RackCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const fittedTubWidth = (width - 2 * CARD_INSET + TUB_GAP) / rack.columnCount - TUB_GAP;
+  const tubWidth = Math.max(fittedTubWidth, MIN_TUB_WIDTH * fontScale);
+
+  const grid = (
+    <View style={[styles.grid, isLast && styles.lastGrid]}>
+      {shelves.map((shelf, shelfIndex) => (
+        <View key={shelfIndex} style={styles.shelf}>
+          {shelf.map(({ id, name, animals }, columnIndex) => (
+            <Touchable
+              key={columnIndex}
+              accessibilityLabel={[
+                rack.name,
+                name,
+                formatOccupants(animals),
+                ...describeCareStatus(careStatuses[id]),
+              ].join(", ")}
+              onPress={() => router.push(`/enclosures/${id}`)}
+              style={{ width: tubWidth }}
+            >
+              <Tub
+                name={name}
+                caption={formatOccupants(animals)}
+                isEmpty={animals.length === 0}
+                markers={
+                  <CareMarkers
+                    status={careStatuses[id]}
+                    size={14}
+                    maxCount={tubWidth >= MIN_TUB_WIDTH_FOR_TWO_MARKERS ? 2 : 1}
+                  />
+                }
+              />
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast} hasSeparator={false}>
+      {isFirst && <RackHeader rack={rack} careStatuses={careStatuses} />}
+      {shelves.length > 0 &&
+        (tubWidth > fittedTubWidth ? (
+          <ScrollView key={rack.id} horizontal>
+            {grid}
+          </ScrollView>
+        ) : (
+          grid
+        ))}
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  title: { rowGap: 0, paddingVertical: SPACING.xs },
+  name: { flexShrink: 1 },
+  grid: { gap: TUB_GAP, paddingHorizontal: SPACING.md, paddingBottom: TUB_GAP },
+  lastGrid: { paddingBottom: SPACING.md },
+  shelf: { flexDirection: "row", gap: TUB_GAP },
+});

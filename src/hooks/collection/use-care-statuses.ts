@@ -1,0 +1,8 @@
+import { getCareStatuses, type CareStatuses } from "@/domain/collection/care-status";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useToday } from "@/hooks/collection-data/use-today";
+import { listSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
+
+export function useCareStatuses(): CareStatuses {
+  return getCareStatuses(useCollectionQuery(SCHEDULE_TYPES, listSchedules), useToday());
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useConfirm } from "@/hooks/ui/use-confirm";
+import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
+import { useServices } from "@/services/services";
+import {
+  deleteContainer,
+  findDeletionBlocker,
+  type ContainerType,
+  type DeletionBlocker,
+} from "@/state/collection/layout-deletion";
+
+type Container = { id: string; name: string };
+type RequestDeletion = (type: ContainerType, container: Container, onDeleted?: () => void) => Promise<void>;
+
+/** Returns a function that deletes an empty container after a confirmation, or explains what it still holds. */
+export function useContainerDeletion(): RequestDeletion {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const store = useCollectionStore();
+  const confirm = useConfirm();
+  const runWrite = useUndoableWrite();
+
+  function explainBlocker(name: string, blocker: DeletionBlocker): void {
+    const [first = "", second] = (["rackCount", "enclosureCount", "animalCount"] as const)
+      .filter((field) => blocker[field] > 0)
+      .map((field) => t(`collection.${field}`, { count: blocker[field] }));
+    const contents = second ? t("collection.deletion.twoContents", { first, second }) : first;
+    void dialogs.showDialog({
+      title: t("collection.deletion.blockedTitle", { name }),
+      message: t("collection.deletion.blocked", { contents }),
+      choices: [],
+      cancelLabel: t("collection.deletion.dismiss"),
+    });
+  }
+
+  return async (type, { id, name }, onDeleted) => {
+    const blocker = findDeletionBlocker(store, type, id);
+    if (blocker) return explainBlocker(name, blocker);
+
+    const isConfirmed = await confirm({
+      title: t("collection.deletion.title", { name }),
+      message: t(`collection.deletion.${type}`),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    runWrite(() => {
+      // A sync can add contents while the dialog is open.
+      const result = deleteContainer(store, type, id);
+      if (result.status === "blocked") {
+        explainBlocker(name, result.blocker);
+        return null;
+      }
+      onDeleted?.();
+      return { message: t("collection.deletion.done", { name }), undo: result.undo };
+    });
+  };
+}
