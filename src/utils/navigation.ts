@@ -5,3 +5,7 @@ export function closeScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
+
+export function openGuide(speciesId: string): void {
+  router.push({ pathname: "/species/[id]", params: { id: speciesId } });
+}

@@ -41,6 +41,16 @@ export const careTopicSchema = z
   .meta({ id: "CareTopic" });
 export const sourceTypeSchema = z.enum(["published", "derived", "estimate"]).meta({ id: "SourceType" });
 
+/** Like `z.record`, but with each key as a named property, so that generated clients know that it exists. */
+function createKeyedSchema<Key extends string, Value extends z.ZodType>(
+  keySchema: { options: Key[] },
+  valueSchema: Value,
+): z.ZodObject<Record<Key, Value>> {
+  return z.object(
+    Object.fromEntries(keySchema.options.map((key) => [key, valueSchema])) as Record<Key, Value>,
+  );
+}
+
 const celsiusSchema = z.number().meta({ description: "°C" });
 const percentSchema = z.number().meta({ description: "% relative humidity" });
 const centimetresSchema = z.number().meta({ description: "cm" });
@@ -120,19 +130,19 @@ export const speciesSchema = speciesSummarySchema
     rangeLat: z.number(),
     rangeLon: z.number(),
     rangeLabel: z.string(),
-    provenance: z.record(careTopicSchema, provenanceSchema),
+    provenance: createKeyedSchema(careTopicSchema, provenanceSchema),
     sources: z.array(sourceSchema),
     furtherReading: z.array(linkSchema).meta({ description: "Pages that support no figure of this guide." }),
   })
   .meta({ id: "Species" });
 
-const sourceTypeCountsSchema = z.record(sourceTypeSchema, z.int()).meta({ id: "SourceTypeCounts" });
+const sourceTypeCountsSchema = createKeyedSchema(sourceTypeSchema, z.int()).meta({ id: "SourceTypeCounts" });
 
 export const speciesStatisticsSchema = z
   .object({
     guideCount: z.int(),
     sourceTypeCounts: sourceTypeCountsSchema.meta({ description: "Over the care topics of all guides." }),
-    sourceTypeCountsByTopic: z.record(careTopicSchema, sourceTypeCountsSchema),
+    sourceTypeCountsByTopic: createKeyedSchema(careTopicSchema, sourceTypeCountsSchema),
   })
   .meta({ id: "SpeciesStatistics" });
 

@@ -1,9 +1,25 @@
-import { QueryClientProvider } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useState, type PropsWithChildren, type ReactElement } from "react";
 
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useGuideCacheReconciliation } from "@/hooks/guides/use-guide-cache-reconciliation";
+import { listKeptSpeciesIds } from "@/state/animals/animal-queries";
+import { createPersistOptions } from "@/state/guides/guide-cache";
 import { createQueryClient } from "@/state/guides/guide-queries";
 
+function GuideCacheReconciler(): null {
+  useGuideCacheReconciliation();
+  return null;
+}
+
 export function GuideCacheProvider({ children }: PropsWithChildren): ReactElement {
+  const store = useCollectionStore();
   const [queryClient] = useState(createQueryClient);
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  const [persistOptions] = useState(() => createPersistOptions(() => listKeptSpeciesIds(store)));
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <GuideCacheReconciler />
+      {children}
+    </PersistQueryClientProvider>
+  );
 }

@@ -1,7 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import { getDisplayWeight } from "@/domain/care/weights";
-import { convertFromCelsius, convertFromCentimetres, convertMinimumFromCentimetres } from "@/domain/units";
+import {
+  convertFromCelsius,
+  convertFromCentimetres,
+  convertMinimumFromCentimetres,
+  type LengthUnit,
+} from "@/domain/units";
 import { formatNumber } from "@/utils/format-number";
 
 import { useUnits } from "./use-units";
@@ -18,7 +23,7 @@ export type MeasurementFormat = {
   formatLength: (centimetres: number) => string;
   formatSize: (size: Size) => string;
   /** Rounds up, so that an enclosure of the displayed size meets the minimum. */
-  formatMinimumSize: (size: Size) => string;
+  formatMinimumSize: (size: Size, unit?: LengthUnit) => string;
 };
 
 /** Returns formatters for stored °C, cm and g values in the keeper's units. */
@@ -26,12 +31,11 @@ export function useMeasurementFormat(): MeasurementFormat {
   const { t } = useTranslation();
   const units = useUnits();
   const temperatureSymbol = t(`common.units.${units.temperature}`);
-  const lengthSymbol = t(`common.units.${units.length}`);
 
   const formatDegrees = (celsius: number, digitCount = 0): string =>
     formatNumber(convertFromCelsius(celsius, units.temperature), digitCount);
-  const formatLengths = (lengths: number[]): string =>
-    `${lengths.map((length) => formatNumber(length, 1)).join("×")} ${lengthSymbol}`;
+  const formatLengths = (lengths: number[], unit = units.length): string =>
+    `${lengths.map((length) => formatNumber(length, 1)).join("×")} ${t(`common.units.${unit}`)}`;
 
   return {
     formatTemperature: (celsius, digitCount) => `${formatDegrees(celsius, digitCount)} ${temperatureSymbol}`,
@@ -41,7 +45,10 @@ export function useMeasurementFormat(): MeasurementFormat {
       `${formatNumber(getDisplayWeight(grams, units.weight), WEIGHT_FRACTION_DIGITS)} ${t(`common.units.${units.weight}`)}`,
     formatLength: (centimetres) => formatLengths([convertFromCentimetres(centimetres, units.length)]),
     formatSize: (size) => formatLengths(size.map((side) => convertFromCentimetres(side, units.length))),
-    formatMinimumSize: (size) =>
-      formatLengths(size.map((side) => convertMinimumFromCentimetres(side, units.length))),
+    formatMinimumSize: (size, unit = units.length) =>
+      formatLengths(
+        size.map((side) => convertMinimumFromCentimetres(side, unit)),
+        unit,
+      ),
   };
 }

@@ -1,1 +1,1 @@
-export { GuidesScreen as default } from "@/components/guides/guides-screen";
+export { GuidesScreen as default } from "@/components/guides/home/guides-screen";

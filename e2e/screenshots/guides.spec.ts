@@ -1,0 +1,86 @@
+import { captureScreen, scrollScreen } from "../support/capture-screen";
+import { API_URL } from "../support/environment";
+import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
+
+test("guides home", async ({ page }) => {
+  await page.goto("/guides");
+  await expect(getVisibleText(page, "Most kept first")).toBeVisible();
+  await captureScreen(page, "guides");
+
+  await page.getByRole("searchbox").fill("day gecko");
+  await captureScreen(page, "guides-search");
+
+  await page.getByRole("searchbox").fill("zebra finch");
+  await captureScreen(page, "guides-no-results");
+});
+
+test("guides loading and failed", async ({ page, context }) => {
+  const failure = Promise.withResolvers<void>();
+  await context.route(`${API_URL}/**`, (route) => failure.promise.then(() => route.abort()));
+  await page.goto("/guides");
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "guides-loading");
+
+  failure.resolve();
+  await expect(getVisibleText(page, "Could not reach Scute")).toBeVisible();
+  await captureScreen(page, "guides-failed");
+});
+
+test("guide", async ({ page, context }) => {
+  await page.goto("/guides");
+  await tapButton(page, /^Ball Python/);
+  await expect(getVisibleText(page, "Sample data, not live weather")).toBeVisible();
+  await captureScreen(page, "guide");
+
+  for (const part of ["care", "text", "sources"]) {
+    await scrollScreen(page, 750);
+    await captureScreen(page, `guide-${part}`);
+  }
+
+  await tapButton(page, "Back");
+  await context.setOffline(true);
+  await tapButton(page, /Bearded Dragon/);
+  await expect(getVisibleText(page, "You are offline")).toBeVisible();
+  await captureScreen(page, "guide-offline");
+});
+
+test("guide with cautions", async ({ page }) => {
+  await page.goto("/species/varanus-salvadorii");
+  await expect(getVisibleText(page, "Basking")).toBeVisible();
+  await captureScreen(page, "guide-cautions");
+});
+
+test("guide not found", async ({ page }) => {
+  await page.goto("/species/draco-imaginarius");
+  await expect(getVisibleText(page, "Guide not found")).toBeVisible();
+  await captureScreen(page, "guide-not-found");
+});
+
+test("about these guides", async ({ page }) => {
+  await page.goto("/about-guides");
+  await expect(getVisibleText(page, /^Across \d+ guides/)).toBeVisible();
+  await captureScreen(page, "about-guides");
+});
+
+test("finder", async ({ page }) => {
+  await page.goto("/finder");
+  await expect(getVisibleText(page, /species fit$/)).toBeVisible();
+  await captureScreen(page, "finder");
+
+  await page.getByRole("radio", { name: "Aquaterrarium" }).tap();
+  await page.getByLabel("Length").fill("20");
+  await captureScreen(page, "finder-empty");
+
+  await page.getByLabel("Length").fill("0");
+  await captureScreen(page, "finder-invalid");
+});
+
+test("taxonomy", async ({ page }) => {
+  await page.goto("/taxonomy");
+  await tapButton(page, /, Reptilia, /);
+  await tapButton(page, /, Squamata, /);
+  await captureScreen(page, "taxonomy-families");
+
+  await tapButton(page, /, Gekkonidae, /);
+  await captureScreen(page, "taxonomy-species");
+});

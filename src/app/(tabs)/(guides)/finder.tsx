@@ -1,0 +1,1 @@
+export { FinderScreen as default } from "@/components/guides/finder/finder-screen";

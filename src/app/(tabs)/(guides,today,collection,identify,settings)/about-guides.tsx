@@ -1,0 +1,1 @@
+export { AboutGuidesScreen as default } from "@/components/guides/about-guides-screen";

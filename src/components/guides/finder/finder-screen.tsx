@@ -1,0 +1,168 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { CardSegment } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { Screen } from "@/components/ui/screen/screen";
+import { ScreenList } from "@/components/ui/screen/screen-list";
+import { SectionHeader } from "@/components/ui/section";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { Column, Row } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { MIN_TOUCH_SIZE, SPACING, TABLET_MIN_WIDTH } from "@/constants/theme";
+import { getMinimumSize, type SpeciesFit } from "@/domain/guides/enclosure-fit";
+import type { LengthUnit } from "@/domain/units";
+import { useFinder, type Finder } from "@/hooks/guides/use-finder";
+import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { useServices } from "@/services/services";
+import { formatNumber } from "@/utils/format-number";
+
+import { GroupChips } from "../group-chips";
+import { SpeciesRow } from "../species-row";
+import { UnavailableGuides } from "../unavailable-guides";
+import { FinderForm } from "./finder-form";
+
+const LENGTH_UNITS = ["cm", "in"] as const;
+const FIT_ORDERS = ["mostRoom", "closestFit"] as const;
+
+type FitItem = SpeciesFit & { isNearMiss: boolean; isFirst: boolean; isLast: boolean };
+
+function createItems(fits: SpeciesFit[], isNearMiss: boolean): FitItem[] {
+  return fits.map((fit, index) => ({
+    ...fit,
+    isNearMiss,
+    isFirst: index === 0,
+    isLast: index === fits.length - 1,
+  }));
+}
+
+export function FinderScreen(): ReactElement {
+  const { t } = useTranslation();
+  const finder = useFinder();
+  const { result, unit, setUnit } = finder;
+  return (
+    <Screen
+      title={t("guides.finder.title")}
+      maxContentWidth={TABLET_MIN_WIDTH}
+      actions={
+        <SegmentedControl
+          accessibilityLabel={t("guides.finder.unit")}
+          options={LENGTH_UNITS.map((value) => ({ value, label: t(`common.units.${value}`) }))}
+          value={unit}
+          onChange={setUnit}
+        />
+      }
+    >
+      <ScreenList
+        data={result ? [...createItems(result.matches, false), ...createItems(result.nearMisses, true)] : []}
+        keyExtractor={(item) => item.species.id}
+        ListHeaderComponent={
+          <Column gap="sm">
+            <FinderForm finder={finder} />
+            <GroupChips value={finder.group} onChange={finder.setGroup} />
+            <ResultSummary finder={finder} />
+          </Column>
+        }
+        renderItem={({ item }) => <FitRow item={item} unit={unit} />}
+      />
+    </Screen>
+  );
+}
+
+function ResultSummary({
+  finder: { status, retry, result, order, setOrder },
+}: {
+  finder: Finder;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { Menu } = useServices();
+
+  if (status === "loading") {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={230} />
+      </Skeleton>
+    );
+  }
+  if (status !== "ready") return <UnavailableGuides subject="catalogue" status={status} retry={retry} />;
+  if (!result) {
+    return (
+      <Text color="textSecondary" isCentered style={styles.prompt}>
+        {t("guides.finder.prompt")}
+      </Text>
+    );
+  }
+  if (result.matches.length === 0) {
+    return (
+      <EmptyState
+        scene={{ habitat: "savanna", silhouette: "tortoise" }}
+        title={t("guides.finder.empty.title")}
+        message={t("guides.finder.empty.message")}
+      />
+    );
+  }
+  return (
+    <SectionHeader
+      title={t("guides.finder.matchCount", { count: result.matches.length })}
+      trailing={
+        <Menu
+          accessibilityLabel={`${t("guides.finder.sortOrder")}: ${t(`guides.finder.orders.${order}`)}`}
+          items={FIT_ORDERS.map((value) => ({
+            label: t(`guides.finder.orders.${value}`),
+            isSelected: value === order,
+            onSelect: () => setOrder(value),
+          }))}
+        >
+          <Row gap="xs" style={styles.sortTrigger}>
+            <Text variant="captionStrong" color="primary">
+              {t(`guides.finder.orders.${order}`)}
+            </Text>
+            <Icon name="chevronDown" size={16} color="primary" />
+          </Row>
+        </Menu>
+      }
+    />
+  );
+}
+
+function FitRow({
+  item: { species, volumeRatio, isNearMiss, isFirst, isLast },
+  unit,
+}: {
+  item: FitItem;
+  unit: LengthUnit;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatMinimumSize } = useMeasurementFormat();
+  const requirement = t("guides.finder.needs", { size: formatMinimumSize(getMinimumSize(species), unit) });
+  const verdict = isNearMiss
+    ? t("guides.finder.tooSmall")
+    : t("guides.finder.room", { ratio: formatNumber(volumeRatio, 1) });
+  return (
+    <>
+      {isNearMiss && isFirst && (
+        <Column style={styles.nearMissHeader}>
+          <SectionHeader title={t("guides.finder.nearMisses")} />
+        </Column>
+      )}
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        <SpeciesRow
+          species={species}
+          subtitle={requirement}
+          accessibilityLabel={`${species.commonName}, ${requirement}, ${verdict}`}
+          trailing={<Badge label={verdict} tone={isNearMiss ? "warning" : "primary"} />}
+        />
+      </CardSegment>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { padding: SPACING.xl },
+  sortTrigger: { minHeight: MIN_TOUCH_SIZE },
+  nearMissHeader: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+});

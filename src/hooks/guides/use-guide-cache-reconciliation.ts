@@ -1,0 +1,39 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useIsOnline } from "@/hooks/ui/use-is-online";
+import { useServices } from "@/services/services";
+import { listKeptSpeciesIds } from "@/state/animals/animal-queries";
+import { reconcileGuideCache } from "@/state/guides/guide-cache";
+import { createStatisticsQuery, createTaxaQuery } from "@/state/guides/guide-queries";
+
+import { useCatalogue } from "./use-catalogue";
+
+/** Keeps the cached guides in step with the catalogue and with the species in the collection. */
+export function useGuideCacheReconciliation(): void {
+  const queryClient = useQueryClient();
+  const store = useCollectionStore();
+  const isOnline = useIsOnline();
+  const { apiClient } = useServices();
+  const { speciesById } = useCatalogue();
+
+  // Fetched with the summaries, so that their screens work offline without a first visit.
+  useQuery(createTaxaQuery(apiClient));
+  useQuery(createStatisticsQuery(apiClient));
+
+  useEffect(() => {
+    if (!isOnline || speciesById.size === 0) return;
+    const reconcile = (): void =>
+      void reconcileGuideCache({
+        queryClient,
+        apiClient,
+        speciesById,
+        keptSpeciesIds: listKeptSpeciesIds(store),
+      });
+    reconcile();
+    return store.subscribe(({ types }) => {
+      if (types.has("animal")) reconcile();
+    });
+  }, [queryClient, apiClient, store, speciesById, isOnline]);
+}

@@ -1,0 +1,42 @@
+import { useDeferredValue, useState } from "react";
+
+import type { SpeciesGroup, SpeciesSummary } from "@/api/generated-types";
+import { searchSpecies } from "@/domain/guides/species-search";
+import { openGuide } from "@/utils/navigation";
+
+import { useCatalogue } from "./use-catalogue";
+import type { RemoteStatus } from "./use-remote-data";
+
+export type SpeciesBrowser = {
+  status: RemoteStatus;
+  retry: () => void;
+  query: string;
+  setQuery: (query: string) => void;
+  group: SpeciesGroup | null;
+  setGroup: (group: SpeciesGroup | null) => void;
+  isSearching: boolean;
+  results: SpeciesSummary[];
+  openResult: (speciesId: string) => void;
+};
+
+export function useSpeciesBrowser(): SpeciesBrowser {
+  const { searchIndex, status, retry } = useCatalogue();
+  const [query, setQuery] = useState("");
+  const [group, setGroup] = useState<SpeciesGroup | null>(null);
+  const deferredQuery = useDeferredValue(query);
+  const results = searchSpecies(searchIndex, deferredQuery).filter(
+    (species) => !group || species.group === group,
+  );
+
+  return {
+    status,
+    retry,
+    query,
+    setQuery,
+    group,
+    setGroup,
+    isSearching: deferredQuery.trim() !== "",
+    results,
+    openResult: openGuide,
+  };
+}
