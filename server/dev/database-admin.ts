@@ -49,7 +49,11 @@ export async function createDatabaseIfAbsent(databaseUrl: string, templateName =
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runOnServer(databaseUrl, async (database) => {
-    const name = sql.identifier(getDatabaseName(databaseUrl));
-    await database.execute(sql`drop database if exists ${name} with (force)`);
+    const name = getDatabaseName(databaseUrl);
+    // WITH (FORCE) fails for a role that is not a superuser whenever autovacuum is connected.
+    await database.execute(
+      sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = ${name} and usename = current_user`,
+    );
+    await database.execute(sql`drop database if exists ${sql.identifier(name)}`);
   });
 }
