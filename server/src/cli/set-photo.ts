@@ -3,9 +3,9 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 import { readAssetDirectory } from "../assets/asset-directory.ts";
 import { setPhoto } from "../assets/set-photo.ts";
-import { photoCreditEntrySchema } from "../content/file-schemas.ts";
 import { CONTENT_DIRECTORY } from "../content/read-content.ts";
 import { OperatorError, runEntryPoint } from "../operator-error.ts";
+import { photoCreditSchema } from "../species/schemas.ts";
 
 const USAGE =
   "Usage: npm run photo:set -- <species id> <image file> " +
@@ -23,7 +23,7 @@ await runEntryPoint(async () => {
   });
   const [speciesId, imageFile] = positionals;
   if (!speciesId || !imageFile) throw new OperatorError(USAGE);
-  const credit = photoCreditEntrySchema.safeParse({
+  const credit = photoCreditSchema.safeParse({
     author: values.author,
     license: values.license,
     licenseUrl: values["license-url"],

@@ -5,10 +5,12 @@ import {
   enclosureTypeSchema,
   habitatSchema,
   lifestyleSchema,
+  photoCreditSchema,
   reproductiveModeSchema,
   speciesGroupSchema,
   speciesIdSchema,
   uvbZoneSchema,
+  webUrlSchema,
 } from "../species/schemas.ts";
 
 export const FIGURE_TOPICS = ["temperature", "humidity", "enclosure", "uvb"] as const;
@@ -17,7 +19,6 @@ export const TEXT_TOPICS = ["diet", "breeding", "health"] as const;
 const textSchema = z.string().trim().min(1);
 const nameSchema = textSchema.max(80);
 const taxonNameSchema = z.string().regex(/^[A-Z][a-z]+$/, "Expected one capitalized Latin word");
-const urlSchema = z.url({ protocol: /^https?$/ });
 const sourceKeySchema = z.string().regex(/^[a-z0-9_]+$/, "Expected a key of sources.yaml");
 const topicTextsSchema = z.partialRecord(z.enum(TEXT_TOPICS), textSchema);
 const celsiusSchema = z.number().min(0).max(70);
@@ -45,7 +46,7 @@ const speciesEntrySchema = z
     commonName: nameSchema,
     aliases: z.array(nameSchema).default([]),
     keepingRank: z.int32().positive(),
-    taxonUrl: urlSchema,
+    taxonUrl: webUrlSchema,
     habitat: habitatSchema,
     activityPeriod: activityPeriodSchema,
     lifestyle: lifestyleSchema,
@@ -111,19 +112,13 @@ export const sourcesFileSchema = z.record(
   sourceKeySchema,
   z.strictObject({
     title: textSchema,
-    url: urlSchema,
+    url: webUrlSchema,
     licence: textSchema,
     access: z.enum(["data", "opening_only", "second_hand", "link_only"]),
   }),
 );
 
-export const photoCreditEntrySchema = z.strictObject({
-  author: textSchema,
-  license: textSchema,
-  licenseUrl: urlSchema,
-  sourceUrl: urlSchema,
-});
-export const photoCreditsFileSchema = z.record(speciesIdSchema, photoCreditEntrySchema);
+export const photoCreditsFileSchema = z.record(speciesIdSchema, photoCreditSchema.strict());
 
 export type Citation = z.infer<typeof citationSchema>;
 export type FamilyFile = z.infer<typeof familyFileSchema>;

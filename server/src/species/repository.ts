@@ -20,15 +20,21 @@ const ROW_COLUMNS = {
   updatedAt: speciesTable.updatedAt,
 };
 const MOST_KEPT_FIRST = [speciesTable.keepingRank, speciesTable.id];
+const GUIDE_VERSION = sql<string>`${speciesTable.contentHash} || ${speciesTable.updatedAt}`;
 
-/** Prepares the query once, because building and planning it costs more than running it. */
-export function prepareFindGuide(database: Database): (id: string) => Promise<GuideRow | undefined> {
+/** Prepares the query for a value that changes with the guide. Building it costs more than running it. */
+export function prepareFindGuideVersion(database: Database): (id: string) => Promise<string | undefined> {
   const statement = database
-    .select(ROW_COLUMNS)
+    .select({ version: GUIDE_VERSION })
     .from(speciesTable)
     .where(eq(speciesTable.id, sql.placeholder("id")))
-    .prepare("find_guide");
-  return async (id) => (await statement.execute({ id }))[0];
+    .prepare("find_guide_version");
+  return async (id) => (await statement.execute({ id }))[0]?.version;
+}
+
+export async function findGuide(database: Database, id: string): Promise<GuideRow | undefined> {
+  const [row] = await database.select(ROW_COLUMNS).from(speciesTable).where(eq(speciesTable.id, id));
+  return row;
 }
 
 export function listGuides(database: Database, updatedSince?: Date): Promise<GuideRow[]> {
@@ -52,10 +58,9 @@ export function listGuideSummaries(database: Database): Promise<GuideRow<GuideSu
 
 /** Returns a value that changes whenever a guide is added, changed or deleted. */
 export async function getCatalogVersion(database: Database): Promise<string> {
-  const { id, contentHash, updatedAt } = speciesTable;
   const [row] = await database
     .select({
-      version: sql<string | null>`md5(string_agg(${contentHash} || ${updatedAt}, '' order by ${id}))`,
+      version: sql<string | null>`md5(string_agg(${GUIDE_VERSION}, '' order by ${speciesTable.id}))`,
     })
     .from(speciesTable);
   return row?.version ?? "empty";

@@ -2,16 +2,18 @@ import { Router } from "express";
 import type { Config } from "../config.ts";
 import type { Database } from "../database/connection.ts";
 import type { GuideViewCounter } from "../guide-views/counter.ts";
+import { createJsonCache } from "../http/json-cache.ts";
 import { parseInput } from "../http/parse-input.ts";
 import { HttpError } from "../http/problem.ts";
 import { getPublicUrl } from "../http/public-url.ts";
 import { createRateLimiter } from "../http/rate-limit.ts";
-import { createCatalogCache } from "./catalog-cache.ts";
 import {
   countSourceTypes,
+  findGuide,
+  getCatalogVersion,
   listGuides,
   listGuideSummaries,
-  prepareFindGuide,
+  prepareFindGuideVersion,
   searchGuides,
 } from "./repository.ts";
 import { speciesIdSchema, speciesListQuerySchema, speciesSearchQuerySchema } from "./schemas.ts";
@@ -26,19 +28,24 @@ interface SpeciesRouterDependencies {
 /** The full list is several megabytes, so it gets this fraction of the general rate limit. */
 const FULL_LIST_RATE_FRACTION = 1 / 20;
 
+function createNotFoundError(id: string): HttpError {
+  return new HttpError(404, "species_not_found", `No guide has the id "${id}".`);
+}
+
 export function createSpeciesRouter({
   config,
   database,
   guideViewCounter,
 }: SpeciesRouterDependencies): Router {
   const router = Router();
-  const findGuide = prepareFindGuide(database);
-  const getCachedBody = createCatalogCache(database);
+  const findGuideVersion = prepareFindGuideVersion(database);
+  // Every request reads its version from the database, so an import shows on all instances at once.
+  const sendCachedJson = createJsonCache();
   const fullListRateLimiter = createRateLimiter(
     Math.ceil(config.RATE_LIMIT_PER_MINUTE * FULL_LIST_RATE_FRACTION),
   );
 
-  // Clients revalidate with the ETag that Express derives from each body.
+  // Clients revalidate with the ETag.
   router.use("/species", (_request, response, next) => {
     response.set("Cache-Control", "no-cache");
     next();
@@ -52,17 +59,15 @@ export function createSpeciesRouter({
 
   router.get("/species/summaries", async (request, response) => {
     const publicUrl = getPublicUrl(config, request);
-    const body = await getCachedBody(`summaries ${publicUrl}`, async () =>
+    await sendCachedJson(response, `summaries ${await getCatalogVersion(database)} ${publicUrl}`, async () =>
       (await listGuideSummaries(database)).map((row) => serializeSummary(row, publicUrl)),
     );
-    response.type("json").send(body);
   });
 
   router.get("/species/statistics", async (_request, response) => {
-    const body = await getCachedBody("statistics", async () =>
+    await sendCachedJson(response, `statistics ${await getCatalogVersion(database)}`, async () =>
       serializeStatistics(await countSourceTypes(database)),
     );
-    response.type("json").send(body);
   });
 
   router.get("/species/search", async (request, response) => {
@@ -73,10 +78,16 @@ export function createSpeciesRouter({
 
   router.get("/species/:id", async (request, response) => {
     const { id } = request.params;
-    const row = speciesIdSchema.safeParse(id).success ? await findGuide(id) : undefined;
-    if (!row) throw new HttpError(404, "species_not_found", `No guide has the id "${id}".`);
+    const version = speciesIdSchema.safeParse(id).success ? await findGuideVersion(id) : undefined;
+    if (!version) throw createNotFoundError(id);
+
     guideViewCounter.recordView(id);
-    response.json(serializeSpecies(row, getPublicUrl(config, request)));
+    const publicUrl = getPublicUrl(config, request);
+    await sendCachedJson(response, `guide ${id} ${version} ${publicUrl}`, async () => {
+      const row = await findGuide(database, id);
+      if (!row) throw createNotFoundError(id);
+      return serializeSpecies(row, publicUrl);
+    });
   });
 
   return router;

@@ -76,8 +76,15 @@ const sourceSchema = linkSchema
   })
   .meta({ id: "Source" });
 
-const photoCreditSchema = z
-  .object({ author: z.string(), license: z.string(), licenseUrl: z.url(), sourceUrl: z.url() })
+export const webUrlSchema = z.url({ protocol: /^https?$/ });
+
+export const photoCreditSchema = z
+  .object({
+    author: z.string().min(1),
+    license: z.string().min(1),
+    licenseUrl: webUrlSchema,
+    sourceUrl: webUrlSchema,
+  })
   .meta({ id: "PhotoCredit", description: "Every photo is resized, and its thumbnail may be cropped." });
 
 export const speciesSummarySchema = z

@@ -46,6 +46,23 @@ describe("GET /species", () => {
 });
 
 describe("GET /species/:id", () => {
+  it("returns a change right after its import", async () => {
+    const { api, database } = await createAppWithGuides();
+    await api.get("/species/python-regius").expect(200);
+    await importContent(database, { species: [{ ...regius, habitat: "wetland" }] });
+    expect((await api.get("/species/python-regius")).body.habitat).toBe("wetland");
+  });
+
+  it("compresses the guide only for a client that accepts gzip", async () => {
+    const { api } = await createAppWithGuides();
+    const { body } = await api.get("/species/python-regius").expect("Content-Encoding", "gzip");
+    const response = await api
+      .get("/species/python-regius")
+      .set("Accept-Encoding", "identity")
+      .expect(200, body);
+    expect(response.headers["content-encoding"]).toBeUndefined();
+  });
+
   it("returns a fractional dimension exactly", async () => {
     const { api, database } = await createTestApp();
     await importContent(database, {
