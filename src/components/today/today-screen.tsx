@@ -1,9 +1,52 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MenuButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen/screen";
+import type { TaskFilter } from "@/domain/care/tasks";
+import { useTodayTasks } from "@/hooks/today/use-today-tasks";
+import type { MenuItem } from "@/services/native-controls";
+
+import { NoSchedulesState } from "./no-schedules-state";
+import { TaskList } from "./task-list";
+
+/** On a tablet, keeps a task's name and its checkbox within one glance. */
+const LIST_MAX_WIDTH = 720;
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen variant="large" title={t("common.tabs.today")} />;
+  const [filter, setFilter] = useState<TaskFilter>("all");
+  const todayTasks = useTodayTasks(filter);
+  const filterItems = todayTasks.filters.map((value): MenuItem => ({
+    label: value === "all" ? t("today.filter.all") : t(`today.kinds.${value}`),
+    icon: value === "all" ? "today" : value,
+    isSelected: value === filter,
+    onSelect: () => setFilter(value),
+  }));
+
+  return (
+    <Screen
+      variant="large"
+      title={t("common.tabs.today")}
+      maxContentWidth={LIST_MAX_WIDTH}
+      actions={
+        <>
+          {todayTasks.hasSchedules && (
+            <MenuButton
+              variant="header"
+              icon="filter"
+              accessibilityLabel={t("today.filter.label")}
+              items={filterItems}
+            />
+          )}
+        </>
+      }
+    >
+      {todayTasks.hasSchedules ? (
+        <TaskList todayTasks={todayTasks} filter={filter} onClearFilter={() => setFilter("all")} />
+      ) : (
+        <NoSchedulesState layout={todayTasks.layout} />
+      )}
+    </Screen>
+  );
 }

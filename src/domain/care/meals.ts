@@ -4,6 +4,10 @@ import { isPaused } from "./due-dates";
 /** A refused meal completes a food task just as an eaten one does. */
 export type MealKind = "fed" | "refused";
 
+export function isMeal({ kind }: Pick<CareEvent, "kind">): boolean {
+  return kind === "fed" || kind === "refused";
+}
+
 /** Returns the schedule that a meal counts toward: the unpaused food schedule that is due first. */
 export function findMealSchedule(schedules: readonly Schedule[], today: CalendarDate): Schedule | undefined {
   return schedules
@@ -21,7 +25,7 @@ export function listUnfedAnimals(
   schedule: Schedule,
 ): Animal[] {
   const countsTowardSchedule = (event: CareEvent): boolean =>
-    (event.kind === "fed" || event.kind === "refused") &&
+    isMeal(event) &&
     (event.scheduleId === schedule.id ||
       event.scheduleId === null ||
       event.enclosureId !== schedule.enclosureId);

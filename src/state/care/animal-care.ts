@@ -1,5 +1,5 @@
 import { moveInstantToDate } from "@/domain/calendar-date";
-import { findMealSchedule, type MealKind } from "@/domain/care/meals";
+import { findMealSchedule, isMeal, type MealKind } from "@/domain/care/meals";
 import type { Animal, CalendarDate, CareEvent, Schedule } from "@/domain/records";
 
 import { listEnclosureAnimals } from "../collection/layout-queries";
@@ -69,9 +69,8 @@ export function logAnimalEvent(
   const { kind, date = today } = fields;
   const { result, undo } = runUndoable(store, () => {
     const animal = getRow(store, "animal", animalId);
-    const isMeal = kind === "fed" || kind === "refused";
     const schedules =
-      isMeal && animal.enclosureId !== null ? listEnclosureSchedules(store, animal.enclosureId) : [];
+      isMeal(fields) && animal.enclosureId !== null ? listEnclosureSchedules(store, animal.enclosureId) : [];
     const schedule = findMealSchedule(schedules, today);
     if (!schedule) return { event: insertAnimalEvent(store, animal, fields, date), completedSchedule: null };
 

@@ -1,6 +1,7 @@
-import { and, asc, desc, eq, getTableColumns, gte, inArray, lt, type SQL } from "drizzle-orm";
+import { and, asc, count, desc, eq, getTableColumns, gt, gte, inArray, lt, type SQL } from "drizzle-orm";
 
 import { addCalendarDays, parseCalendarDate } from "@/domain/calendar-date";
+import { isMeal } from "@/domain/care/meals";
 import type { CalendarDate, CareEvent, CareEventKind, Instant } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";
@@ -93,4 +94,18 @@ export function listScheduleEventsOn(
   return selectEventsOn(store, date, eq(careEvents.enclosureId, enclosureId)).filter(
     (event) => event.scheduleId === id,
   );
+}
+
+/** Returns the meals of `date` of the animals that share an enclosure, whose food task can be partly done. */
+export function listSharedEnclosureMealsOn(store: CollectionStore, date: CalendarDate): CareEvent[] {
+  const sharedEnclosureIds = store.database
+    .select({ id: animals.enclosureId })
+    .from(animals)
+    .groupBy(animals.enclosureId)
+    .having(gt(count(), 1));
+  const animalIds = store.database
+    .select({ id: animals.id })
+    .from(animals)
+    .where(inArray(animals.enclosureId, sharedEnclosureIds));
+  return selectEventsOn(store, date, inArray(careEvents.animalId, animalIds)).filter(isMeal);
 }

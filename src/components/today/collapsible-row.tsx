@@ -1,0 +1,48 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from "react-native-reanimated";
+
+import { TASK_EXIT_DURATION_MS } from "@/hooks/today/use-task-actions";
+
+/** Leaves the tick visible before the row starts to shrink. */
+const COLLAPSE_DELAY_MS = 150;
+const UNLIMITED_HEIGHT = 10_000;
+
+/** Shrinks to nothing once `isCollapsed` is set. Reanimated skips the animation under reduced motion. */
+export function CollapsibleRow({
+  isCollapsed,
+  children,
+}: PropsWithChildren<{ isCollapsed: boolean }>): ReactElement {
+  const contentHeight = useSharedValue(0);
+  const visibleShare = useSharedValue(1);
+
+  useEffect(() => {
+    const duration = TASK_EXIT_DURATION_MS - COLLAPSE_DELAY_MS;
+    visibleShare.set(isCollapsed ? withDelay(COLLAPSE_DELAY_MS, withTiming(0, { duration })) : 1);
+  }, [isCollapsed, visibleShare]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: visibleShare.get(),
+    maxHeight: visibleShare.get() === 1 ? UNLIMITED_HEIGHT : contentHeight.get() * visibleShare.get(),
+  }));
+
+  return (
+    <Animated.View
+      aria-hidden={isCollapsed}
+      style={[styles.clip, isCollapsed && styles.inert, animatedStyle]}
+    >
+      <View
+        onLayout={({ nativeEvent }) => {
+          if (!isCollapsed) contentHeight.set(nativeEvent.layout.height);
+        }}
+      >
+        {children}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: "hidden" },
+  inert: { pointerEvents: "none" },
+});

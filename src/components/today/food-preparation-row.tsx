@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import type { FoodPreparation, FoodTotal } from "@/domain/care/food-preparation";
+import { i18n } from "@/i18n";
+
+function formatTotal({ itemName, portionCount }: FoodTotal): string {
+  return i18n.t("today.prepare.portion", {
+    count: portionCount,
+    name: itemName ?? i18n.t("today.prepare.unnamed"),
+  });
+}
+
+function formatSummary({ today, tomorrow }: FoodPreparation): string {
+  if (today.length > 0) return today.map(formatTotal).join(", ");
+  return i18n.t("today.prepare.tomorrowSummary", { summary: tomorrow.map(formatTotal).join(", ") });
+}
+
+function DayTotals({ title, totals }: { title: string; totals: FoodTotal[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column isFlexible gap="xs">
+      <Text variant="label">{title}</Text>
+      {totals.map((total) => (
+        <Text key={total.itemName}>{formatTotal(total)}</Text>
+      ))}
+      {totals.length === 0 && <Text color="textSecondary">{t("today.prepare.nothing")}</Text>}
+    </Column>
+  );
+}
+
+/** A one-line total of the food to thaw or buy, which expands to today's and tomorrow's lists. */
+export function FoodPreparationRow({ preparation }: { preparation: FoodPreparation }): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const title = t("today.prepare.title");
+  const summary = formatSummary(preparation);
+  return (
+    <View>
+      <Touchable
+        accessibilityLabel={`${title}, ${summary}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <Row style={styles.header}>
+          <Text variant="captionStrong">{title}</Text>
+          <Text variant="caption" numberOfLines={1} style={styles.summary}>
+            {isExpanded ? "" : summary}
+          </Text>
+          <View style={isExpanded && styles.flipped}>
+            <Icon name="chevronDown" size={18} color="textSecondary" />
+          </View>
+        </Row>
+      </Touchable>
+      {isExpanded && (
+        <Row gap="lg" style={styles.days}>
+          <DayTotals title={t("today.prepare.today")} totals={preparation.today} />
+          <DayTotals title={t("today.prepare.tomorrow")} totals={preparation.tomorrow} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
+  summary: { flex: 1 },
+  flipped: { transform: [{ rotate: "180deg" }] },
+  days: { alignItems: "flex-start", paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
+import { listRouteStops, type Layout } from "@/domain/collection/layout";
+
+/** Leads to the schedule form, or to Collection when there is no enclosure. */
+export function NoSchedulesState({ layout }: { layout: Layout }): ReactElement {
+  const { t } = useTranslation();
+  const hasEnclosures = listRouteStops(layout).length > 0;
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        scene={{ habitat: "savanna", silhouette: "tortoise" }}
+        title={t("today.empty.title")}
+        message={t(hasEnclosures ? "today.empty.noSchedules" : "today.empty.noEnclosures")}
+        action={
+          hasEnclosures
+            ? {
+                label: t("today.empty.addSchedule"),
+                icon: "add",
+                onPress: () => router.push("/forms/schedule"),
+              }
+            : { label: t("today.empty.openCollection"), onPress: () => router.navigate("/collection") }
+        }
+      />
+    </ScreenScrollView>
+  );
+}

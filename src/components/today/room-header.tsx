@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { MenuButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { groupTasksByRack } from "@/domain/care/task-groups";
+import { joinTextParts } from "@/domain/collection/route-stop-text";
+import type { RoomItem } from "@/hooks/today/today-list-items";
+import type { TaskActions } from "@/hooks/today/use-task-actions";
+import type { MenuItem } from "@/services/native-controls";
+
+export function RoomHeader({ item, actions }: { item: RoomItem; actions: TaskActions }): ReactElement {
+  const { t } = useTranslation();
+  const { room, routeNumber, tasks } = item;
+  const name = room?.name ?? t("today.room.unplaced");
+  const menuItems: MenuItem[] = [
+    ...groupTasksByRack(tasks).map(({ rack, tasks: rackTasks }): MenuItem => ({
+      label: t("today.room.completeRack", { name: rack.name }),
+      icon: "rack",
+      onSelect: () => actions.completeGroup(rackTasks, rack.name),
+    })),
+    {
+      label: t("today.room.completeEarlier"),
+      icon: "history",
+      onSelect: () => actions.openEarlierDayForm(tasks),
+    },
+  ];
+
+  return (
+    <Row style={styles.header}>
+      <Text role="heading" variant="label" style={styles.title}>
+        {joinTextParts([room && String(routeNumber), name])}
+      </Text>
+      <Touchable
+        accessibilityLabel={t("today.room.completeLabel", { name })}
+        onPress={() => actions.completeGroup(tasks, name)}
+        style={styles.button}
+      >
+        <Text variant="captionStrong" color="primary">
+          {t("today.room.complete")}
+        </Text>
+      </Touchable>
+      <MenuButton accessibilityLabel={t("today.task.menu", { name })} items={menuItems} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The right padding aligns the menu with those of the rows below, inside their card's border.
+  header: { gap: 0, paddingTop: SPACING.sm, paddingRight: SPACING.xs + 1 },
+  title: { flex: 1 },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: "45%",
+    justifyContent: "center",
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.xs,
+  },
+});

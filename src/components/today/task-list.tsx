@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RowGroup } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { ScreenList } from "@/components/ui/screen/screen-list";
+import { Column, Row } from "@/components/ui/stack";
+import type { TaskFilter } from "@/domain/care/tasks";
+import type { CalendarDate } from "@/domain/records";
+import { buildTodayListItems, type TodayListItem } from "@/hooks/today/today-list-items";
+import { useTaskActions } from "@/hooks/today/use-task-actions";
+import type { TodayTasks } from "@/hooks/today/use-today-tasks";
+
+import { DueTaskRow } from "./due-task-row";
+import { FoodPreparationRow } from "./food-preparation-row";
+import { ProgressSummary } from "./progress-summary";
+import { RoomHeader } from "./room-header";
+import { UpcomingTaskRow, UpcomingWeek } from "./upcoming-week";
+
+type TaskListProps = { todayTasks: TodayTasks; filter: TaskFilter; onClearFilter: () => void };
+
+function TaskListHeader({
+  todayTasks: { progress, foodPreparation },
+  filter,
+  onClearFilter,
+}: TaskListProps): ReactElement {
+  const { t } = useTranslation();
+  const hasProgress = progress.doneCount + progress.remainingCount > 0;
+  const hasFood = foodPreparation.today.length + foodPreparation.tomorrow.length > 0;
+  return (
+    <Column gap="sm">
+      {filter !== "all" && (
+        <Row>
+          <Chip
+            label={t("today.filter.active", { kind: t(`today.kinds.${filter}`) })}
+            leading={<Icon name="close" size={16} />}
+            onPress={onClearFilter}
+          />
+        </Row>
+      )}
+      {(hasProgress || hasFood) && (
+        <RowGroup>
+          {hasProgress && <ProgressSummary progress={progress} />}
+          {hasFood && <FoodPreparationRow preparation={foodPreparation} />}
+        </RowGroup>
+      )}
+    </Column>
+  );
+}
+
+/** The day's summary, the due tasks in route order, and the coming week. */
+export function TaskList(props: TaskListProps): ReactElement {
+  const { t } = useTranslation();
+  const { todayTasks, filter, onClearFilter } = props;
+  const { today, layout, tasks, upcomingDays, listAnimalsToFeed } = todayTasks;
+  const { actions, exits } = useTaskActions();
+  const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
+  const selectedDay = upcomingDays.find((day) => day.date === selectedDate);
+  const items = buildTodayListItems({
+    today,
+    rooms: layout.rooms,
+    tasks,
+    exits,
+    upcomingTasks: selectedDay?.tasks ?? [],
+  });
+
+  function renderItem({ item }: { item: TodayListItem }): ReactElement {
+    switch (item.type) {
+      case "room":
+        return <RoomHeader item={item} actions={actions} />;
+      case "dueTask":
+        return (
+          <DueTaskRow
+            item={item}
+            today={today}
+            unfedCount={listAnimalsToFeed(item.task).length}
+            actions={actions}
+          />
+        );
+      case "week":
+        return <UpcomingWeek days={upcomingDays} selectedDay={selectedDay} onSelectDate={setSelectedDate} />;
+      case "upcomingTask":
+        return <UpcomingTaskRow item={item} />;
+      case "nothingDue":
+        return (
+          <EmptyState
+            scene={{ habitat: "rainforest", silhouette: "coiledSnake", activityPeriod: "nocturnal" }}
+            title={t("today.empty.title")}
+            message={t(filter === "all" ? "today.empty.allDone" : "today.empty.filtered")}
+            action={
+              filter === "all"
+                ? undefined
+                : { label: t("today.filter.clear"), variant: "secondary", onPress: onClearFilter }
+            }
+          />
+        );
+    }
+  }
+
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      ListHeaderComponent={<TaskListHeader {...props} />}
+    />
+  );
+}

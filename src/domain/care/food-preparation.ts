@@ -1,0 +1,41 @@
+import { addCalendarDays } from "../calendar-date";
+import type { Animal, CalendarDate } from "../records";
+import { normalizeSearchText } from "../search-text";
+import { projectDueDates } from "./due-dates";
+import type { Task } from "./tasks";
+
+/** `itemName` is null for the schedules that name no food. */
+export type FoodTotal = { itemName: string | null; portionCount: number };
+export type FoodPreparation = { today: FoodTotal[]; tomorrow: FoodTotal[] };
+
+/** Totals portions by item, largest first. Spellings that differ only in case or spacing are one item. */
+function totalPortions(tasks: readonly Task[], listAnimalsToFeed: (task: Task) => Animal[]): FoodTotal[] {
+  const totalsByItem = new Map<string, FoodTotal>();
+  for (const task of tasks) {
+    const { itemName } = task.schedule;
+    const key = normalizeSearchText(itemName ?? "");
+    const total = totalsByItem.get(key) ?? { itemName, portionCount: 0 };
+    // An enclosure without recorded animals, such as a feeder colony, takes one portion.
+    total.portionCount += task.enclosure.animals.length === 0 ? 1 : listAnimalsToFeed(task).length;
+    totalsByItem.set(key, total);
+  }
+  return [...totalsByItem.values()]
+    .filter((total) => total.portionCount > 0)
+    .sort((first, second) => second.portionCount - first.portionCount);
+}
+
+/** Returns the food due today and tomorrow, at one portion per animal that still has to be fed. */
+export function getFoodPreparation(
+  tasks: readonly Task[],
+  today: CalendarDate,
+  listUnfedAnimals: (task: Task) => Animal[],
+): FoodPreparation {
+  const listFoodTasksOn = (date: CalendarDate): Task[] =>
+    tasks.filter(
+      ({ schedule }) => schedule.kind === "food" && projectDueDates(schedule, today, date).includes(date),
+    );
+  return {
+    today: totalPortions(listFoodTasksOn(today), listUnfedAnimals),
+    tomorrow: totalPortions(listFoodTasksOn(addCalendarDays(today, 1)), (task) => task.enclosure.animals),
+  };
+}

@@ -1,0 +1,65 @@
+import { isDue } from "@/domain/care/due-dates";
+import { groupTasksByRoom } from "@/domain/care/task-groups";
+import type { Task } from "@/domain/care/tasks";
+import type { CalendarDate, Room } from "@/domain/records";
+
+import type { TaskExit } from "./use-task-actions";
+
+type RowPosition = { task: Task; isFirst: boolean; isLast: boolean };
+
+/** `routeNumber` is the room's 1-based position on the whole route; `tasks` are those still due. */
+export type RoomItem = { type: "room"; room: Room | null; routeNumber: number; tasks: Task[] };
+export type DueTaskItem = { type: "dueTask"; exit: TaskExit | null } & RowPosition;
+export type UpcomingTaskItem = { type: "upcomingTask" } & RowPosition;
+
+export type TodayListItem = { key: string } & (
+  RoomItem | DueTaskItem | UpcomingTaskItem | { type: "nothingDue" } | { type: "week" }
+);
+
+type TodayListSource = {
+  today: CalendarDate;
+  rooms: Room[];
+  tasks: Task[];
+  exits: ReadonlyMap<string, TaskExit>;
+  /** The tasks of the selected day of the coming week. */
+  upcomingTasks: Task[];
+};
+
+function getRowPosition(task: Task, index: number, tasks: Task[]): RowPosition {
+  return { task, isFirst: index === 0, isLast: index === tasks.length - 1 };
+}
+
+/** Flattens the screen below its summary into the rows of one virtualized list. */
+export function buildTodayListItems({
+  today,
+  rooms,
+  tasks,
+  exits,
+  upcomingTasks,
+}: TodayListSource): TodayListItem[] {
+  const listedTasks = tasks.filter(({ schedule }) => isDue(schedule, today) || exits.has(schedule.id));
+  const routeItems = groupTasksByRoom(listedTasks).flatMap(({ room, tasks: roomTasks }): TodayListItem[] => [
+    {
+      type: "room",
+      key: `room/${room?.id}`,
+      room,
+      routeNumber: rooms.findIndex(({ id }) => id === room?.id) + 1,
+      tasks: roomTasks.filter(({ schedule }) => isDue(schedule, today)),
+    },
+    ...roomTasks.map((task, index): TodayListItem => ({
+      type: "dueTask",
+      key: `due/${task.schedule.id}`,
+      exit: isDue(task.schedule, today) ? null : (exits.get(task.schedule.id) ?? null),
+      ...getRowPosition(task, index, roomTasks),
+    })),
+  ]);
+  return [
+    ...(routeItems.length > 0 ? routeItems : [{ type: "nothingDue", key: "nothingDue" } as const]),
+    { type: "week", key: "week" },
+    ...upcomingTasks.map((task, index): TodayListItem => ({
+      type: "upcomingTask",
+      key: `upcoming/${task.schedule.id}`,
+      ...getRowPosition(task, index, upcomingTasks),
+    })),
+  ];
+}
