@@ -1,0 +1,24 @@
+export type Observable<Value> = {
+  getValue: () => Value;
+  /** Calls `listener` after each update. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+};
+
+export type MutableObservable<Value> = Observable<Value> & { update: (changes: Partial<Value>) => void };
+
+/** Holds an immutable object, in the form that `useSyncExternalStore` reads. */
+export function createObservable<Value extends object>(initialValue: Value): MutableObservable<Value> {
+  const listeners = new Set<() => void>();
+  let value = initialValue;
+  return {
+    getValue: () => value,
+    update(changes) {
+      value = { ...value, ...changes };
+      for (const listener of [...listeners]) listener();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
