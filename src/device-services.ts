@@ -6,6 +6,7 @@ import { deviceDialogs } from "@/services/dialogs";
 import { deviceFiles } from "@/services/files";
 import { createDevicePhotoStorage } from "@/services/photo-storage";
 import { devicePhotos } from "@/services/photos";
+import { deviceSecureStorage } from "@/services/secure-storage";
 import type { Services } from "@/services/services";
 import { deviceSystem } from "@/services/system";
 
@@ -19,6 +20,7 @@ export function createDeviceServices(apiUrl: string): Services {
     Menu: NativeMenu,
     photoStorage: createDevicePhotoStorage(),
     photos: devicePhotos,
+    secureStorage: deviceSecureStorage,
     system: deviceSystem,
     TabNavigator: NativeTabNavigator,
   };

@@ -7,6 +7,7 @@ import { previewDialogs } from "./preview-dialogs";
 import { previewFiles } from "./preview-files";
 import { PreviewMenu } from "./preview-menu";
 import { createPreviewPhotoStorage } from "./preview-photo-storage";
+import { previewSecureStorage } from "./preview-secure-storage";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
 /** Browser stand-ins for the device services that have no web implementation. */
@@ -17,6 +18,7 @@ export const previewServices: Partial<Services> = {
   Menu: PreviewMenu,
   photoStorage: createPreviewPhotoStorage(),
   photos: { ...devicePhotos, createFormDataFile: async (jpegUri) => (await fetch(jpegUri)).blob() },
+  secureStorage: previewSecureStorage,
   system: {
     ...deviceSystem,
     openAppSettings: async () => {

@@ -6,10 +6,10 @@ import { type AccountApi, createAccountApi } from "@/api/account-api";
 import { createApiClient } from "@/api/client";
 import type { SyncRequest, SyncResponse } from "@/api/generated-types";
 import type { SecureStorage } from "@/services/secure-storage";
-import { type AccountClient, openAccountClient } from "@/state/sync/account-client";
+import { type AccountClient, createAccountClient } from "@/state/sync/account-client";
 
 import { type NodeStore, openNodeStore } from "../database/open-node-store";
-import { createMemorySecureStorage } from "./memory-secure-storage";
+import { createMemorySecureStorage } from "../testing/memory-secure-storage";
 import type { SyncTestServer } from "./sync-test-server";
 
 /** Stands between the client and the network for one sync request. `send` performs the real request. */
@@ -27,15 +27,12 @@ export type TestDevice = {
   signIn: (email: string) => ReturnType<AccountClient["signIn"]>;
   sync: () => Promise<void>;
   /** Reopens the database file and the session, as a new launch of the app does. */
-  restart: () => Promise<void>;
+  restart: () => void;
   dispose: () => void;
 };
 
 /** The app's real client on a SQLite file, with a manual clock and no automatic sync. */
-export async function createTestDevice(
-  server: SyncTestServer,
-  apiOverrides: Partial<AccountApi> = {},
-): Promise<TestDevice> {
+export function createTestDevice(server: SyncTestServer, apiOverrides: Partial<AccountApi> = {}): TestDevice {
   const directory = mkdtempSync(path.join(tmpdir(), "scute-device-"));
   const secureStorage = createMemorySecureStorage();
   const requests: SyncRequest[] = [];
@@ -53,11 +50,11 @@ export async function createTestDevice(
     ...apiOverrides,
   };
 
-  async function launchApp(): Promise<{ store: NodeStore; account: AccountClient }> {
+  function launchApp(): { store: NodeStore; account: AccountClient } {
     const store = openNodeStore({ filePath: path.join(directory, "collection.db"), getNow: () => now });
-    return { store, account: await openAccountClient({ store, api, secureStorage }) };
+    return { store, account: createAccountClient({ store, api, secureStorage }) };
   }
-  let app = await launchApp();
+  let app = launchApp();
 
   return {
     get store() {
@@ -74,9 +71,9 @@ export async function createTestDevice(
     },
     signIn: async (email) => app.account.signIn(email, await server.issueCode(email)),
     sync: () => app.account.syncNow(),
-    async restart() {
+    restart() {
       app.store.close();
-      app = await launchApp();
+      app = launchApp();
     },
     dispose() {
       app.store.close();

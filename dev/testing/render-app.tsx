@@ -14,6 +14,7 @@ import { PreviewMenu } from "../preview/preview-menu";
 import { createFakeApiClient, type FakeRoutes } from "./fake-api";
 import { createGuideRoutes } from "./guide-fixtures";
 import { createMemoryPhotoStorage } from "./memory-photo-storage";
+import { createMemorySecureStorage } from "./memory-secure-storage";
 import { createTestDialogs, TestDateTimeInput, type TestDialogs } from "./test-controls";
 import { createTestPhotos } from "./test-photos";
 
@@ -43,6 +44,7 @@ export async function renderApp(
     Menu: PreviewMenu,
     photoStorage: createMemoryPhotoStorage(),
     photos: createTestPhotos(),
+    secureStorage: createMemorySecureStorage(),
     ...services,
   };
   await renderRouter("src/app", {

@@ -6,6 +6,7 @@ import type { FileService } from "./files";
 import type { NativeControls } from "./native-controls";
 import type { PhotoStorage } from "./photo-storage";
 import type { PhotoService } from "./photos";
+import type { SecureStorage } from "./secure-storage";
 import type { SystemService } from "./system";
 
 /** The device boundaries that an entry point hands to the app. */
@@ -15,6 +16,7 @@ export type Services = NativeControls & {
   files: FileService;
   photoStorage: PhotoStorage;
   photos: PhotoService;
+  secureStorage: SecureStorage;
   system: SystemService;
 };
 

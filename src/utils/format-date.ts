@@ -23,3 +23,10 @@ export function formatDate(date: string, style: keyof typeof DATE_FORMATTERS = "
 export function formatShortDate(date: string, today: string): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "dayMonth" : "dayMonthYear");
 }
+
+const TIME_FORMATTER = new Intl.DateTimeFormat(DEVICE_LOCALE, { timeStyle: "short" });
+
+/** Formats the time of day of `instant` in the device's locale and time zone. */
+export function formatTime(instant: Date): string {
+  return TIME_FORMATTER.format(instant);
+}

@@ -1,3 +1,5 @@
+import { createListenerSet } from "./listener-set";
+
 export type Observable<Value> = {
   getValue: () => Value;
   /** Calls `listener` after each update. Returns the unsubscribe function. */
@@ -8,17 +10,14 @@ export type MutableObservable<Value> = Observable<Value> & { update: (changes: P
 
 /** Holds an immutable object, in the form that `useSyncExternalStore` reads. */
 export function createObservable<Value extends object>(initialValue: Value): MutableObservable<Value> {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createListenerSet();
   let value = initialValue;
   return {
+    subscribe,
     getValue: () => value,
     update(changes) {
       value = { ...value, ...changes };
-      for (const listener of [...listeners]) listener();
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      notifyListeners();
     },
   };
 }

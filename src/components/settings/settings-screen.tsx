@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AccountSection } from "@/components/account/account-section";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Column, TabletColumns } from "@/components/ui/stack";
@@ -14,7 +15,8 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <TabletColumns>
           <Column gap="lg">
-            {/* Account and sync, then reminders. */}
+            <AccountSection />
+            {/* Reminders. */}
             <UnitsSection />
           </Column>
           <Column gap="lg">

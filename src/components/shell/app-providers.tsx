@@ -4,6 +4,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { AccountProvider } from "@/components/account/account-provider";
 import { GuideCacheProvider } from "@/components/guides/guide-cache-provider";
 import { useSetting } from "@/hooks/settings/use-setting";
 import { useColors, useColorScheme } from "@/hooks/ui/use-theme";
@@ -30,7 +31,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
         >
           <StatusBar style={isDark ? "light" : "dark"} />
           <GuideCacheProvider>
-            <ToastProvider>{children}</ToastProvider>
+            <AccountProvider>
+              <ToastProvider>{children}</ToastProvider>
+            </AccountProvider>
           </GuideCacheProvider>
         </ThemeProvider>
       </KeyboardProvider>

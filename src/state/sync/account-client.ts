@@ -2,7 +2,7 @@ import type { SecureStorage } from "@/services/secure-storage";
 import type { Observable } from "@/utils/observable";
 
 import { type AccountActionDependencies, type AccountActions, createAccountActions } from "./account-actions";
-import { openSessionStore, type SessionState } from "./session-store";
+import { createSessionStore, type SessionState } from "./session-store";
 import { createSyncClient, type SyncDependencies } from "./sync-client";
 import { readSyncState } from "./sync-state";
 import { observeSyncStatus, type SyncStatus } from "./sync-status";
@@ -21,9 +21,9 @@ export type AccountClient = AccountActions & {
 };
 
 /** Restores the session and connects sign-in to sync. It sends no request until it is told to. */
-export async function openAccountClient(dependencies: AccountClientDependencies): Promise<AccountClient> {
+export function createAccountClient(dependencies: AccountClientDependencies): AccountClient {
   const { store, secureStorage } = dependencies;
-  const sessions = await openSessionStore(secureStorage, readSyncState(store).accountId);
+  const sessions = createSessionStore(secureStorage, readSyncState(store).accountId);
   const sync = createSyncClient({ ...dependencies, sessions });
   return {
     ...createAccountActions({ ...dependencies, sessions }),

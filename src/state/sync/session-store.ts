@@ -28,9 +28,9 @@ const sessionSchema: z.ZodType<Session> = z.object({
   email: z.string(),
 });
 
-async function readSession(storage: SecureStorage): Promise<Session | null> {
+function readSession(storage: SecureStorage): Session | null {
   try {
-    return sessionSchema.nullable().parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? "null"));
+    return sessionSchema.nullable().parse(JSON.parse(storage.getItem(STORAGE_KEY) ?? "null"));
   } catch {
     // An unreadable keystore entry signs the keeper out; it must not keep the collection from opening.
     return null;
@@ -41,11 +41,8 @@ async function readSession(storage: SecureStorage): Promise<Session | null> {
  * Restores the stored session when it belongs to `accountId`, the account of the local database.
  * The iOS Keychain outlives a reinstall, which must start signed out.
  */
-export async function openSessionStore(
-  storage: SecureStorage,
-  accountId: string | null,
-): Promise<SessionStore> {
-  const storedSession = await readSession(storage);
+export function createSessionStore(storage: SecureStorage, accountId: string | null): SessionStore {
+  const storedSession = readSession(storage);
   const { update, ...observable } = createObservable<SessionState>({
     session: storedSession?.accountId === accountId ? storedSession : null,
     pendingSession: null,

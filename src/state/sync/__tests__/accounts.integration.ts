@@ -1,7 +1,7 @@
 import { createRoom } from "@/state/collection/layout-writes";
 import { deleteRecord, insertRecord } from "@/state/database/record-writes";
 
-import { runBeforeResponse } from "../../../../dev/sync/test-device";
+import { runBeforeResponse } from "@dev/sync/test-device";
 import { readSyncState } from "../sync-state";
 import {
   createDevice,
@@ -40,7 +40,7 @@ describe("signing in", () => {
 
   it("survives a restart", async () => {
     const { email, phone } = await createDevicePair();
-    await phone.restart();
+    phone.restart();
     expect(getSession(phone)?.email).toBe(email);
   });
 
@@ -48,7 +48,7 @@ describe("signing in", () => {
     const { phone } = await createDevicePair();
     const reinstalledPhone = await createDevice();
     await reinstalledPhone.secureStorage.setItem("session", JSON.stringify(getSession(phone)));
-    await reinstalledPhone.restart();
+    reinstalledPhone.restart();
     expect(getSession(reinstalledPhone)).toBeNull();
   });
 });
@@ -73,7 +73,7 @@ describe("a different account", () => {
   it("syncs nothing before the choice, even after a restart", async () => {
     const { phone } = await startAccountChange();
     await phone.sync();
-    await phone.restart();
+    phone.restart();
     await phone.sync();
     expect(phone.requests).toEqual([]);
   });
@@ -135,7 +135,7 @@ describe("signing out", () => {
     });
     createRoom(phone.store, { name: "Study" });
     await phone.account.signOut();
-    expect(await phone.secureStorage.getItem("session")).toBeNull();
+    expect(phone.secureStorage.getItem("session")).toBeNull();
     expect(readAllRows(phone)).toMatchObject([{ name: "Study", isDirty: true }]);
   });
 

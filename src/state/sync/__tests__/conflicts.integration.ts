@@ -7,7 +7,7 @@ import { createEnclosure, createRoom, reorderRoom, updateRoom } from "@/state/co
 import { getRow, selectRows } from "@/state/database/record-rows";
 import { updateRecord } from "@/state/database/record-writes";
 
-import { createTestEnclosure } from "../../../../dev/database/create-test-enclosure";
+import { createTestEnclosure } from "@dev/database/create-test-enclosure";
 import { createDevicePair, readAllRows, readRoomNames, syncInOrder } from "./sync-test-helpers";
 
 const LATER = "2027-03-03T13:00:00";

@@ -6,12 +6,7 @@ import type { Room } from "@/domain/records";
 import { findRow, selectRows } from "@/state/database/record-rows";
 import { insertRecords, putRecord, updateRecord } from "@/state/database/record-writes";
 
-import {
-  dropRequest,
-  dropResponse,
-  runBeforeResponse,
-  type TestDevice,
-} from "../../../../dev/sync/test-device";
+import { dropRequest, dropResponse, runBeforeResponse, type TestDevice } from "@dev/sync/test-device";
 import {
   createDevice,
   createEmail,

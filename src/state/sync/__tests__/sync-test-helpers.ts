@@ -6,8 +6,8 @@ import { selectRows } from "@/state/database/record-rows";
 import { RECORD_TYPES } from "@/state/database/record-tables";
 import { insertRecords } from "@/state/database/record-writes";
 
-import { startSyncTestServer, type SyncTestServer } from "../../../../dev/sync/sync-test-server";
-import { createTestDevice, type TestDevice } from "../../../../dev/sync/test-device";
+import { startSyncTestServer, type SyncTestServer } from "@dev/sync/sync-test-server";
+import { createTestDevice, type TestDevice } from "@dev/sync/test-device";
 
 export let server: SyncTestServer;
 const openDevices: TestDevice[] = [];
@@ -28,7 +28,7 @@ export function createEmail() {
 
 /** Returns a new device, signed in when `email` is given. */
 export async function createDevice(email?: string, apiOverrides?: Parameters<typeof createTestDevice>[1]) {
-  const device = await createTestDevice(server, apiOverrides);
+  const device = createTestDevice(server, apiOverrides);
   openDevices.push(device);
   if (email) await device.signIn(email);
   return device;

@@ -3,11 +3,11 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { createAccountApi } from "@/api/account-api";
 import { createRoom } from "@/state/collection/layout-writes";
 
-import { createTestStore } from "../../../../dev/database/create-test-store";
-import { createMemorySecureStorage } from "../../../../dev/sync/memory-secure-storage";
-import { createFakeAccountRoutes } from "../../../../dev/testing/fake-account-routes";
-import { createFakeApiClient } from "../../../../dev/testing/fake-api";
-import { openAccountClient } from "../account-client";
+import { createTestStore } from "@dev/database/create-test-store";
+import { createMemorySecureStorage } from "@dev/testing/memory-secure-storage";
+import { createFakeAccountRoutes } from "@dev/testing/fake-account-routes";
+import { createFakeApiClient } from "@dev/testing/fake-api";
+import { createAccountClient } from "../account-client";
 
 let stopTriggers: () => void;
 
@@ -23,7 +23,7 @@ async function startSignedInClient(afterSync?: () => Promise<void>) {
   const routes = createFakeAccountRoutes();
   const handleSync = jest.fn(routes["POST /sync"]);
   const api = createAccountApi(createFakeApiClient({ ...routes, "POST /sync": handleSync }));
-  const account = await openAccountClient({ store, api, afterSync, secureStorage: createMemorySecureStorage() });
+  const account = createAccountClient({ store, api, afterSync, secureStorage: createMemorySecureStorage() });
   stopTriggers = account.startSyncTriggers();
   await account.signIn("keeper@example.com", "12345678");
   await jest.advanceTimersByTimeAsync(0);

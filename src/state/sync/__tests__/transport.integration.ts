@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import { createRoom, updateRoom } from "@/state/collection/layout-writes";
 import { selectRows } from "@/state/database/record-rows";
 
-import { dropRequest, dropResponse, passRequest, runBeforeResponse } from "../../../../dev/sync/test-device";
+import { dropRequest, dropResponse, passRequest, runBeforeResponse } from "@dev/sync/test-device";
 import { readSyncState, startFullResync } from "../sync-state";
 import {
   createDevicePair,
@@ -47,7 +47,7 @@ describe("failures", () => {
       CREATE TEMP TRIGGER fail_second_page BEFORE UPDATE ON sync_state WHEN new.cursor > 500
       BEGIN SELECT raise(FAIL, 'interrupted'); END`);
     await tablet.sync();
-    await tablet.restart();
+    tablet.restart();
     expect(readAllRows(tablet)).toHaveLength(500);
 
     await tablet.sync();
@@ -175,7 +175,7 @@ describe("invalid records", () => {
 
   it("sends a rejected record again after a restart", async () => {
     const { phone, room } = await createRejectedRoom();
-    await phone.restart();
+    phone.restart();
     await phone.sync();
     expect(phone.requests).toMatchObject([{ changes: [{ id: room.id }] }, { changes: [{ id: room.id }] }]);
   });

@@ -3,7 +3,7 @@ import type { SecureStorage } from "@/services/secure-storage";
 export function createMemorySecureStorage(): SecureStorage {
   const values = new Map<string, string>();
   return {
-    getItem: async (key) => values.get(key) ?? null,
+    getItem: (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
   };

@@ -1,0 +1,24 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
+
+import { attachBearerToken, createAccountApi } from "@/api/account-api";
+import { AccountContext } from "@/hooks/account/use-account";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useServices } from "@/services/services";
+import { createAccountClient } from "@/state/sync/account-client";
+
+/** Restores the session and syncs for as long as the app is mounted. */
+export function AccountProvider({ children }: PropsWithChildren): ReactElement {
+  const { apiClient, secureStorage } = useServices();
+  const store = useCollectionStore();
+  const [account] = useState(() =>
+    createAccountClient({ store, secureStorage, api: createAccountApi(apiClient) }),
+  );
+
+  useEffect(
+    () => attachBearerToken(apiClient, () => account.sessionState.getValue().session?.token),
+    [apiClient, account],
+  );
+  useEffect(() => account.startSyncTriggers(), [account]);
+
+  return <AccountContext value={account}>{children}</AccountContext>;
+}

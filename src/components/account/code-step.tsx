@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Column } from "@/components/ui/stack";
+import { CODE_DIGIT_COUNT } from "@/domain/sign-in-rules";
+import { useCodeEntry } from "@/hooks/account/use-code-entry";
+
+import { CodeInput } from "./code-input";
+import { SignInHeading } from "./sign-in-heading";
+
+type CodeStepProps = { email: string; onChangeEmail: () => void };
+
+export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
+  const { t } = useTranslation();
+  const entry = useCodeEntry(email);
+  const isResendDelayed = entry.resendDelaySeconds > 0;
+  return (
+    <>
+      <SignInHeading
+        scene={{ habitat: "desert", silhouette: "gecko" }}
+        title={t("account.code.title")}
+        message={t("account.code.message", { email })}
+      />
+      <CodeInput
+        label={t("account.code.label")}
+        code={entry.code}
+        hasError={entry.errorMessage !== null}
+        onChangeText={entry.changeCode}
+      />
+      {entry.errorMessage && <Notice tone="danger" message={entry.errorMessage} />}
+      {entry.wasResent && <Notice tone="primary" message={t("account.code.resent")} />}
+      <Button
+        label={t("account.signIn")}
+        isDisabled={entry.code.length < CODE_DIGIT_COUNT}
+        isLoading={entry.isVerifying}
+        onPress={entry.submitCode}
+      />
+      <Column>
+        <Button
+          variant="text"
+          label={
+            isResendDelayed
+              ? t("account.code.resendIn", { seconds: entry.resendDelaySeconds })
+              : t("account.code.resend")
+          }
+          isDisabled={isResendDelayed}
+          isLoading={entry.isResending}
+          onPress={entry.resendCode}
+        />
+        <Button variant="text" label={t("account.code.changeEmail")} onPress={onChangeEmail} />
+      </Column>
+    </>
+  );
+}
