@@ -10,7 +10,7 @@ async function startProductionServer() {
   const { url, database, drop } = await createTemporaryDatabase(inject("templateDatabaseName"));
   onTestFinished(drop);
   const server = await startServerProcess({ DATABASE_URL: url });
-  onTestFinished(server.stop);
+  onTestFinished(() => server.stop());
   return { ...server, database };
 }
 
