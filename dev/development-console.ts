@@ -2,14 +2,16 @@ import type { CollectionStore } from "@/state/database/collection-store";
 import { openCollectionDatabase } from "@/state/database/open-collection-database";
 
 import { createTestEnclosure, type TestEnclosureOptions } from "./database/create-test-enclosure";
+import { previewPush } from "./push/fake-push";
 import { generateCollection, type GeneratorOptions } from "./sample-data/generate-collection";
 import { loadSampleCollection } from "./sample-data/load-sample-collection";
 
-/** Opens the database, and exposes sample data as `scute` to the JavaScript console and to Playwright. */
+/** Opens the database, and exposes sample data and the fake push as `scute` to the JavaScript console and to Playwright. */
 export async function openStoreWithConsole(): Promise<CollectionStore> {
   const store = await openCollectionDatabase();
   Object.assign(globalThis, {
     scute: {
+      emitDueTaskMessage: previewPush.emitDueTaskMessage,
       loadSampleCollection: () => loadSampleCollection(store),
       createTestEnclosure: (options?: TestEnclosureOptions) => createTestEnclosure(store, options),
       generateCollection: (options: GeneratorOptions) => void generateCollection(store, options),

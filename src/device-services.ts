@@ -7,6 +7,7 @@ import { deviceFiles } from "@/services/files";
 import { createDevicePhotoStorage } from "@/services/photo-storage";
 import { devicePhotos } from "@/services/photos";
 import { deviceSecureStorage } from "@/services/secure-storage";
+import { devicePush } from "@/services/push";
 import type { Services } from "@/services/services";
 import { deviceSystem } from "@/services/system";
 
@@ -21,6 +22,7 @@ export function createDeviceServices(apiUrl: string): Services {
     photoStorage: createDevicePhotoStorage(),
     photos: devicePhotos,
     secureStorage: deviceSecureStorage,
+    push: devicePush,
     system: deviceSystem,
     TabNavigator: NativeTabNavigator,
   };

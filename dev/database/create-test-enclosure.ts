@@ -3,9 +3,11 @@ import { createAnimals } from "@/state/animals/animal-writes";
 import { createSchedule, type ScheduleFields } from "@/state/care/schedules";
 import { createEnclosure, createRoom } from "@/state/collection/layout-writes";
 import type { CollectionStore } from "@/state/database/collection-store";
+import { updateRecord } from "@/state/database/record-writes";
 
 export type TestEnclosureOptions = {
   roomName?: string;
+  roomRouteIndex?: number;
   enclosureName?: string;
   animalNames?: string[];
 } & Partial<ScheduleFields>;
@@ -15,13 +17,15 @@ export function createTestEnclosure(
   store: CollectionStore,
   {
     roomName = "Study",
+    roomRouteIndex,
     enclosureName = "Vivarium",
     animalNames = ["Nyx"],
     ...scheduleFields
   }: TestEnclosureOptions = {},
 ): { room: Room; enclosure: Enclosure; animals: Animal[]; schedule: Schedule } {
-  const room = createRoom(store, { name: roomName });
-  const enclosure = createEnclosure(store, { roomId: room.id, rackId: null }, { name: enclosureName });
+  const { id: roomId } = createRoom(store, { name: roomName });
+  const room = updateRecord(store, "room", roomId, { routeIndex: roomRouteIndex });
+  const enclosure = createEnclosure(store, { roomId, rackId: null }, { name: enclosureName });
   const animals = createAnimals(
     store,
     animalNames.map((name) => ({ name, enclosureId: enclosure.id })),

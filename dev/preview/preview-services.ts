@@ -2,6 +2,7 @@ import { devicePhotos } from "@/services/photos";
 import { deviceSystem } from "@/services/system";
 import type { Services } from "@/services/services";
 
+import { previewPush } from "../push/fake-push";
 import { PreviewDateTimeInput } from "./preview-date-time-input";
 import { previewDialogs } from "./preview-dialogs";
 import { previewFiles } from "./preview-files";
@@ -19,6 +20,7 @@ export const previewServices: Partial<Services> = {
   photoStorage: createPreviewPhotoStorage(),
   photos: { ...devicePhotos, createFormDataFile: async (jpegUri) => (await fetch(jpegUri)).blob() },
   secureStorage: previewSecureStorage,
+  push: previewPush,
   system: {
     ...deviceSystem,
     openAppSettings: async () => {

@@ -11,6 +11,7 @@ import { createDefaultSettings, setSetting, type Settings } from "@/state/settin
 
 import { createTestStore } from "../database/create-test-store";
 import { PreviewMenu } from "../preview/preview-menu";
+import { createFakePush } from "../push/fake-push";
 import { createFakeApiClient, type FakeRoutes } from "./fake-api";
 import { createGuideRoutes } from "./guide-fixtures";
 import { createMemoryPhotoStorage } from "./memory-photo-storage";
@@ -45,6 +46,7 @@ export async function renderApp(
     photoStorage: createMemoryPhotoStorage(),
     photos: createTestPhotos(),
     secureStorage: createMemorySecureStorage(),
+    push: createFakePush(),
     ...services,
   };
   await renderRouter("src/app", {

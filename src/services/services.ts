@@ -7,6 +7,7 @@ import type { NativeControls } from "./native-controls";
 import type { PhotoStorage } from "./photo-storage";
 import type { PhotoService } from "./photos";
 import type { SecureStorage } from "./secure-storage";
+import type { PushService } from "./push";
 import type { SystemService } from "./system";
 
 /** The device boundaries that an entry point hands to the app. */
@@ -17,6 +18,7 @@ export type Services = NativeControls & {
   photoStorage: PhotoStorage;
   photos: PhotoService;
   secureStorage: SecureStorage;
+  push: PushService;
   system: SystemService;
 };
 

@@ -9,6 +9,9 @@ export type Settings = {
   lengthUnit: LengthUnit;
   weightUnit: WeightUnit;
   appearance: ColorScheme | "system";
+  isReminderEnabled: boolean;
+  /** `HH:MM`, local time. */
+  reminderTime: string;
 };
 
 const STORAGE_KEY = "settings";
@@ -23,6 +26,8 @@ export function createDefaultSettings(): Settings {
     lengthUnit: usesUsUnits ? "in" : "cm",
     weightUnit: usesUsUnits ? "oz" : "g",
     appearance: "system",
+    isReminderEnabled: false,
+    reminderTime: "18:00",
   };
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AccountSection } from "@/components/account/account-section";
+import { RemindersSection } from "@/components/reminders/reminders-section";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Column, TabletColumns } from "@/components/ui/stack";
@@ -16,7 +17,7 @@ export function SettingsScreen(): ReactElement {
         <TabletColumns>
           <Column gap="lg">
             <AccountSection />
-            {/* Reminders. */}
+            <RemindersSection />
             <UnitsSection />
           </Column>
           <Column gap="lg">

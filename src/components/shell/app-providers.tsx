@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { AccountProvider } from "@/components/account/account-provider";
 import { GuideCacheProvider } from "@/components/guides/guide-cache-provider";
+import { useReminders } from "@/hooks/reminders/use-reminders";
 import { useSetting } from "@/hooks/settings/use-setting";
 import { useColors, useColorScheme } from "@/hooks/ui/use-theme";
 import { ToastProvider } from "@/hooks/ui/use-toast";
@@ -19,6 +20,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   useEffect(() => system.setColorScheme(appearance), [system, appearance]);
+  useReminders();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>

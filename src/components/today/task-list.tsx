@@ -34,7 +34,7 @@ function TaskListHeader({
       {filter !== "all" && (
         <Row>
           <Chip
-            label={t("today.filter.active", { kind: t(`today.kinds.${filter}`) })}
+            label={t("today.filter.active", { kind: t(`collection.scheduleKinds.${filter}`) })}
             leading={<Icon name="close" size={16} />}
             onPress={onClearFilter}
           />

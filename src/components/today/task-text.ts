@@ -14,5 +14,8 @@ function formatAnimals({ enclosure: { animals }, schedule }: Task, unfedCount: n
 /** Returns what to give and to whom, such as "Small rat · Nyx". */
 export function formatTaskDetail(task: Task, unfedCount = task.enclosure.animals.length): string {
   const { itemName, kind } = task.schedule;
-  return joinTextParts([itemName ?? i18n.t(`today.kinds.${kind}`), formatAnimals(task, unfedCount)]);
+  return joinTextParts([
+    itemName ?? i18n.t(`collection.scheduleKinds.${kind}`),
+    formatAnimals(task, unfedCount),
+  ]);
 }

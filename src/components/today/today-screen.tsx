@@ -18,7 +18,7 @@ export function TodayScreen(): ReactElement {
   const [filter, setFilter] = useState<TaskFilter>("all");
   const todayTasks = useTodayTasks(filter);
   const filterItems = todayTasks.filters.map((value): MenuItem => ({
-    label: value === "all" ? t("today.filter.all") : t(`today.kinds.${value}`),
+    label: value === "all" ? t("today.filter.all") : t(`collection.scheduleKinds.${value}`),
     icon: value === "all" ? "today" : value,
     isSelected: value === filter,
     onSelect: () => setFilter(value),

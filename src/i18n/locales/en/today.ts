@@ -1,11 +1,4 @@
 export const today = {
-  kinds: {
-    water: "Water",
-    food: "Food",
-    supplement: "Supplement",
-    misting: "Misting",
-    cleaning: "Cleaning",
-  },
   filter: { label: "Filter tasks", all: "All tasks", clear: "Show all tasks", active: "{{kind}} only" },
   progress: {
     remaining: "{{count}} to go",

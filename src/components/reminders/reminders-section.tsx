@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Switch, View } from "react-native";
+
+import { RowGroup } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { Notice } from "@/components/ui/notice";
+import { Section } from "@/components/ui/section";
+import { useToday } from "@/hooks/collection-data/use-today";
+import { useReminderSetting } from "@/hooks/reminders/use-reminder-setting";
+import { useSetting } from "@/hooks/settings/use-setting";
+import { useColors } from "@/hooks/ui/use-theme";
+import { useServices } from "@/services/services";
+import { setSetting } from "@/state/settings";
+
+export function RemindersSection(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { DateTimeInput, system } = useServices();
+  const today = useToday();
+  const time = useSetting("reminderTime");
+  const { isEnabled, isDenied, setEnabled } = useReminderSetting();
+
+  return (
+    <Section title={t("reminders.title")} footnote={t("reminders.footnote")}>
+      <RowGroup>
+        <ListRow
+          title={t("reminders.daily")}
+          leading={<Icon name="reminder" color="textSecondary" />}
+          control={
+            <View>
+              <Switch
+                aria-label={t("reminders.daily")}
+                value={isEnabled}
+                onValueChange={setEnabled}
+                trackColor={{ true: colors.primary, false: colors.textSecondary }}
+                thumbColor={colors.surface}
+              />
+            </View>
+          }
+        />
+        {isEnabled && (
+          <ListRow
+            title={t("reminders.time")}
+            leading={<Icon name="clock" color="textSecondary" />}
+            control={
+              <View>
+                <DateTimeInput
+                  mode="time"
+                  accessibilityLabel={t("reminders.timeLabel")}
+                  value={new Date(`${today}T${time}:00`)}
+                  onChange={(date) => setSetting("reminderTime", date.toTimeString().slice(0, 5))}
+                />
+              </View>
+            }
+          />
+        )}
+      </RowGroup>
+      {isDenied && (
+        <Notice
+          tone="warning"
+          message={t("reminders.denied")}
+          action={{ label: t("common.openSettings"), onPress: system.openAppSettings }}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,14 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useServices } from "@/services/services";
+import { startReminderScheduler } from "@/state/care/reminder-scheduler";
+
+/** Schedules the daily reminders, and opens Today when one is tapped. Mount it once. */
+export function useReminders(): void {
+  const store = useCollectionStore();
+  const { push } = useServices();
+  useEffect(() => startReminderScheduler(store, push), [store, push]);
+  useEffect(() => push.onMessage(() => router.navigate("/today")), [push]);
+}

@@ -1,0 +1,63 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import { i18n } from "@/i18n";
+
+export type PushMessage = { title: string; body: string };
+export type ScheduledMessage = PushMessage & { deliverAt: Date };
+
+export type PushService = {
+  /** Asks for permission when the system still allows a prompt. Resolves with whether it is granted. */
+  register(): Promise<boolean>;
+  /** Reads the permission without a prompt. */
+  isRegistered(): Promise<boolean>;
+  /** Replaces every pending message. Await one call before making the next. */
+  scheduleMessages(messages: ScheduledMessage[]): Promise<void>;
+  /** Calls `handler` for each opened message, including the one that launched the app. Returns the unsubscribe function. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+};
+
+const CHANNEL_ID = "reminders";
+
+/** Schedules local notifications. It never requests a push token, so no vendor is contacted. */
+export const devicePush: PushService = {
+  async register() {
+    // Android 13 shows the permission prompt only once a channel exists.
+    if (Platform.OS === "android") {
+      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name: i18n.t("reminders.daily"),
+        importance: Notifications.AndroidImportance.DEFAULT,
+      });
+    }
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  isRegistered: async () => (await Notifications.getPermissionsAsync()).granted,
+
+  async scheduleMessages(messages) {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const { deliverAt, title, body } of messages) {
+      await Notifications.scheduleNotificationAsync({
+        content: { title, body },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: deliverAt,
+          channelId: CHANNEL_ID,
+        },
+      });
+    }
+  },
+
+  onMessage(handler) {
+    function handleResponse({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      const { title, body } = notification.request.content;
+      handler({ title: title ?? "", body: body ?? "" });
+    }
+
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};
