@@ -89,10 +89,18 @@ export function listRouteStops(layout: Layout): RouteStop[] {
   ];
 }
 
-export function findRackNode(layout: Layout, rackId: string): RackNode | undefined {
-  return [...layout.rooms.flatMap((room) => room.items), ...layout.unplacedItems].find(
-    (item): item is RackNode => item.nodeType === "rack" && item.id === rackId,
+export function listRoomEnclosures(room: RoomNode): EnclosureNode[] {
+  return room.items.flatMap((item) => (item.nodeType === "rack" ? item.enclosures : item));
+}
+
+export function listRackNodes(layout: Layout): RackNode[] {
+  return [...layout.rooms.flatMap((room) => room.items), ...layout.unplacedItems].filter(
+    (item) => item.nodeType === "rack",
   );
+}
+
+export function findRackNode(layout: Layout, rackId: string): RackNode | undefined {
+  return listRackNodes(layout).find((rack) => rack.id === rackId);
 }
 
 export function findRoomNode(layout: Layout, roomId: string): RoomNode | undefined {

@@ -13,6 +13,11 @@ export function formatStopName({ rack, enclosure }: RouteStop): string {
   return joinTextParts([rack?.name, enclosure.name]);
 }
 
+/** Returns the room's name followed by `formatStopName`. */
+export function formatStopLocation(stop: RouteStop): string {
+  return joinTextParts([stop.room?.name, formatStopName(stop)]);
+}
+
 /** Returns the stops whose room, rack, enclosure and animal names together contain every word of `query`. */
 export function filterRouteStops(stops: readonly RouteStop[], query: string): RouteStop[] {
   const words = normalizeSearchText(query).split(" ");

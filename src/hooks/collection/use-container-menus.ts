@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import type { CareScope } from "@/domain/collection/care-scope";
 import type { CareStatuses } from "@/domain/collection/care-status";
-import type { EnclosureNode, RackNode, RoomNode } from "@/domain/collection/layout";
+import {
+  listRoomEnclosures,
+  type EnclosureNode,
+  type RackNode,
+  type RoomNode,
+} from "@/domain/collection/layout";
 import type { MenuItem } from "@/services/native-controls";
 import { closeScreen } from "@/utils/navigation";
 
@@ -70,7 +75,6 @@ export function useContainerMenus(careStatuses: CareStatuses): ContainerMenus {
   return {
     listRoomActions(room) {
       const params = { roomId: room.id };
-      const enclosures = room.items.flatMap((item) => (item.nodeType === "rack" ? item.enclosures : item));
       return [
         {
           label: t("collection.add.enclosure"),
@@ -82,7 +86,7 @@ export function useContainerMenus(careStatuses: CareStatuses): ContainerMenus {
           icon: "rack",
           onSelect: () => router.push({ pathname: "/forms/rack", params }),
         },
-        ...listGroupActions(params, enclosures, room.items.length),
+        ...listGroupActions(params, listRoomEnclosures(room), room.items.length),
         {
           label: t("collection.menu.rename"),
           icon: "edit",

@@ -4,7 +4,7 @@ import { omitBy } from "es-toolkit/object";
 import { ROUTE_INDEX_GAP } from "@/domain/collection/route-order";
 import type { Animal, RecordData, Schedule } from "@/domain/records";
 
-import { listEnclosureSchedules } from "../care/schedules";
+import { listDietSchedules } from "../care/schedules";
 import { listEnclosureAnimals } from "../collection/layout-queries";
 import type { CollectionStore } from "../database/collection-store";
 import { getRow } from "../database/record-rows";
@@ -70,9 +70,7 @@ export function createAnimal(store: CollectionStore, fields: AnimalFields): Anim
 function listLeftoverSchedules(store: CollectionStore, previous: Animal): Schedule[] {
   if (previous.enclosureId === null || listEnclosureAnimals(store, previous.enclosureId).length > 0)
     return [];
-  return listEnclosureSchedules(store, previous.enclosureId).filter(
-    ({ kind }) => kind === "food" || kind === "supplement",
-  );
+  return listDietSchedules(store, previous.enclosureId);
 }
 
 function applyAnimalChanges(

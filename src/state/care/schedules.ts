@@ -33,6 +33,13 @@ export function listEnclosureSchedules(store: CollectionStore, enclosureId: stri
   return selectSchedules(store, eq(schedules.enclosureId, enclosureId)).sort(compareSchedules);
 }
 
+/** Returns the food and supplement schedules, which are for the animals and not for the enclosure itself. */
+export function listDietSchedules(store: CollectionStore, enclosureId: string): ScheduleWithSnooze[] {
+  return listEnclosureSchedules(store, enclosureId).filter(
+    ({ kind }) => kind === "food" || kind === "supplement",
+  );
+}
+
 /** Adds the same schedule to each of `enclosureIds`. */
 export function createSchedules(
   store: CollectionStore,

@@ -2,9 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CardSegment } from "@/components/ui/card";
-import { useScreenScrollProps } from "@/components/ui/screen/screen-context";
-import { ScreenList } from "@/components/ui/screen/screen-list";
 import { SectionHeader } from "@/components/ui/section";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import type { CareStatuses } from "@/domain/collection/care-status";
@@ -13,11 +10,11 @@ import { listCollectionItems, type CollectionListItem } from "@/domain/collectio
 import { useLayout } from "@/hooks/ui/use-layout";
 
 import { AnimalRow } from "../animal-row";
+import { CARD_GAP, CardList, Cell, RowCell } from "./card-list";
 import { EnclosureRow } from "./enclosure-row";
 import { RackCard } from "./rack-card";
 import { EmptyRoomCard, RoomHeader } from "./room-parts";
 
-const CARD_GAP = SPACING.md;
 const MAX_HALF_WIDTH_COLUMN_COUNT = 4;
 
 /** On a tablet, headers and large racks span both columns. */
@@ -38,78 +35,60 @@ function CollectionCell({
 
   switch (item.type) {
     case "roomHeader":
-      return (
-        <View style={[styles.cell, styles.header]}>
-          <RoomHeader room={item.room} careStatuses={careStatuses} />
-        </View>
-      );
     case "unplacedHeader":
       return (
-        <View style={[styles.cell, styles.header]}>
-          <SectionHeader variant="title" title={t("collection.list.unplaced")} />
-        </View>
+        <Cell>
+          <View style={styles.header}>
+            {item.type === "roomHeader" ? (
+              <RoomHeader room={item.room} careStatuses={careStatuses} />
+            ) : (
+              <SectionHeader variant="title" title={t("collection.list.unplaced")} />
+            )}
+          </View>
+        </Cell>
       );
     case "emptyRoom":
       return (
-        <View style={[styles.cell, styles.cardEnd]}>
+        <Cell endsCard>
           <EmptyRoomCard roomId={item.room.id} />
-        </View>
+        </Cell>
       );
     case "rack": {
       const width = isTablet && !isFullWidth(item) ? (contentWidth - CARD_GAP) / 2 : contentWidth;
       return (
-        <View style={[styles.cell, item.isLast && styles.cardEnd]}>
+        <Cell endsCard={item.isLast}>
           <RackCard item={item} width={width} careStatuses={careStatuses} />
-        </View>
+        </Cell>
       );
     }
-    default: {
-      // Neighbours can be in different columns on a tablet, so each row is a card of its own there.
-      const isLast = isTablet || item.isLast;
+    default:
       return (
-        <View style={[styles.cell, isLast && styles.cardEnd]}>
-          <CardSegment isFirst={isTablet || item.isFirst} isLast={isLast}>
-            {item.type === "animal" ? (
-              <AnimalRow animal={item.animal} />
-            ) : (
-              <EnclosureRow enclosure={item.enclosure} careStatus={careStatuses[item.enclosure.id]} />
-            )}
-          </CardSegment>
-        </View>
+        <RowCell isFirst={item.isFirst} isLast={item.isLast}>
+          {item.type === "animal" ? (
+            <AnimalRow animal={item.animal} />
+          ) : (
+            <EnclosureRow enclosure={item.enclosure} careStatus={careStatuses[item.enclosure.id]} />
+          )}
+        </RowCell>
       );
-    }
   }
 }
 
 type CollectionListProps = { layout: Layout; careStatuses: CareStatuses; header: ReactElement };
 
 export function CollectionList({ layout, careStatuses, header }: CollectionListProps): ReactElement {
-  const { isTablet, horizontalMargin } = useLayout();
-  const { contentContainerStyle } = useScreenScrollProps();
-  const columnCount = isTablet ? 2 : 1;
   return (
-    <ScreenList
+    <CardList
       data={listCollectionItems(layout)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      masonry={isTablet}
-      numColumns={columnCount}
-      overrideItemLayout={(itemLayout, item) => {
-        itemLayout.span = isFullWidth(item) ? columnCount : 1;
-      }}
-      // Each cell adds half of the gap on both sides.
-      contentContainerStyle={StyleSheet.flatten([
-        contentContainerStyle,
-        { paddingHorizontal: horizontalMargin - CARD_GAP / 2 },
-      ])}
-      ListHeaderComponent={<View style={styles.cell}>{header}</View>}
+      isFullWidth={isFullWidth}
+      ListHeaderComponent={<Cell>{header}</Cell>}
       renderItem={({ item }) => <CollectionCell item={item} careStatuses={careStatuses} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingHorizontal: CARD_GAP / 2 },
-  cardEnd: { paddingBottom: CARD_GAP },
   header: { minHeight: MIN_TOUCH_SIZE + SPACING.sm, justifyContent: "center", paddingVertical: SPACING.xs },
 });

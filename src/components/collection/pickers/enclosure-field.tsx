@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { ControlledFieldProps } from "@/components/ui/form/field";
 import { PickerField } from "@/components/ui/form/picker-field";
 import { Icon } from "@/components/ui/icon";
-import { formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
+import { formatStopLocation } from "@/domain/collection/route-stop-text";
 import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { findRouteStop, LAYOUT_TYPES } from "@/state/collection/layout-queries";
 
@@ -27,7 +27,7 @@ export function EnclosureField<Input extends FieldValues, Output>({
       label={label}
       hint={hint}
       error={fieldState.error}
-      valueLabel={stop ? joinTextParts([stop.room?.name, formatStopName(stop)]) : t("collection.picker.none")}
+      valueLabel={stop ? formatStopLocation(stop) : t("collection.picker.none")}
       leading={<Icon name="enclosure" color="textSecondary" />}
       renderPicker={(closePicker) => (
         <EnclosurePickerSheet

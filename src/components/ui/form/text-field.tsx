@@ -9,7 +9,10 @@ import { Text } from "../text";
 import { Field, FieldBox, type ControlledFieldProps } from "./field";
 
 type TextFieldProps<Input extends FieldValues, Output> = ControlledFieldProps<Input, Output, string> &
-  Omit<TextInputProps, "value" | "onChangeText" | "style"> & { unit?: string };
+  Omit<TextInputProps, "value" | "onChangeText" | "style"> & {
+    unit?: string; /** For a narrow field whose parent shows the error message. */
+    hidesErrorText?: boolean;
+  };
 
 export function TextField<Input extends FieldValues, Output>({
   control,
@@ -17,6 +20,7 @@ export function TextField<Input extends FieldValues, Output>({
   label,
   hint,
   unit,
+  hidesErrorText,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactElement {
   const colors = useColors();
@@ -27,7 +31,7 @@ export function TextField<Input extends FieldValues, Output>({
   } = useController({ control, name });
   const isNumeric = inputProps.inputMode === "decimal" || inputProps.inputMode === "numeric";
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={hidesErrorText ? undefined : error}>
       <FieldBox hasError={!!error}>
         <TextInput
           ref={ref}

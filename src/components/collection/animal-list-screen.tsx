@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen/screen";
+import { useAnimalSearch, type AnimalSource } from "@/hooks/collection/use-animal-search";
+
+import { AnimalRow } from "./animal-row";
+import { CardList, RowCell } from "./list/card-list";
+
+/** The searchable list of the collection's animals, or of the archive. */
+export function AnimalListScreen({ source }: { source: AnimalSource }): ReactElement {
+  const { t } = useTranslation();
+  const { query, setQuery, animals, getDetail } = useAnimalSearch(source);
+
+  const emptyState =
+    query === "" ? (
+      <EmptyState
+        scene={{ habitat: "savanna", silhouette: "hatchling" }}
+        title={t(`collection.${source}.emptyTitle`)}
+        message={t(`collection.${source}.emptyMessage`)}
+        action={
+          source === "search"
+            ? { label: t("collection.add.animal"), icon: "add", onPress: () => router.push("/forms/animal") }
+            : undefined
+        }
+      />
+    ) : (
+      <EmptyState
+        scene={{ habitat: "rainforest", silhouette: "chameleon" }}
+        title={t("collection.search.noMatchTitle")}
+        message={t("collection.search.noMatchMessage")}
+        action={{ label: t("common.clear"), variant: "secondary", onPress: () => setQuery("") }}
+      />
+    );
+
+  return (
+    <Screen
+      title={t(`collection.${source}.title`)}
+      search={{ placeholder: t("collection.search.placeholder"), value: query, onChangeText: setQuery }}
+    >
+      <CardList
+        data={animals}
+        keyExtractor={(animal) => animal.id}
+        ListEmptyComponent={emptyState}
+        renderItem={({ item, index }) => (
+          <RowCell isFirst={index === 0} isLast={index === animals.length - 1}>
+            <AnimalRow animal={item} detail={getDetail(item)} />
+          </RowCell>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { chunk } from "es-toolkit/array";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { SPACING } from "@/constants/theme";
+import { rackGridRule } from "@/domain/collection/form-rules";
+import { listTubNames } from "@/domain/collection/rack-plan";
+
+import { Tub, TUB_GAP } from "../tub";
+
+const MAX_PREVIEW_ROW_COUNT = 4;
+
+/** Draws the first rows of the rack that the form describes, while its values are valid. */
+export function RackPreview(): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: grid } = rackGridRule.safeParse(useWatch());
+  if (!grid) return null;
+
+  const names = listTubNames(grid.tubPrefix, grid.rowCount * grid.columnCount);
+  const summary = t("collection.forms.tubSummary", {
+    count: names.length,
+    first: names[0]!,
+    last: names.at(-1)!,
+  });
+  return (
+    <Card accessible role="img" aria-label={summary} style={styles.card}>
+      <ScrollView horizontal contentContainerStyle={styles.grid}>
+        {chunk(names, grid.columnCount)
+          .slice(0, MAX_PREVIEW_ROW_COUNT)
+          .map((shelf, shelfIndex) => (
+            <View key={shelfIndex} style={styles.shelf}>
+              {shelf.map((name) => (
+                <View key={name} style={styles.cell}>
+                  <Tub name={name} />
+                </View>
+              ))}
+            </View>
+          ))}
+      </ScrollView>
+      <Text variant="caption">{summary}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md, gap: SPACING.sm },
+  grid: { flexGrow: 1, flexDirection: "column", gap: TUB_GAP },
+  shelf: { flexDirection: "row", gap: TUB_GAP },
+  cell: { flexGrow: 1, width: 48 },
+});

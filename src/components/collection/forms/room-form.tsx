@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FormScreen } from "@/components/ui/form/form-screen";
+import { TextField } from "@/components/ui/form/text-field";
+import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
+import { useInitialRecord } from "@/hooks/collection/use-initial-record";
+import { useRoomForm } from "@/hooks/collection/use-layout-forms";
+
+export function RoomForm({ id }: { id?: string }): ReactElement {
+  const { t } = useTranslation();
+  const room = useInitialRecord("room", id);
+  const { form, onSave } = useRoomForm(room);
+  if (id && !room) return <NotFoundScreen />;
+  return (
+    <FormScreen
+      title={t(room ? "collection.forms.editRoom" : "collection.forms.newRoom")}
+      form={form}
+      onSave={onSave}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t("collection.forms.name")}
+        placeholder={t("collection.forms.roomPlaceholder")}
+        hint={t("collection.forms.roomHint")}
+        autoFocus
+      />
+    </FormScreen>
+  );
+}
