@@ -21,3 +21,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
   };
 });
+// Native tabs mount every tab, and the system hides the inactive ones. Queries must not find their content.
+jest.mock("react-native-screens", () => {
+  const screens = jest.requireActual("react-native-screens");
+  const { createElement } = jest.requireActual("react");
+  const { View } = jest.requireActual("react-native");
+  const Screen = (props: { pointerEvents?: string }) =>
+    createElement(
+      View,
+      { "aria-hidden": props.pointerEvents === "none" },
+      createElement(screens.Tabs.Screen, props),
+    );
+  return Object.create(screens, { Tabs: { value: { ...screens.Tabs, Screen }, enumerable: true } });
+});

@@ -28,7 +28,7 @@ test("the Finder lists a species only when the enclosure meets its minimum", asy
   const speciesRow = page.getByRole("button", { name: `${species.commonName}, Needs 90×45×45 cm` });
   await page.setViewportSize({ width: 390, height: 3000 });
   await page.goto("/guides");
-  await tapButton(page, "Enclosure finder");
+  await tapButton(page, /^Enclosure finder/);
   await page.getByRole("radio", { name: "Geckos" }).tap();
   await tapButton(page, /^Sort order/);
   await page.getByRole("menuitem", { name: "Closest fit first" }).tap();
@@ -67,7 +67,7 @@ test("a viewed guide opens after a restart without the server", async ({ page, c
 
 test("Taxonomy drills down to a family, and its breadcrumbs lead back", async ({ page }) => {
   await page.goto("/guides");
-  await tapButton(page, "Taxonomy");
+  await tapButton(page, /^Taxonomy/);
 
   await tapButton(page, /, Amphibia, /);
   await tapButton(page, /, Caudata, /);

@@ -3,6 +3,8 @@ import { expect, test, type Page } from "@playwright/test";
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? "screenshots";
 const SETTLE_MS = 400;
+/** A phone's scroll views need no tab stop: screen readers and hardware keyboards scroll them natively. */
+const BROWSER_ONLY_RULES = ["scrollable-region-focusable"];
 
 /** Saves the current screen in light and dark. On the phone, a serious axe finding fails the test. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
@@ -14,7 +16,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   if (deviceName !== "phone") return;
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page }).disableRules(BROWSER_ONLY_RULES).analyze();
   const findings = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>

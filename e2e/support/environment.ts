@@ -7,4 +7,4 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 export const CHROMIUM_PATH =
   process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-export const CHROMIUM_ARGUMENTS = ["--use-fake-device-for-media-stream"];
+export const CHROMIUM_ARGUMENTS = ["--disable-gpu", "--use-fake-device-for-media-stream"];

@@ -1,7 +1,8 @@
 import sharp from "sharp";
 
 const FULL_EDGE_PX = 1280;
-const THUMBNAIL_EDGE_PX = 320;
+/** The shape of the app's species cards, and close to that of most photos, so little is cropped. */
+const THUMBNAIL_SIZE_PX = { width: 440, height: 330 };
 const WEBP_QUALITY = 75;
 
 /** Returns `image` as upright WebP of at most 1,280 px without metadata, which can hold a GPS position. */
@@ -20,7 +21,7 @@ export async function encodeFullPhoto(image: Buffer): Promise<Buffer> {
 export function encodeThumbnail(image: Buffer): Promise<Buffer> {
   return sharp(image)
     .autoOrient()
-    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX)
+    .resize(THUMBNAIL_SIZE_PX)
     .webp({ quality: WEBP_QUALITY, effort: 2 })
     .toBuffer();
 }

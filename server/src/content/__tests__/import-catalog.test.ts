@@ -122,7 +122,7 @@ describe("importing guides", () => {
 describe("importing photos", () => {
   it.each([
     ["photoUrl", 1280, 640],
-    ["thumbnailUrl", 320, 320],
+    ["thumbnailUrl", 440, 330],
   ])("serves %s to any origin as an immutable WebP", async (field, width, height) => {
     const { getGuide } = await createAppWithPhoto();
     const response = await supertest((await getGuide())[field])

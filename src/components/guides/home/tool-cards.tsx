@@ -23,7 +23,7 @@ export function ToolCards(): ReactElement {
       {TOOLS.map(({ name, icon, accent }) => (
         <Touchable
           key={name}
-          accessibilityLabel={t(`guides.${name}.title`)}
+          accessibilityLabel={`${t(`guides.${name}.title`)}, ${t(`guides.${name}.tagline`)}`}
           onPress={() => router.push(`/${name}`)}
           style={styles.tool}
         >

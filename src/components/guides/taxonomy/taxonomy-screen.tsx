@@ -14,7 +14,7 @@ import { SectionHeader } from "@/components/ui/section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { SPACING, TABLET_MIN_WIDTH } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING, TABLET_MIN_WIDTH } from "@/constants/theme";
 import type { TaxonEntry } from "@/domain/guides/taxonomy";
 import { useTaxonomy } from "@/hooks/guides/use-taxonomy";
 
@@ -115,12 +115,7 @@ function Breadcrumbs({ path, depth }: { path: Taxon[]; depth: number }): ReactEl
     >
       {crumbs.slice(0, -1).map(({ id, name }, index) => (
         <Fragment key={name}>
-          <Button
-            variant="text"
-            label={name}
-            onPress={() => openAncestor(id, path.length - index)}
-            style={styles.crumb}
-          />
+          <Button variant="text" label={name} onPress={() => openAncestor(id, path.length - index)} />
           <Icon name="chevronRight" size={14} color="textSecondary" />
         </Fragment>
       ))}
@@ -131,6 +126,5 @@ function Breadcrumbs({ path, depth }: { path: Taxon[]; depth: number }): ReactEl
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
-  breadcrumbs: { minHeight: 44, rowGap: 0 },
-  crumb: { justifyContent: "flex-start" },
+  breadcrumbs: { minHeight: MIN_TOUCH_SIZE, rowGap: 0 },
 });

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 import { Platform, View } from "react-native";
@@ -5,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FORM_MAX_WIDTH, SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
-import { createStylesHook } from "@/hooks/ui/use-theme";
+import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
 import { AppBar } from "./app-bar";
 import type { HeaderProps } from "./header-props";
@@ -35,6 +36,7 @@ export function Screen({
   ...header
 }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const { background } = useColors();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { horizontalMargin } = useLayout(maxContentWidth);
@@ -64,6 +66,13 @@ export function Screen({
     <View style={styles.screen}>
       <Header {...header} variant={variant} isCollapsed={isCollapsed} />
       <ScreenScrollContext value={scrollProps}>{children}</ScreenScrollContext>
+      {footer ? (
+        <LinearGradient
+          colors={[`${background}00`, background]}
+          locations={[0, 0.45]}
+          style={[styles.footerBackdrop, { height: bottomInset + footerHeight + SPACING.xxl }]}
+        />
+      ) : null}
       <View style={[styles.overlay, { bottom: bottomInset + SPACING.md }]}>
         {isFocused && <ToastBar />}
         {footer ? (
@@ -85,5 +94,6 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },
+  footerBackdrop: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
   footer: { alignSelf: "center", width: "100%", maxWidth: FORM_MAX_WIDTH },
 }));

@@ -189,7 +189,7 @@ export const guides = {
   taxonomy: {
     title: "Taxonomy",
     tagline: "Class to species",
-    root: "All",
+    root: "All classes",
     breadcrumbs: "Breadcrumbs",
     levels: {
       class_one: "{{count}} class",
