@@ -39,7 +39,7 @@ it.each(["0", "1001", "", "1e3"])("rejects a length of %j cm", async (length) =>
 
   await typeText("Length", length);
 
-  expect(await screen.findByText("Enter a size above 0 and up to 1,000 cm.")).toBeOnTheScreen();
+  expect(await screen.findByText("Enter a size above 0 and up to 1000 cm.")).toBeOnTheScreen();
   expect(screen.queryByText("Leopard Gecko")).toBeNull();
 });
 
