@@ -17,7 +17,8 @@ const routeContext = require.context("./app");
 void SplashScreen.preventAutoHideAsync();
 
 type AppProps = { services: Services; openStore: () => Promise<CollectionStore> };
-type Startup = { status: "loading" } | { status: "failed" } | { status: "ready"; store: CollectionStore };
+type Startup =
+  { status: "loading" } | { status: "failed"; error: unknown } | { status: "ready"; store: CollectionStore };
 
 /** The root component of both entry points. The splash screen stays until fonts and database are ready. */
 export function App({ services, openStore }: AppProps): ReactElement | null {
@@ -30,10 +31,7 @@ export function App({ services, openStore }: AppProps): ReactElement | null {
     }
     Promise.all([openStore(), loadAsync({ Solway_700Bold, Solway_800ExtraBold, SpaceMono_700Bold })]).then(
       ([store]) => setStartup({ status: "ready", store }),
-      (error: unknown) => {
-        console.error(error);
-        setStartup({ status: "failed" });
-      },
+      (error: unknown) => setStartup({ status: "failed", error }),
     );
   }, [startup.status, openStore]);
 
@@ -45,7 +43,7 @@ export function App({ services, openStore }: AppProps): ReactElement | null {
           <ExpoRoot context={routeContext} />
         </CollectionStoreContext>
       ) : (
-        <CrashScreen retry={() => setStartup({ status: "loading" })} />
+        <CrashScreen error={startup.error} retry={() => setStartup({ status: "loading" })} />
       )}
     </ServicesContext>
   );

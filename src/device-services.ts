@@ -2,6 +2,7 @@ import { createApiClient } from "@/api/client";
 import { NativeDateTimeInput } from "@/components/ui/native/native-date-time-input";
 import { NativeMenu } from "@/components/ui/native/native-menu";
 import { NativeTabNavigator } from "@/components/ui/native/native-tab-navigator";
+import { consoleCrashReporter } from "@/services/crash-reporter";
 import { deviceDialogs } from "@/services/dialogs";
 import { deviceFiles } from "@/services/files";
 import { createDevicePhotoStorage } from "@/services/photo-storage";
@@ -15,6 +16,7 @@ import { deviceSystem } from "@/services/system";
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiClient: createApiClient(apiUrl),
+    crashReporter: consoleCrashReporter,
     DateTimeInput: NativeDateTimeInput,
     dialogs: deviceDialogs,
     files: deviceFiles,

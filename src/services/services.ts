@@ -1,6 +1,7 @@
 import type { AxiosInstance } from "axios";
 import { createContext, use } from "react";
 
+import type { CrashReporter } from "./crash-reporter";
 import type { DialogService } from "./dialogs";
 import type { FileService } from "./files";
 import type { NativeControls } from "./native-controls";
@@ -13,6 +14,7 @@ import type { SystemService } from "./system";
 /** The device boundaries that an entry point hands to the app. */
 export type Services = NativeControls & {
   apiClient: AxiosInstance;
+  crashReporter: CrashReporter;
   dialogs: DialogService;
   files: FileService;
   photoStorage: PhotoStorage;
