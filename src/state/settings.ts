@@ -2,6 +2,7 @@ import { getLocales } from "expo-localization";
 import { createMMKV } from "react-native-mmkv";
 
 import type { ColorScheme } from "@/constants/theme";
+import type { CalendarDate } from "@/domain/records";
 import type { LengthUnit, TemperatureUnit, WeightUnit } from "@/domain/units";
 
 export type Settings = {
@@ -12,6 +13,7 @@ export type Settings = {
   isReminderEnabled: boolean;
   /** `HH:MM`, local time. */
   reminderTime: string;
+  lastExportedOn: CalendarDate | null;
 };
 
 const STORAGE_KEY = "settings";
@@ -28,6 +30,7 @@ export function createDefaultSettings(): Settings {
     appearance: "system",
     isReminderEnabled: false,
     reminderTime: "18:00",
+    lastExportedOn: null,
   };
 }
 

@@ -7,6 +7,8 @@ import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Column, TabletColumns } from "@/components/ui/stack";
 
+import { AboutSection } from "./about-section";
+import { DataSection } from "./data-section";
 import { AppearanceSection, UnitsSection } from "./preference-sections";
 
 export function SettingsScreen(): ReactElement {
@@ -22,7 +24,8 @@ export function SettingsScreen(): ReactElement {
           </Column>
           <Column gap="lg">
             <AppearanceSection />
-            {/* Data, then About. */}
+            <DataSection />
+            <AboutSection />
           </Column>
         </TabletColumns>
       </ScreenScrollView>

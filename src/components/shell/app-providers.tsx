@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { AccountProvider } from "@/components/account/account-provider";
 import { GuideCacheProvider } from "@/components/guides/guide-cache-provider";
+import { useRestoreRecovery } from "@/hooks/backup/use-restore-recovery";
 import { useReminders } from "@/hooks/reminders/use-reminders";
 import { useSetting } from "@/hooks/settings/use-setting";
 import { useColors, useColorScheme } from "@/hooks/ui/use-theme";
@@ -21,6 +22,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => system.setColorScheme(appearance), [system, appearance]);
   useReminders();
+  useRestoreRecovery();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>

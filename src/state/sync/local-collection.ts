@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 
 import type { CollectionStore } from "../database/collection-store";
 import { RECORD_TABLES, RECORD_TYPES } from "../database/record-tables";
-import { searchEntries, syncState } from "../database/schema";
+import { restoreBatches, restoreCommit, searchEntries, syncState } from "../database/schema";
 
 /** Returns whether the device holds a record other than a tombstone or a search entry. */
 export function hasCollectionRecords(store: CollectionStore): boolean {
@@ -24,13 +24,13 @@ export function removeSearchesAndTombstones(store: CollectionStore): void {
   });
 }
 
-/** Removes every row and the cursor. It writes no tombstone, so no other device loses a record. */
+/** Removes every row, the cursor and an unfinished restore. It writes no tombstone, so no other device loses a record. */
 export function removeAllRecords(store: CollectionStore): void {
   store.transact((transaction) => {
     for (const type of RECORD_TYPES) {
       store.database.delete(RECORD_TABLES[type]).run();
       transaction.changedTypes.add(type);
     }
-    store.database.delete(syncState).run();
+    for (const table of [syncState, restoreBatches, restoreCommit]) store.database.delete(table).run();
   });
 }

@@ -1,3 +1,4 @@
+import { about } from "./about";
 import { account } from "./account";
 import { animals } from "./animals";
 import { backup } from "./backup";
@@ -16,6 +17,7 @@ import { today } from "./today";
 import { validation } from "./validation";
 
 export const en = {
+  about,
   account,
   animals,
   backup,

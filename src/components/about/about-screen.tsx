@@ -1,0 +1,76 @@
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NavigationRow } from "@/components/settings/navigation-row";
+import { RowGroup } from "@/components/ui/card";
+import { IntroCard } from "@/components/ui/intro-card";
+import { Screen } from "@/components/ui/screen/screen";
+import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
+import { Section } from "@/components/ui/section";
+import { Column, TabletColumns } from "@/components/ui/stack";
+import { CREDITS, type Credit } from "@/constants/credits";
+
+import { ExternalLinkRow } from "./external-link-row";
+
+function CreditSection({
+  group,
+  footnote,
+}: {
+  group: keyof typeof CREDITS;
+  footnote?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const credits: Credit[] = CREDITS[group];
+  return (
+    <Section title={t(`about.credits.${group}`)} footnote={footnote}>
+      <RowGroup>
+        {credits.map(({ name, author, licence, url }) => (
+          <ExternalLinkRow
+            key={name}
+            url={url}
+            title={name}
+            subtitle={licence ? `${author} · ${licence}` : author}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("about.title")}>
+      <ScreenScrollView>
+        <TabletColumns>
+          <Column gap="lg">
+            <IntroCard
+              scene={{ habitat: "desert", silhouette: "tortoise" }}
+              title={t("about.heading", { version: Constants.expoConfig?.version ?? "" })}
+              message={t("about.message")}
+            />
+            <RowGroup>
+              <NavigationRow
+                href="/about-guides"
+                icon="guides"
+                title={t("about.guides.title")}
+                subtitle={t("about.guides.text")}
+              />
+              <NavigationRow
+                href="/licences"
+                icon="document"
+                title={t("about.licences.title")}
+                subtitle={t("about.licences.text")}
+              />
+            </RowGroup>
+            <CreditSection group="artwork" footnote={t("about.artworkFootnote")} />
+            <CreditSection group="weather" />
+            <CreditSection group="identification" />
+          </Column>
+          <CreditSection group="speciesData" footnote={t("about.speciesDataFootnote")} />
+        </TabletColumns>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

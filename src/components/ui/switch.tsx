@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { Switch as NativeSwitch } from "react-native";
+
+import { useColors } from "@/hooks/ui/use-theme";
+
+type SwitchProps = {
+  accessibilityLabel: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};
+
+export function Switch({ accessibilityLabel, value, onChange, isDisabled }: SwitchProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeSwitch
+      aria-label={accessibilityLabel}
+      value={value}
+      disabled={isDisabled}
+      onValueChange={onChange}
+      trackColor={{ false: colors.textSecondary, true: colors.primary }}
+      thumbColor={colors.surface}
+    />
+  );
+}
