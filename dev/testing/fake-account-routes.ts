@@ -15,6 +15,7 @@ export function createFakeAccountRoutes(): FakeRoutes {
     },
     "POST /auth/logout": () => ({ status: 204 }),
     "DELETE /account": () => ({ status: 204 }),
+    "GET /photos/missing": () => ({ data: { photoIds: [] } }),
     "POST /sync": (request) => {
       const { cursor, changes } = JSON.parse(request.data) as SyncRequest;
       const page = { records: changes, cursor: cursor + changes.length, hasMore: false, rejected: [] };

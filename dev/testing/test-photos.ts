@@ -22,6 +22,7 @@ export function createTestPhotos(overrides: Partial<PhotoService> = {}): PhotoSe
     cameraPermission: createTestPermission("undetermined"),
     libraryPermission: createTestPermission("undetermined"),
     pickFromLibrary: async () => "file:///original.jpg",
+    takePhoto: async () => "file:///capture.jpg",
     shrinkPhoto: async (uri) => uri.replace(/\.jpg$/, "-shrunk.jpg"),
     ...overrides,
   };

@@ -3,6 +3,7 @@ import { Camera } from "expo-camera";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getMediaLibraryPermissionsAsync,
+  launchCameraAsync,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
 } from "expo-image-picker";
@@ -25,6 +26,8 @@ export type PhotoService = {
   libraryPermission: Permission;
   /** Resolves with the photo's URI, or null when cancelled. The file may contain GPS metadata. */
   pickFromLibrary(): Promise<string | null>;
+  /** Like `pickFromLibrary`, with the system camera. It requires `cameraPermission`. */
+  takePhoto(): Promise<string | null>;
   /**
    * Re-encodes a photo from its pixels, which drops all metadata, as a JPEG of at most `maxSize` pixels on
    * each side. Resolves with the URI of a cache file. Only this output may be stored or uploaded.
@@ -45,6 +48,11 @@ export const devicePhotos: PhotoService = {
 
   async pickFromLibrary() {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
+    return assets?.[0]?.uri ?? null;
+  },
+
+  async takePhoto() {
+    const { assets } = await launchCameraAsync({ mediaTypes: "images" });
     return assets?.[0]?.uri ?? null;
   },
 

@@ -8,6 +8,7 @@ import { AccountProvider } from "@/components/account/account-provider";
 import { GuideCacheProvider } from "@/components/guides/guide-cache-provider";
 import { useRestoreRecovery } from "@/hooks/backup/use-restore-recovery";
 import { useReminders } from "@/hooks/reminders/use-reminders";
+import { usePhotoCleanup } from "@/hooks/photos/use-photo-cleanup";
 import { useSetting } from "@/hooks/settings/use-setting";
 import { useColors, useColorScheme } from "@/hooks/ui/use-theme";
 import { ToastProvider } from "@/hooks/ui/use-toast";
@@ -21,6 +22,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   useEffect(() => system.setColorScheme(appearance), [system, appearance]);
+  usePhotoCleanup();
   useReminders();
   useRestoreRecovery();
 

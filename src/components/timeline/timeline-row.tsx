@@ -2,17 +2,17 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CareDisc } from "@/components/care/care-disc";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { toCalendarDate } from "@/domain/calendar-date";
 import { cleanText } from "@/domain/clean-text";
+import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { CalendarDate } from "@/domain/records";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 import type { TimelineEvent } from "@/state/care/event-queries";
 import { formatShortDate } from "@/utils/format-date";
-
-import { EventDisc } from "./event-disc";
 
 /** A longer note is read in full on its form. */
 const NOTE_PREVIEW_LENGTH = 240;
@@ -41,9 +41,9 @@ export function TimelineRow({ event, today, showsAnimalName }: TimelineRowProps)
   return (
     <ListRow
       title={title}
-      subtitle={(hasLargeText ? [dateText, ...details] : details).join(" · ")}
+      subtitle={joinTextParts([hasLargeText && dateText, ...details])}
       accessibilityLabel={[title, ...details, dateText].join(", ")}
-      leading={<EventDisc kind={event.kind} />}
+      leading={<CareDisc kind={event.kind} />}
       trailing={
         hasLargeText ? null : (
           <Text variant="figureSmall" color="textSecondary">
@@ -51,7 +51,7 @@ export function TimelineRow({ event, today, showsAnimalName }: TimelineRowProps)
           </Text>
         )
       }
-      onPress={() => router.push({ pathname: "/forms/event", params: { id: event.id } })}
+      onPress={() => router.navigate({ pathname: "/forms/event", params: { id: event.id } })}
     />
   );
 }

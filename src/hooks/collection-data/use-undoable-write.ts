@@ -1,6 +1,4 @@
-import { useTranslation } from "react-i18next";
-
-import { useShowToast } from "@/hooks/ui/use-toast";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import type { Undo } from "@/state/database/record-writes";
 
 export type WriteReport = { message: string; undo: Undo };
@@ -10,22 +8,10 @@ export type WriteReport = { message: string; undo: Undo };
  * throws. A `write` that changed nothing returns null, which keeps the current toast.
  */
 export function useUndoableWrite(): (write: () => WriteReport | null) => void {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
-
-  function runReportingFailure(operation: () => void): void {
-    try {
-      operation();
-    } catch {
-      showToast({ message: t("common.writeFailed") });
-    }
-  }
-
+  const { offerUndo, runWrite } = useWriteFeedback();
   return (write) =>
-    runReportingFailure(() => {
+    runWrite(() => {
       const report = write();
-      if (!report) return;
-      const action = { label: t("common.undo"), onPress: () => runReportingFailure(report.undo) };
-      showToast({ message: report.message, action });
+      if (report) offerUndo(report.message, report.undo);
     });
 }

@@ -15,7 +15,9 @@ const DOUBLE_TAP_WINDOW_MS = 2000;
 
 /** `date` defaults to today. */
 export type AnimalEventFields = { date?: CalendarDate } & (
-  { kind: MealKind | "shed" } | { kind: "weight"; value: number } | { kind: "note"; text: string }
+  | { kind: MealKind | "shed"; itemName?: string | null }
+  | { kind: "weight"; value: number }
+  | { kind: "note"; text: string }
 );
 
 /** `completedSchedule` is set when a meal completed the enclosure's food task. */
@@ -40,6 +42,10 @@ export function detectRepeatedEvent(
     : "loggedToday";
 }
 
+function getItemName(fields: AnimalEventFields): string | null {
+  return ("itemName" in fields && fields.itemName) || null;
+}
+
 function insertAnimalEvent(
   store: CollectionStore,
   animal: Animal,
@@ -52,7 +58,7 @@ function insertAnimalEvent(
     kind: fields.kind,
     value: fields.kind === "weight" ? fields.value : null,
     text: fields.kind === "note" ? fields.text : null,
-    itemName: null,
+    itemName: getItemName(fields),
     at: moveInstantToDate(store.getNow(), date),
     scheduleId: null,
     previousDue: null,
@@ -74,7 +80,7 @@ export function logAnimalEvent(
     const schedule = findMealSchedule(schedules, today);
     if (!schedule) return { event: insertAnimalEvent(store, animal, fields, date), completedSchedule: null };
 
-    const event = writeTaskEvent(store, schedule, { animalId, kind, date });
+    const event = writeTaskEvent(store, schedule, { animalId, kind, date, itemName: getItemName(fields) });
     const otherAnimals = listEnclosureAnimals(store, schedule.enclosureId).filter(
       ({ id }) => id !== animalId,
     );

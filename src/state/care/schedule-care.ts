@@ -15,7 +15,13 @@ import { clearSnooze } from "./schedules";
 /** Changing this would make two app versions write separate events for one task. */
 const TASK_EVENT_NAMESPACE = "6f1c0d52-8a3e-4b7d-9c41-2e5b7a90d318";
 
-export type TaskEventFields = { animalId: string | null; kind: CareEventKind; date: CalendarDate };
+export type TaskEventFields = {
+  animalId: string | null;
+  kind: CareEventKind;
+  date: CalendarDate;
+  /** Defaults to that of the schedule. */
+  itemName?: string | null;
+};
 
 /**
  * Writes an event that counts toward `schedule`. Its id derives from the schedule, animal and date,
@@ -24,7 +30,7 @@ export type TaskEventFields = { animalId: string | null; kind: CareEventKind; da
 export function writeTaskEvent(
   store: CollectionStore,
   schedule: Schedule,
-  { animalId, kind, date }: TaskEventFields,
+  { animalId, kind, date, itemName }: TaskEventFields,
 ): CareEvent {
   const derivedId = createNameBasedUuid(`${schedule.id}/${animalId ?? ""}/${date}`, TASK_EVENT_NAMESPACE);
   const id = findRecord(store, "careEvent", derivedId) ? createRecordId(store) : derivedId;
@@ -34,7 +40,7 @@ export function writeTaskEvent(
     kind,
     value: null,
     text: null,
-    itemName: schedule.itemName,
+    itemName: itemName ?? schedule.itemName,
     at: moveInstantToDate(store.getNow(), date),
     scheduleId: schedule.id,
     previousDue: isCompletedOn(schedule, date) ? null : schedule.nextDue,

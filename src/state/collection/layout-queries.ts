@@ -6,7 +6,7 @@ import type { Animal, RecordType } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";
 import { findRow, selectRows } from "../database/record-rows";
-import { animals } from "../database/schema";
+import { animals, enclosures } from "../database/schema";
 
 /** The record types that the queries of this module read. */
 export const LAYOUT_TYPES = ["room", "rack", "enclosure", "animal"] as const satisfies RecordType[];
@@ -20,6 +20,11 @@ export function readLayout(store: CollectionStore): Layout {
     enclosures: selectRows(store, "enclosure"),
     activeAnimals: selectRows(store, "animal", IS_ACTIVE_ANIMAL),
   });
+}
+
+export function hasEnclosures(store: CollectionStore): boolean {
+  const query = store.database.select({ id: enclosures.id }).from(enclosures);
+  return query.where(eq(enclosures.deleted, false)).limit(1).get() !== undefined;
 }
 
 /** Returns the enclosure's active animals in the keeper's order. */

@@ -1,0 +1,63 @@
+import { addTestPhoto, openTestAnimal, saveWeight, selectMenuItem } from "../support/animals";
+import { captureScreen, scrollScreen } from "../support/capture-screen";
+import { enlargeText } from "../support/enlarge-text";
+import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
+import { openWithSampleCollection } from "../support/sample-data";
+
+test("an animal with a history", async ({ page }) => {
+  await openWithSampleCollection(page, "/animal-search");
+  await tapButton(page, /^Nyx/);
+  await expect(page.getByRole("img", { name: /^Weight chart/ })).toBeVisible();
+  await captureScreen(page, "animal");
+
+  await tapButton(page, "Weight");
+  await saveWeight(page, "0");
+  await captureScreen(page, "animal-weight-error");
+  await saveWeight(page, "1350");
+  await tapButton(page, "Fed");
+  await scrollScreen(page, 480);
+  await captureScreen(page, "animal-timeline");
+
+  await tapButton(page, /^Fed, .*Today/);
+  await captureScreen(page, "event-edit");
+  await tapButton(page, "Cancel");
+  await selectMenuItem(page, "More actions", "Edit");
+  await captureScreen(page, "animal-form-edit");
+});
+
+test("an animal without a history", async ({ page }) => {
+  await openTestAnimal(page, "Sir Reginald Noodlesworth the Third of the Upstairs Landing");
+  await captureScreen(page, "animal-empty");
+  await tapButton(page, "Add entry");
+  await page.getByRole("radio", { name: "Note" }).tap();
+  await captureScreen(page, "event-new");
+  await page.getByRole("textbox", { name: "Note" }).fill("Eyes are blue, so a shed is near.");
+  await tapButton(page, "Save");
+
+  await addTestPhoto(page);
+  await tapButton(page, "Weight");
+  await saveWeight(page, "52");
+  await selectMenuItem(page, "More actions", "Mark as sold");
+  await captureScreen(page, "animal-leftover-schedules");
+  await tapButton(page, "Delete the schedule");
+  await captureScreen(page, "animal-archived");
+  await tapButton(page, "Restore to collection");
+  await enlargeText(page);
+  await captureScreen(page, "animal-unplaced-large-text");
+});
+
+test("a new animal", async ({ page }) => {
+  await page.goto("/forms/animal");
+  await tapButton(page, "Save");
+  await captureScreen(page, "animal-form-new");
+  await tapButton(page, "Species: Not set");
+  await page.getByRole("searchbox").fill("corn");
+  await expect(getVisibleText(page, "Corn Snake")).toBeVisible();
+  await captureScreen(page, "species-picker");
+});
+
+test("an unknown animal", async ({ page }) => {
+  await page.goto("/animals/unknown");
+  await expect(getVisibleText(page, "Animal not found")).toBeVisible();
+  await captureScreen(page, "animal-not-found");
+});

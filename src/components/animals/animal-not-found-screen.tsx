@@ -1,0 +1,9 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
+
+export function AnimalNotFoundScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <NotFoundScreen title={t("animals.notFound.title")} message={t("animals.notFound.message")} />;
+}

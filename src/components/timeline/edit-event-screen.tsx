@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { FormScreen } from "@/components/ui/form/form-screen";
+import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
+import type { EventFormValues } from "@/domain/animals/form-rules";
+import { toCalendarDate } from "@/domain/calendar-date";
+import type { CareEvent, CareEventKind } from "@/domain/records";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useInitialRecord } from "@/hooks/collection/use-initial-record";
+import { useEventDeletion } from "@/hooks/timeline/use-event-deletion";
+import { useEventForm } from "@/hooks/timeline/use-event-form";
+import { updateEvent } from "@/state/care/event-writes";
+import { pickChangedFields } from "@/utils/changed-fields";
+
+import { EventFields } from "./event-fields";
+
+const MEAL_KINDS: CareEventKind[] = ["fed", "refused"];
+
+function EditEventForm({ event }: { event: CareEvent }): ReactElement {
+  const { t } = useTranslation();
+  const store = useCollectionStore();
+  const initialValues = { ...event, date: toCalendarDate(event.at) };
+  const { form, referenceGrams, confirmWeight } = useEventForm({
+    initialValues,
+    animalId: event.animalId,
+    editedAt: event.at,
+  });
+  const deleteEvent = useEventDeletion(event.id, form);
+  const isMeal = MEAL_KINDS.includes(event.kind);
+
+  async function saveEvent(values: EventFormValues): Promise<boolean> {
+    if (!(await confirmWeight(values.value))) return false;
+    updateEvent(store, event.id, pickChangedFields(initialValues, values));
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title={isMeal ? t("animals.eventForm.mealTitle") : t(`animals.eventKinds.${event.kind}`)}
+      form={form}
+      onSave={saveEvent}
+    >
+      <EventFields
+        control={form.control}
+        kindOptions={isMeal ? MEAL_KINDS : []}
+        referenceGrams={referenceGrams}
+      />
+      <Button variant="danger" icon="delete" label={t("animals.eventForm.delete")} onPress={deleteEvent} />
+    </FormScreen>
+  );
+}
+
+export function EditEventScreen({ eventId }: { eventId: string }): ReactElement {
+  const { t } = useTranslation();
+  const event = useInitialRecord("careEvent", eventId);
+  if (event && !event.deleted) return <EditEventForm event={event} />;
+  return (
+    <NotFoundScreen
+      title={t("animals.eventForm.notFound.title")}
+      message={t("animals.eventForm.notFound.message")}
+    />
+  );
+}

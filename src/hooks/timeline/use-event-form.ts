@@ -1,0 +1,79 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { createEventFormRule, type EventFormInput, type EventFormValues } from "@/domain/animals/form-rules";
+import { findReferenceGrams } from "@/domain/animals/weight-series";
+import { getLaterDate } from "@/domain/calendar-date";
+import { getDisplayWeight, isUnusualWeightChange } from "@/domain/care/weights";
+import { createWeightRule } from "@/domain/input-rules";
+import type { Instant } from "@/domain/records";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useToday } from "@/hooks/collection-data/use-today";
+import { useMeasurementFormat, WEIGHT_FRACTION_DIGITS } from "@/hooks/settings/use-measurement-format";
+import { useUnits } from "@/hooks/settings/use-units";
+import { useConfirm } from "@/hooks/ui/use-confirm";
+import { listWeights } from "@/state/care/event-queries";
+import { DECIMAL_SEPARATOR, formatNumberInput } from "@/utils/format-number";
+
+export type EventForm = UseFormReturn<EventFormInput, unknown, EventFormValues>;
+
+type EventFormOptions = {
+  initialValues: EventFormValues;
+  animalId: string | null;
+  /** The time of the event being edited, whose weight is not compared with itself. */
+  editedAt?: Instant;
+};
+
+type EventFormState = {
+  form: EventForm;
+  /** The weight that a typed one is compared with. */
+  referenceGrams: number | null;
+  /** Resolves with false when the weight looks like a typing error and the keeper goes back to correct it. */
+  confirmWeight: (grams: number | null) => Promise<boolean>;
+};
+
+export function useEventForm({ initialValues, animalId, editedAt }: EventFormOptions): EventFormState {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { weight: unit } = useUnits();
+  const { formatWeight } = useMeasurementFormat();
+  const { kind, date, value: initialGrams, text, itemName } = initialValues;
+  // An event from a device whose clock is ahead stays editable.
+  const latestDate = getLaterDate(useToday(), date);
+  const weightRule = createWeightRule(unit, DECIMAL_SEPARATOR, initialGrams);
+
+  const form = useForm<EventFormInput, unknown, EventFormValues>({
+    resolver: (values, context, options) =>
+      zodResolver(createEventFormRule(values.kind, latestDate, weightRule))(values, context, options),
+    defaultValues: {
+      kind,
+      date,
+      value:
+        initialGrams === null
+          ? ""
+          : formatNumberInput(getDisplayWeight(initialGrams, unit), WEIGHT_FRACTION_DIGITS),
+      text: text ?? "",
+      itemName: itemName ?? "",
+    },
+  });
+
+  const weights = useCollectionQuery(["careEvent"], listWeights, animalId ?? "");
+  const referenceGrams = findReferenceGrams(
+    weights.filter(({ at }) => at !== editedAt),
+    useWatch({ control: form.control, name: "date" }),
+  );
+
+  async function confirmWeight(grams: number | null): Promise<boolean> {
+    if (grams === null || grams === initialGrams || referenceGrams === null) return true;
+    if (!isUnusualWeightChange(referenceGrams, grams)) return true;
+    return confirm({
+      title: t("animals.eventForm.unusualWeight.title", { weight: formatWeight(grams) }),
+      message: t("animals.eventForm.unusualWeight.message", { previousWeight: formatWeight(referenceGrams) }),
+      confirmLabel: t("animals.eventForm.unusualWeight.confirm"),
+      cancelLabel: t("animals.eventForm.unusualWeight.cancel"),
+    });
+  }
+
+  return { form, referenceGrams, confirmWeight };
+}
