@@ -1,3 +1,5 @@
+import { range } from "es-toolkit/math";
+
 import { addCalendarDays, countCalendarDays, getLaterDate } from "../calendar-date";
 import type { CalendarDate, CareEventKind, Schedule, ScheduleKind } from "../records";
 
@@ -48,17 +50,23 @@ export function isCompletedOn(schedule: Schedule, date: CalendarDate): boolean {
   return schedule.lastCompletedOn === date && schedule.nextDue > date;
 }
 
-/** Returns the task's dates from `today` through `endDate`, assuming that each is completed when it shows. */
+/** Returns the task's days as offsets from `today` through `lastOffset`, assuming that each is completed when it shows. */
+export function projectDueOffsets(
+  schedule: ScheduleWithSnooze,
+  today: CalendarDate,
+  lastOffset: number,
+): number[] {
+  const firstOffset = Math.max(0, countCalendarDays(today, getFirstVisibleDate(schedule)));
+  return range(firstOffset, lastOffset + 1, schedule.intervalDays);
+}
+
+/** Returns the task's dates from `today` through `endDate`, as `projectDueOffsets` does. */
 export function projectDueDates(
   schedule: ScheduleWithSnooze,
   today: CalendarDate,
   endDate: CalendarDate,
 ): CalendarDate[] {
-  const dates: CalendarDate[] = [];
-  let date = getLaterDate(today, getFirstVisibleDate(schedule));
-  while (date <= endDate) {
-    dates.push(date);
-    date = addCalendarDays(date, schedule.intervalDays);
-  }
-  return dates;
+  return projectDueOffsets(schedule, today, countCalendarDays(today, endDate)).map((dayOffset) =>
+    addCalendarDays(today, dayOffset),
+  );
 }

@@ -1,7 +1,6 @@
-import { addCalendarDays } from "../calendar-date";
 import type { Animal, CalendarDate } from "../records";
 import { normalizeSearchText } from "../search-text";
-import { projectDueDates } from "./due-dates";
+import { projectDueOffsets } from "./due-dates";
 import type { Task } from "./tasks";
 
 /** `itemName` is null for the schedules that name no food. */
@@ -30,12 +29,13 @@ export function getFoodPreparation(
   today: CalendarDate,
   listUnfedAnimals: (task: Task) => Animal[],
 ): FoodPreparation {
-  const listFoodTasksOn = (date: CalendarDate): Task[] =>
+  const listFoodTasksOn = (dayOffset: number): Task[] =>
     tasks.filter(
-      ({ schedule }) => schedule.kind === "food" && projectDueDates(schedule, today, date).includes(date),
+      ({ schedule }) =>
+        schedule.kind === "food" && projectDueOffsets(schedule, today, dayOffset).includes(dayOffset),
     );
   return {
-    today: totalPortions(listFoodTasksOn(today), listUnfedAnimals),
-    tomorrow: totalPortions(listFoodTasksOn(addCalendarDays(today, 1)), (task) => task.enclosure.animals),
+    today: totalPortions(listFoodTasksOn(0), listUnfedAnimals),
+    tomorrow: totalPortions(listFoodTasksOn(1), (task) => task.enclosure.animals),
   };
 }

@@ -1,13 +1,13 @@
 import { groupBy } from "es-toolkit/array";
 
-import { addCalendarDays, countCalendarDays } from "../calendar-date";
+import { addCalendarDays } from "../calendar-date";
 import { type Layout, listRouteStops, type RouteStop } from "../collection/layout";
 import { type CalendarDate, SCHEDULE_KINDS, type ScheduleKind } from "../records";
 import {
   countOverdueDays,
   isCompletedOn,
   isDue,
-  projectDueDates,
+  projectDueOffsets,
   type ScheduleWithSnooze,
 } from "./due-dates";
 
@@ -70,11 +70,9 @@ export function listUpcomingDays(tasks: readonly Task[], today: CalendarDate): U
     date: addCalendarDays(today, index + 1),
     tasks: [],
   }));
-  const endDate = addCalendarDays(today, UPCOMING_DAY_COUNT);
   for (const task of tasks) {
-    for (const date of projectDueDates(task.schedule, today, endDate)) {
-      days[countCalendarDays(today, date) - 1]?.tasks.push(task);
-    }
+    for (const dayOffset of projectDueOffsets(task.schedule, today, UPCOMING_DAY_COUNT))
+      days[dayOffset - 1]?.tasks.push(task);
   }
   return days;
 }

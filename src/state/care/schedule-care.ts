@@ -54,6 +54,7 @@ export function readUnfedAnimals(
   animals: readonly Animal[],
   date: CalendarDate,
 ): Animal[] {
+  if (animals.length === 0) return [];
   const events = listAnimalEventsOn(
     store,
     animals.map((animal) => animal.id),

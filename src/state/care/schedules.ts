@@ -1,10 +1,11 @@
-import { and, eq, getTableColumns, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import { isPaused, type ScheduleWithSnooze } from "@/domain/care/due-dates";
 import { compareSchedules } from "@/domain/care/tasks";
 import type { CalendarDate, RecordType, Schedule } from "@/domain/records";
 
-import type { CollectionStore } from "../database/collection-store";
+import type { CollectionStore, Database } from "../database/collection-store";
+import { definePreparedQuery } from "../database/prepared-query";
 import { findRecord, getRow } from "../database/record-rows";
 import { deleteRecord, insertRecords, runUndoable, type Undo, updateRecord } from "../database/record-writes";
 import { schedules, scheduleSnoozes } from "../database/schema";
@@ -16,21 +17,28 @@ export const SCHEDULE_TYPES = ["schedule", "scheduleSnooze"] as const satisfies 
 export type ScheduleFields = Pick<Schedule, "kind" | "intervalDays" | "nextDue"> &
   Partial<Pick<Schedule, "itemName">>;
 
-function selectSchedules(store: CollectionStore, condition?: SQL): ScheduleWithSnooze[] {
-  return store.database
+type ScheduleQuery = { all: (parameters?: Record<string, unknown>) => ScheduleWithSnooze[] };
+
+function prepareScheduleQuery(database: Database, condition?: SQL): ScheduleQuery {
+  return database
     .select({ ...getTableColumns(schedules), snoozedUntil: scheduleSnoozes.snoozedUntil })
     .from(schedules)
     .leftJoin(scheduleSnoozes, and(eq(scheduleSnoozes.id, schedules.id), eq(scheduleSnoozes.deleted, false)))
     .where(and(eq(schedules.deleted, false), condition))
-    .all();
+    .prepare();
 }
 
+const getAllSchedulesQuery = definePreparedQuery(prepareScheduleQuery);
+const getEnclosureSchedulesQuery = definePreparedQuery((database) =>
+  prepareScheduleQuery(database, eq(schedules.enclosureId, sql.placeholder("enclosureId"))),
+);
+
 export function listSchedules(store: CollectionStore): ScheduleWithSnooze[] {
-  return selectSchedules(store);
+  return getAllSchedulesQuery(store).all();
 }
 
 export function listEnclosureSchedules(store: CollectionStore, enclosureId: string): ScheduleWithSnooze[] {
-  return selectSchedules(store, eq(schedules.enclosureId, enclosureId)).sort(compareSchedules);
+  return getEnclosureSchedulesQuery(store).all({ enclosureId }).sort(compareSchedules);
 }
 
 /** Returns the food and supplement schedules, which are for the animals and not for the enclosure itself. */

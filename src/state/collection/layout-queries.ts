@@ -1,10 +1,11 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { buildLayout, type Layout, type RouteStop } from "@/domain/collection/layout";
 import { compareRoutePositions } from "@/domain/collection/route-order";
 import type { Animal, RecordType } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";
+import { definePreparedQuery } from "../database/prepared-query";
 import { findRow, selectRows } from "../database/record-rows";
 import { animals, enclosures } from "../database/schema";
 
@@ -12,6 +13,14 @@ import { animals, enclosures } from "../database/schema";
 export const LAYOUT_TYPES = ["room", "rack", "enclosure", "animal"] as const satisfies RecordType[];
 
 const IS_ACTIVE_ANIMAL = and(eq(animals.deleted, false), eq(animals.status, "active"));
+
+const getEnclosureAnimalsQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(animals)
+    .where(and(eq(animals.enclosureId, sql.placeholder("enclosureId")), IS_ACTIVE_ANIMAL))
+    .prepare(),
+);
 
 export function readLayout(store: CollectionStore): Layout {
   return buildLayout({
@@ -29,9 +38,7 @@ export function hasEnclosures(store: CollectionStore): boolean {
 
 /** Returns the enclosure's active animals in the keeper's order. */
 export function listEnclosureAnimals(store: CollectionStore, enclosureId: string): Animal[] {
-  return selectRows(store, "animal", and(eq(animals.enclosureId, enclosureId), IS_ACTIVE_ANIMAL)).sort(
-    compareRoutePositions,
-  );
+  return getEnclosureAnimalsQuery(store).all({ enclosureId }).sort(compareRoutePositions);
 }
 
 /** Returns one enclosure with its animals and parents, or undefined when `readLayout` would omit it. */

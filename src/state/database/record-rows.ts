@@ -1,12 +1,47 @@
 import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { chunk } from "es-toolkit/array";
+import { mapValues } from "es-toolkit/object";
 
 import type { RecordType } from "@/domain/records";
 
 import type { CollectionStore } from "./collection-store";
+import { definePreparedQuery } from "./prepared-query";
 import { RECORD_TABLES, type RecordRow, type RecordTable } from "./record-tables";
 
 const UPSERT_BATCH_SIZE = 1000;
+
+const ROW_QUERIES = mapValues(RECORD_TABLES, (table: RecordTable) =>
+  definePreparedQuery((database) =>
+    database
+      .select()
+      .from(table)
+      .where(eq(table.id, sql.placeholder("id")))
+      .prepare(),
+  ),
+);
+
+/** `rows` is a JSON array of rows, each an array in column order, so one statement serves any row count. */
+const UPSERT_QUERIES = mapValues(RECORD_TABLES, (table: RecordTable) =>
+  definePreparedQuery((database) => {
+    const columns = getTableColumns(table);
+    const values = sql.raw(
+      Object.keys(columns)
+        .map((_, index) => `value ->> ${index}`)
+        .join(", "),
+    );
+    const set = Object.fromEntries(
+      Object.entries(columns)
+        .filter(([name]) => name !== "id")
+        .map(([name, column]) => [name, sql.raw(`excluded."${column.name}"`)]),
+    );
+    // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+    return database
+      .insert(table)
+      .select(sql`SELECT ${values} FROM json_each(${sql.placeholder("rows")}) WHERE true`)
+      .onConflictDoUpdate({ target: table.id, set })
+      .prepare();
+  }),
+);
 
 /** Returns the rows of `type` that match `condition`, tombstones included. */
 export function selectRows<Type extends RecordType>(
@@ -15,7 +50,20 @@ export function selectRows<Type extends RecordType>(
   condition?: SQL,
 ): RecordRow<Type>[] {
   const table: RecordTable = RECORD_TABLES[type];
-  const rows: object[] = store.database.select().from(table).where(condition).all();
+  const columns = Object.entries(getTableColumns(table));
+  // Drizzle's `all` inspects the class of each column again for every value, which dominates a large read.
+  const rows = store.database
+    .select()
+    .from(table)
+    .where(condition)
+    .values()
+    .map((values) => {
+      const row: Record<string, unknown> = {};
+      columns.forEach(([name, column], index) => {
+        row[name] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
+      });
+      return row;
+    });
   // Drizzle cannot narrow a row by a generic table; RECORD_TABLES checks this correspondence.
   return rows as RecordRow<Type>[];
 }
@@ -26,7 +74,8 @@ export function findRow<Type extends RecordType>(
   type: Type,
   id: string,
 ): RecordRow<Type> | undefined {
-  return selectRows(store, type, eq(RECORD_TABLES[type].id, id))[0];
+  const row: object | undefined = ROW_QUERIES[type](store).get({ id });
+  return row as RecordRow<Type> | undefined;
 }
 
 /** Returns the record with `id`, unless it is absent or deleted. */
@@ -59,19 +108,11 @@ export function upsertRows<Type extends RecordType>(
   type: Type,
   rows: readonly RecordRow<Type>[],
 ): void {
-  const table = RECORD_TABLES[type];
-  const columns = Object.entries(getTableColumns(table));
-  const columnNames = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(", "));
-  const columnValues = sql.raw(columns.map((_, index) => `json_each.value ->> ${index}`).join(", "));
-  const fieldNames = columns.map(([fieldName]) => fieldName as keyof RecordRow<Type>);
-
+  const fieldNames = Object.keys(getTableColumns(RECORD_TABLES[type])) as (keyof RecordRow<Type>)[];
   store.transact((transaction) => {
     for (const batch of chunk(rows, UPSERT_BATCH_SIZE)) {
-      // One JSON parameter per batch avoids building and binding a parameter for every value.
-      const json = JSON.stringify(batch.map((row) => fieldNames.map((fieldName) => row[fieldName])));
-      store.database.run(
-        sql`INSERT OR REPLACE INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${json})`,
-      );
+      const values = batch.map((row) => fieldNames.map((fieldName) => row[fieldName]));
+      UPSERT_QUERIES[type](store).run({ rows: JSON.stringify(values) });
       transaction.changedTypes.add(type);
     }
   });
