@@ -6,6 +6,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 // react-native-mmkv uses its own in-memory store under Jest, but still imports the native bridge.
 jest.mock("react-native-nitro-modules", () => ({}));
+// Tests hand in the fake push service. Importing expo-notifications would warn that Jest is Expo Go.
+jest.mock("expo-notifications", () => ({}));
 // expo-router/testing-library installs Reanimated's mock, which react-native-sortables cannot run on.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 jest.mock("react-native-keyboard-controller", () =>

@@ -1,22 +1,21 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Switch, View } from "react-native";
+import { View } from "react-native";
 
 import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
+import { Switch } from "@/components/ui/switch";
 import { useToday } from "@/hooks/collection-data/use-today";
 import { useReminderSetting } from "@/hooks/reminders/use-reminder-setting";
 import { useSetting } from "@/hooks/settings/use-setting";
-import { useColors } from "@/hooks/ui/use-theme";
 import { useServices } from "@/services/services";
 import { setSetting } from "@/state/settings";
 
 export function RemindersSection(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { DateTimeInput, system } = useServices();
   const today = useToday();
   const time = useSetting("reminderTime");
@@ -29,15 +28,7 @@ export function RemindersSection(): ReactElement {
           title={t("reminders.daily")}
           leading={<Icon name="reminder" color="textSecondary" />}
           control={
-            <View>
-              <Switch
-                aria-label={t("reminders.daily")}
-                value={isEnabled}
-                onValueChange={setEnabled}
-                trackColor={{ true: colors.primary, false: colors.textSecondary }}
-                thumbColor={colors.surface}
-              />
-            </View>
+            <Switch accessibilityLabel={t("reminders.daily")} value={isEnabled} onChange={setEnabled} />
           }
         />
         {isEnabled && (

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useRouter } from "expo-router";
 import { useEffect } from "react";
 
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
@@ -8,7 +8,9 @@ import { startReminderScheduler } from "@/state/care/reminder-scheduler";
 /** Schedules the daily reminders, and opens Today when one is tapped. Mount it once. */
 export function useReminders(): void {
   const store = useCollectionStore();
+  // The imperative `router` throws during the first render, when a launch notification arrives.
+  const router = useRouter();
   const { push } = useServices();
   useEffect(() => startReminderScheduler(store, push), [store, push]);
-  useEffect(() => push.onMessage(() => router.navigate("/today")), [push]);
+  useEffect(() => push.onMessage(() => router.navigate("/today")), [push, router]);
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { completeTasks } from "@/state/care/task-actions";
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
@@ -73,5 +73,6 @@ it("opens Today when a reminder launches the app", async () => {
   push.emitDueTaskMessage();
   await renderApp("/", { services: { push } });
   await waitForRebuild();
-  await waitFor(() => expect(screen).toHavePathname("/today"));
+  expect(screen).toHavePathname("/today");
+  expect(screen.getByText("Nothing due")).toBeOnTheScreen();
 });
