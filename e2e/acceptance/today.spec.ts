@@ -31,7 +31,7 @@ test("a tap completes a food task offline, and the meal survives a reload", asyn
 
   await reloadWithoutServer(page);
   await expect(getVisibleText(page, "Nothing due")).toBeVisible();
-  await expect(page.getByRole("button", { name: "Wed 10 Mar, 1 task" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Wed 1 task, 10 Mar" })).toBeVisible();
   await page.goto(`/enclosures/${enclosure.id}`);
   await expect(page.getByRole("button", { name: /^Fed\b.*Nyx/ })).toBeVisible();
 });

@@ -30,7 +30,7 @@ test("today", async ({ page }) => {
   await captureScreen(page, "today-all-done");
 
   await page
-    .getByRole("button", { name: /, \d+ tasks$/ })
+    .getByRole("button", { name: / \d+ tasks, / })
     .first()
     .tap();
   await scrollScreen(page, 450);

@@ -29,7 +29,7 @@ import { formatTaskDetail } from "./task-text";
 const MAXIMUM_TAP_DISTANCE = 16;
 
 function createMenuItems(task: Task, actions: TaskActions): MenuItem[] {
-  const { id, name, animals } = task.enclosure;
+  const { id, animals } = task.enclosure;
   const refuseItem: MenuItem = {
     label: i18n.t("today.task.refuse"),
     icon: "refused",
@@ -52,7 +52,7 @@ function createMenuItems(task: Task, actions: TaskActions): MenuItem[] {
     { label: i18n.t("today.task.pause"), icon: "pause", onSelect: () => actions.openPauseForm([task]) },
     ...animalItems,
     {
-      label: i18n.t("today.task.open", { name }),
+      label: i18n.t("today.task.open", { name: formatStopName(task) }),
       icon: "enclosure",
       onSelect: () => router.push(`/enclosures/${id}`),
     },
@@ -139,8 +139,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
-  details: { rowGap: 0 },
-  wrappingText: { flexShrink: 1 },
+  details: { gap: 0 },
+  wrappingText: { flexShrink: 1, paddingRight: SPACING.xs },
   checkbox: {
     width: 26,
     height: 26,

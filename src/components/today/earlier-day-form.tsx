@@ -15,6 +15,8 @@ import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
 import { completeTasks } from "@/state/care/task-actions";
 import { formatShortDate } from "@/utils/format-date";
 
+import { SelectedTasks } from "./selected-tasks";
+
 export function EarlierDayForm({ scheduleIds }: { scheduleIds: string[] }): ReactElement {
   const { t } = useTranslation();
   const store = useCollectionStore();
@@ -43,6 +45,7 @@ export function EarlierDayForm({ scheduleIds }: { scheduleIds: string[] }): Reac
         hint={t("today.earlierForm.hint", { count: scheduleIds.length })}
         maximumDate={today}
       />
+      <SelectedTasks scheduleIds={scheduleIds} />
     </FormScreen>
   );
 }

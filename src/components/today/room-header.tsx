@@ -32,18 +32,20 @@ export function RoomHeader({ item, actions }: { item: RoomItem; actions: TaskAct
 
   return (
     <Row style={styles.header}>
-      <Text role="heading" variant="label" style={styles.title}>
-        {joinTextParts([room && String(routeNumber), name])}
-      </Text>
-      <Touchable
-        accessibilityLabel={t("today.room.completeLabel", { name })}
-        onPress={() => actions.completeGroup(tasks, name)}
-        style={styles.button}
-      >
-        <Text variant="captionStrong" color="primary">
-          {t("today.room.complete")}
+      <Row isFlexible wraps isSpread style={styles.titleAndButton}>
+        <Text role="heading" variant="label" style={styles.title}>
+          {joinTextParts([room && String(routeNumber), name])}
         </Text>
-      </Touchable>
+        <Touchable
+          accessibilityLabel={t("today.room.completeLabel", { name })}
+          onPress={() => actions.completeGroup(tasks, name)}
+          style={styles.button}
+        >
+          <Text variant="captionStrong" color="primary">
+            {t("today.room.complete")}
+          </Text>
+        </Touchable>
+      </Row>
       <MenuButton accessibilityLabel={t("today.task.menu", { name })} items={menuItems} />
     </Row>
   );
@@ -52,12 +54,11 @@ export function RoomHeader({ item, actions }: { item: RoomItem; actions: TaskAct
 const styles = StyleSheet.create({
   // The right padding aligns the menu with those of the rows below, inside their card's border.
   header: { gap: 0, paddingTop: SPACING.sm, paddingRight: SPACING.xs + 1 },
-  title: { flex: 1 },
+  titleAndButton: { gap: 0 },
+  title: { flexShrink: 1, paddingRight: SPACING.sm },
   button: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: "45%",
     justifyContent: "center",
-    paddingLeft: SPACING.sm,
     paddingRight: SPACING.xs,
   },
 });

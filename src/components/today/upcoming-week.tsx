@@ -33,16 +33,21 @@ type DayButtonProps = { day: UpcomingDay; isSelected: boolean; onPress: () => vo
 function DayButton({ day: { date, tasks }, isSelected, onPress }: DayButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const weekday = formatDate(date, "weekday");
   const kinds = SCHEDULE_KINDS.filter((kind) => tasks.some((task) => task.schedule.kind === kind));
   return (
     <Touchable
-      accessibilityLabel={t("today.upcoming.day", { date: formatDay(date), count: tasks.length })}
+      accessibilityLabel={t("today.upcoming.dayLabel", {
+        weekday,
+        date: formatDate(date, "dayMonth"),
+        count: tasks.length,
+      })}
       aria-expanded={isSelected}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
-        {formatDate(date, "weekday")}
+        {weekday}
       </Text>
       <Text
         variant="figure"

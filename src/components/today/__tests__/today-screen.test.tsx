@@ -169,7 +169,7 @@ describe("listing", () => {
 
   it("lists the tasks of a selected day of the coming week", async () => {
     await renderOneTask({ nextDue: "2027-03-05" });
-    await pressControl("Fri Mar 5, 1 task");
+    await pressControl("Fri 1 task, Mar 5");
     expect(screen.getByRole("button", { name: "Vivarium, Food · Nyx" })).toBeOnTheScreen();
   });
 

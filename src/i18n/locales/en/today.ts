@@ -51,7 +51,7 @@ export const today = {
     openCollection: "Set up your collection",
     noSchedules: "Add a schedule for water, food or supplements, and each task shows here on its day.",
     addSchedule: "Add a schedule",
-    allDone: "Everyone is looked after for today.",
+    allDone: "No more care is due today.",
     filtered: "No task of this kind is due today.",
   },
   prepare: {
@@ -65,9 +65,12 @@ export const today = {
   },
   upcoming: {
     title: "Next 7 days",
+    dayLabel_one: "{{weekday}} {{count}} task, {{date}}",
+    dayLabel_other: "{{weekday}} {{count}} tasks, {{date}}",
     day_one: "{{date}}, {{count}} task",
     day_other: "{{date}}, {{count}} tasks",
   },
+  moreTasks: "and {{count}} more",
   earlierForm: {
     title: "Done earlier",
     date: "Done on",

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CareDisc } from "@/components/care/care-disc";
+import { RowGroup } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { formatStopName } from "@/domain/collection/route-stop-text";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { readTasks, TASK_TYPES } from "@/state/care/task-queries";
+
+import { formatTaskDetail } from "./task-text";
+
+const MAXIMUM_ROW_COUNT = 5;
+
+/** Shows which tasks a form applies to. */
+export function SelectedTasks({ scheduleIds }: { scheduleIds: string[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const selectedIds = new Set(scheduleIds);
+  const tasks = useCollectionQuery(TASK_TYPES, readTasks).filter((task) => selectedIds.has(task.schedule.id));
+  if (tasks.length === 0) return null;
+  const hiddenCount = tasks.length - MAXIMUM_ROW_COUNT;
+  return (
+    <RowGroup>
+      {tasks.slice(0, MAXIMUM_ROW_COUNT).map((task) => (
+        <ListRow
+          key={task.schedule.id}
+          title={formatStopName(task)}
+          subtitle={formatTaskDetail(task)}
+          leading={<CareDisc kind={task.schedule.kind} />}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <ListRow title={t("today.moreTasks", { count: hiddenCount })} titleColor="textSecondary" />
+      )}
+    </RowGroup>
+  );
+}
