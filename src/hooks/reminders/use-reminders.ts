@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { usePathname, useRouter } from "expo-router";
 import { useEffect } from "react";
 
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
@@ -8,9 +8,12 @@ import { startReminderScheduler } from "@/state/care/reminder-scheduler";
 /** Schedules the daily reminders, and opens Today when one is tapped. Mount it once. */
 export function useReminders(): void {
   const store = useCollectionStore();
-  // The imperative `router` throws during the first render, when a launch notification arrives.
+  // The index route redirects at launch, which would replace a navigation made before it.
+  const hasLeftIndexRoute = usePathname() !== "/";
   const router = useRouter();
   const { push } = useServices();
   useEffect(() => startReminderScheduler(store, push), [store, push]);
-  useEffect(() => push.onMessage(() => router.navigate("/today")), [push, router]);
+  useEffect(() => {
+    if (hasLeftIndexRoute) return push.onMessage(() => router.navigate("/today"));
+  }, [push, router, hasLeftIndexRoute]);
 }

@@ -52,7 +52,7 @@ export function selectRows<Type extends RecordType>(
   const table: RecordTable = RECORD_TABLES[type];
   const columns = Object.entries(getTableColumns(table));
   // Drizzle's `all` inspects the class of each column again for every value, which dominates a large read.
-  const rows = store.database
+  const rows: object[] = store.database
     .select()
     .from(table)
     .where(condition)
