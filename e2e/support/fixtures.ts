@@ -31,6 +31,11 @@ export async function tapButton(page: Page, name: string | RegExp): Promise<void
   await page.getByRole("button", { name, exact: true }).tap();
 }
 
+export async function selectMenuItem(page: Page, menuName: string, itemName: string): Promise<void> {
+  await tapButton(page, menuName);
+  await page.getByRole("menuitem", { name: itemName, exact: true }).tap();
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole("tab", { name }).tap();
 }

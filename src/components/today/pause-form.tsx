@@ -1,19 +1,22 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { ChipGroup } from "@/components/ui/chip";
 import { DateField } from "@/components/ui/form/date-field";
+import { Field } from "@/components/ui/form/field";
 import { FormScreen } from "@/components/ui/form/form-screen";
 import { addCalendarDays } from "@/domain/calendar-date";
+import type { TaskFilter } from "@/domain/care/tasks";
 import { dateRule } from "@/domain/input-rules";
-import type { CalendarDate } from "@/domain/records";
+import { SCHEDULE_KINDS, type CalendarDate } from "@/domain/records";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
 import { useToday } from "@/hooks/collection-data/use-today";
 import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
-import { pauseSchedules } from "@/state/care/schedules";
+import { listSchedules, pauseSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
 import { formatShortDate } from "@/utils/format-date";
 
 /** From a shed to a winter's brumation. */
@@ -32,8 +35,18 @@ export function PauseForm({ scheduleIds }: { scheduleIds: string[] }): ReactElem
   });
   const selectedDate = useWatch({ control: form.control, name: "date" });
 
+  const [selectedKind, setSelectedKind] = useState<TaskFilter>("all");
+  const requestedIds = new Set(scheduleIds);
+  const schedules = useCollectionQuery(SCHEDULE_TYPES, listSchedules).filter(({ id }) =>
+    requestedIds.has(id),
+  );
+  const kinds = SCHEDULE_KINDS.filter((kind) => schedules.some((schedule) => schedule.kind === kind));
+  const selectedIds = schedules
+    .filter(({ kind }) => selectedKind === "all" || kind === selectedKind)
+    .map(({ id }) => id);
+
   function savePause({ date }: { date: CalendarDate }): void {
-    const undo = pauseSchedules(store, scheduleIds, date);
+    const undo = pauseSchedules(store, selectedIds, date);
     runUndoableWrite(() => ({
       message: t("today.toast.paused", { date: formatShortDate(date, today) }),
       undo,
@@ -42,20 +55,35 @@ export function PauseForm({ scheduleIds }: { scheduleIds: string[] }): ReactElem
 
   return (
     <FormScreen title={t("today.pauseForm.title")} form={form} onSave={savePause}>
-      <ChipGroup
-        accessibilityLabel={t("today.pauseForm.duration")}
-        options={SUGGESTED_WEEK_COUNTS.map((count) => ({
-          value: addCalendarDays(today, 7 * count),
-          label: t("today.pauseForm.weeks", { count }),
-        }))}
-        value={selectedDate}
-        onChange={(date) => form.setValue("date", date, { shouldDirty: true, shouldValidate: true })}
-      />
+      {kinds.length > 1 && (
+        <Field label={t("collection.pause.kind")}>
+          <ChipGroup<TaskFilter>
+            accessibilityLabel={t("collection.pause.kind")}
+            options={[
+              { value: "all", label: t("collection.pause.allKinds") },
+              ...kinds.map((value) => ({ value, label: t(`collection.scheduleKinds.${value}`) })),
+            ]}
+            value={selectedKind}
+            onChange={setSelectedKind}
+          />
+        </Field>
+      )}
+      <Field label={t("today.pauseForm.duration")}>
+        <ChipGroup
+          accessibilityLabel={t("today.pauseForm.duration")}
+          options={SUGGESTED_WEEK_COUNTS.map((count) => ({
+            value: addCalendarDays(today, 7 * count),
+            label: t("today.pauseForm.weeks", { count }),
+          }))}
+          value={selectedDate}
+          onChange={(date) => form.setValue("date", date, { shouldDirty: true, shouldValidate: true })}
+        />
+      </Field>
       <DateField
         control={form.control}
         name="date"
         label={t("today.pauseForm.date")}
-        hint={t("today.pauseForm.hint", { count: scheduleIds.length })}
+        hint={t("today.pauseForm.hint", { count: selectedIds.length })}
         minimumDate={addCalendarDays(today, 1)}
       />
     </FormScreen>

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CareDisc } from "@/components/care/care-disc";
 import { Badge, type Tone } from "@/components/ui/badge";
-import { IconDisc } from "@/components/ui/icon";
 import { MenuButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import {
@@ -66,7 +66,7 @@ export function ScheduleRow({
       title={title}
       subtitle={hasLargeText ? joinTextParts([interval, status.label]) : interval}
       accessibilityLabel={[title, interval, status.label].join(", ")}
-      leading={<IconDisc name={kind} accent={kind} />}
+      leading={<CareDisc kind={kind} />}
       trailing={hasLargeText ? null : <Badge {...status} />}
       control={
         <MenuButton accessibilityLabel={t("collection.actionsFor", { name: title })} items={menuItems} />
