@@ -51,3 +51,18 @@ test("pending changes and a different account", async ({ page, context }) => {
   await tapButton(page, /^Add it to this account/);
   await captureWhenVisible(page, /^You were signed out/, "account-session-ended");
 });
+
+test("recent searches", async ({ page }) => {
+  await page.goto("/guides");
+  for (const query of ["tortoise", "dart frog", "Python regius", "leopard gecko"]) {
+    await page.getByPlaceholder("Common or scientific name").fill(query);
+    await expect(getVisibleText(page, "Best match first")).toBeVisible();
+    await page
+      .getByRole("button", { name: new RegExp(`${query}.*,|, ${query}`, "i") })
+      .first()
+      .tap();
+    await tapButton(page, "Back");
+  }
+  await tapButton(page, "Clear search");
+  await captureWhenVisible(page, "Recent searches", "guides-recent-searches");
+});

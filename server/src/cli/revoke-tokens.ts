@@ -1,12 +1,6 @@
 import { deleteAllSessions } from "../auth/sessions.ts";
-import { configSchema, parseConfig } from "../config.ts";
-import { connectDatabase } from "../database/connection.ts";
-import { createLogger } from "../logger.ts";
-import { runEntryPoint } from "../operator-error.ts";
+import { runDatabaseCommand } from "./run-database-command.ts";
 
-await runEntryPoint(async () => {
-  const { DATABASE_URL } = parseConfig(configSchema.pick({ DATABASE_URL: true }), process.env);
-  const database = await connectDatabase(DATABASE_URL, createLogger("silent"));
+await runDatabaseCommand(async (database) => {
   console.log(`Revoked tokens: ${await deleteAllSessions(database)}`);
-  await database.$client.end();
 });

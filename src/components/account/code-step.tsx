@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Column } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { SPACING } from "@/constants/theme";
 import { CODE_DIGIT_COUNT } from "@/domain/sign-in-rules";
 import { useCodeEntry } from "@/hooks/account/use-code-entry";
 
@@ -15,7 +17,6 @@ type CodeStepProps = { email: string; onChangeEmail: () => void };
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const entry = useCodeEntry(email);
-  const isResendDelayed = entry.resendDelaySeconds > 0;
   return (
     <>
       <SignInHeading
@@ -38,17 +39,18 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         onPress={entry.submitCode}
       />
       <Column>
-        <Button
-          variant="text"
-          label={
-            isResendDelayed
-              ? t("account.code.resendIn", { seconds: entry.resendDelaySeconds })
-              : t("account.code.resend")
-          }
-          isDisabled={isResendDelayed}
-          isLoading={entry.isResending}
-          onPress={entry.resendCode}
-        />
+        {entry.resendDelaySeconds > 0 ? (
+          <Text variant="caption" isCentered style={{ paddingVertical: SPACING.md }}>
+            {t("account.code.resendIn", { seconds: entry.resendDelaySeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="text"
+            label={t("account.code.resend")}
+            isLoading={entry.isResending}
+            onPress={entry.resendCode}
+          />
+        )}
         <Button variant="text" label={t("account.code.changeEmail")} onPress={onChangeEmail} />
       </Column>
     </>

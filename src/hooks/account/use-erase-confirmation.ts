@@ -16,6 +16,7 @@ export function useEraseConfirmation(): () => Promise<boolean> {
     const sentences = [
       count > 0 && t("account.erase.unsynced", { count, formattedCount: formatNumber(count) }),
       (failure !== null || phase === "syncing") && t("account.erase.unsyncedPhotos"),
+      !account.sessionState.getValue().session && t("account.erase.lastCopy"),
       t("account.erase.message"),
     ];
     return confirm({

@@ -2,6 +2,8 @@ import { useDeferredValue, useState } from "react";
 
 import type { SpeciesGroup, SpeciesSummary } from "@/api/generated-types";
 import { searchSpecies } from "@/domain/guides/species-search";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { saveSearch } from "@/state/guides/search-history";
 import { openGuide } from "@/utils/navigation";
 
 import { useCatalogue } from "./use-catalogue";
@@ -21,6 +23,7 @@ export type SpeciesBrowser = {
 
 export function useSpeciesBrowser(): SpeciesBrowser {
   const { searchIndex, status, retry } = useCatalogue();
+  const store = useCollectionStore();
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<SpeciesGroup | null>(null);
   const deferredQuery = useDeferredValue(query);
@@ -37,6 +40,9 @@ export function useSpeciesBrowser(): SpeciesBrowser {
     setGroup,
     isSearching: deferredQuery.trim() !== "",
     results,
-    openResult: openGuide,
+    openResult(speciesId) {
+      openGuide(speciesId);
+      saveSearch(store, query);
+    },
   };
 }

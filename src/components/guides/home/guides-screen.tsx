@@ -16,6 +16,7 @@ import { formatNumber } from "@/utils/format-number";
 
 import { GroupChips } from "../group-chips";
 import { UnavailableGuides } from "../unavailable-guides";
+import { RecentSearches } from "./recent-searches";
 import { SpeciesCard } from "./species-card";
 import { ToolCards } from "./tool-cards";
 
@@ -78,6 +79,7 @@ function GuidesHeader({ browser }: { browser: SpeciesBrowser }): ReactElement {
       {!isSearching && (status === "ready" || status === "loading") && (
         <View style={styles.header}>
           <ToolCards />
+          <RecentSearches onSelect={browser.setQuery} />
         </View>
       )}
       {results.length > 0 && (
