@@ -14,7 +14,7 @@ export const syncPaths: ZodOpenApiPathsObject = {
       requestBody: { required: true, content: { "application/json": { schema: syncRequestSchema } } },
       responses: {
         200: describeJsonResponse(
-          "Up to 500 records after `cursor`, the caller's own included.",
+          "Up to `pageSize` records after `cursor`, the caller's own included.",
           syncResponseSchema,
         ),
         400: describeProblemResponse("`cursor` is invalid, or `changes` has more than 200 items."),

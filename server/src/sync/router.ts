@@ -5,7 +5,7 @@ import type { Database } from "../database/connection.ts";
 import { parseInput } from "../http/parse-input.ts";
 import { HttpError } from "../http/problem.ts";
 import { readPage, storeRecords } from "./repository.ts";
-import { syncEnvelopeSchema, type SyncResponse } from "./schemas.ts";
+import { MAX_PAGE_SIZE, syncEnvelopeSchema, type SyncResponse } from "./schemas.ts";
 import { validateChanges } from "./validate-changes.ts";
 
 export function createSyncRouter({ database }: { database: Database }): Router {
@@ -13,7 +13,7 @@ export function createSyncRouter({ database }: { database: Database }): Router {
 
   router.post("/sync", async (request, response) => {
     const { accountId } = await authenticateRequest(database, request);
-    const { cursor, changes } = parseInput(syncEnvelopeSchema, request.body);
+    const { cursor, changes, pageSize = MAX_PAGE_SIZE } = parseInput(syncEnvelopeSchema, request.body);
     const { records, rejected } = validateChanges(changes);
 
     const page = await runWithAccountLock(database, accountId, async (transaction, account) => {
@@ -22,7 +22,7 @@ export function createSyncRouter({ database }: { database: Database }): Router {
         throw new HttpError(401, "cursor_ahead", `The cursor ${cursor} exceeds the account's version.`);
       }
       await storeRecords(transaction, account, records);
-      return readPage(transaction, accountId, cursor);
+      return readPage(transaction, accountId, cursor, pageSize);
     });
     response.set("Cache-Control", "no-store").json({ ...page, rejected } satisfies SyncResponse);
   });

@@ -9,6 +9,9 @@ import { mergeRecords } from "./sync-records";
 import { readSyncState, updateSyncState } from "./sync-state";
 import { createUploadQueue } from "./upload-queue";
 
+/** A page is applied in one synchronous transaction, which a tap has to wait for. */
+const PAGE_SIZE = 200;
+
 export type SyncFailure = "unreachable" | "recordLimit" | "photoLimit";
 
 export type SyncActivity = {
@@ -58,7 +61,7 @@ export function createSyncClient({ store, api, sessions, afterSync }: SyncDepend
     let changes = queue.readBatch();
     for (;;) {
       const { cursor } = readSyncState(store);
-      const response = await api.syncRecords(session.token, { cursor, changes });
+      const response = await api.syncRecords(session.token, { cursor, changes, pageSize: PAGE_SIZE });
       if (!isCurrent(session)) return;
       // A full resync started during the request. Its cursor must not be overwritten.
       if (readSyncState(store).cursor !== cursor) return exchangeRecords(session);

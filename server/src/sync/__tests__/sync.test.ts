@@ -137,6 +137,13 @@ describe("reading", () => {
     await sync([], 500).expect(200, { records: rooms.slice(500), cursor: 501, hasMore: false, rejected: [] });
   });
 
+  it("returns a smaller page on request", async () => {
+    const { client } = await createSyncApp();
+    const changes = createRoomRecords(2);
+    const response = await client.post("/sync").send({ cursor: 0, changes, pageSize: 1 });
+    expect(response.body).toMatchObject({ records: [changes[0]], cursor: 1, hasMore: true });
+  });
+
   it("answers 401 to a cursor above the account's version", async () => {
     const { sync } = await createSyncApp();
     expect((await sync([createRoomRecord()], 1).expect(401)).body.code).toBe("cursor_ahead");

@@ -19,6 +19,7 @@ import {
 
 const RUN_COUNT = Number(process.env.SYNC_PROPERTY_RUNS ?? 30);
 const SEED = Number(process.env.SYNC_PROPERTY_SEED ?? 20270303);
+jest.setTimeout(RUN_COUNT * 20_000);
 
 /** Few ids and few clock values make conflicts and equal timestamps frequent. */
 const ROOM_IDS = [randomUUID(), randomUUID(), randomUUID()];
@@ -29,7 +30,7 @@ const CLOCK_TIMES = [
   "2099-01-01T00:00:00",
 ];
 /** More than one page. */
-const BULK_RECORD_COUNT = 501;
+const BULK_RECORD_COUNT = 201;
 
 type Scenario = {
   email: string;
