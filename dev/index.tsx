@@ -9,6 +9,7 @@ import { createDeviceServices } from "@/device-services";
 import { observeConnectivity } from "@/services/connectivity";
 
 import { openStoreWithConsole } from "./development-console";
+import { configureLocalQrDecoder } from "./preview/local-qr-decoder";
 import { previewServices } from "./preview/preview-services";
 
 const isPreview = Platform.OS === "web";
@@ -24,5 +25,6 @@ function getApiUrl(): string {
 const apiUrl = getApiUrl();
 const services = { ...createDeviceServices(apiUrl), ...(isPreview && previewServices) };
 observeConnectivity(apiUrl);
+if (isPreview) configureLocalQrDecoder();
 
 registerRootComponent(() => <App services={services} openStore={openStoreWithConsole} />);

@@ -9,6 +9,7 @@ import { createDevicePhotoStorage } from "@/services/photo-storage";
 import { devicePhotos } from "@/services/photos";
 import { deviceSecureStorage } from "@/services/secure-storage";
 import { devicePush } from "@/services/push";
+import { devicePrinting } from "@/services/printing";
 import type { Services } from "@/services/services";
 import { deviceSystem } from "@/services/system";
 
@@ -25,6 +26,7 @@ export function createDeviceServices(apiUrl: string): Services {
     photos: devicePhotos,
     secureStorage: deviceSecureStorage,
     push: devicePush,
+    printing: devicePrinting,
     system: deviceSystem,
     TabNavigator: NativeTabNavigator,
   };

@@ -9,6 +9,7 @@ import { previewFiles } from "./preview-files";
 import { PreviewMenu } from "./preview-menu";
 import { createPreviewPhotoStorage } from "./preview-photo-storage";
 import { previewSecureStorage } from "./preview-secure-storage";
+import { previewPrinting } from "./preview-printing";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
 /** Browser stand-ins for the device services that have no web implementation. */
@@ -21,6 +22,7 @@ export const previewServices: Partial<Services> = {
   photos: { ...devicePhotos, createFormDataFile: async (jpegUri) => (await fetch(jpegUri)).blob() },
   secureStorage: previewSecureStorage,
   push: previewPush,
+  printing: previewPrinting,
   system: {
     ...deviceSystem,
     openAppSettings: async () => {

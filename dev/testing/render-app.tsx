@@ -18,6 +18,7 @@ import { createMemoryPhotoStorage } from "./memory-photo-storage";
 import { createMemorySecureStorage } from "./memory-secure-storage";
 import { createTestDialogs, TestDateTimeInput, type TestDialogs } from "./test-controls";
 import { createTestPhotos } from "./test-photos";
+import { createTestPrinting } from "./test-printing";
 
 const METRIC_UNITS = { temperatureUnit: "celsius", lengthUnit: "cm", weightUnit: "g" };
 
@@ -47,6 +48,7 @@ export async function renderApp(
     photos: createTestPhotos(),
     secureStorage: createMemorySecureStorage(),
     push: createFakePush(),
+    printing: createTestPrinting(),
     ...services,
   };
   await renderRouter("src/app", {

@@ -37,6 +37,7 @@ export const ICONS = {
   identify: { sf: "camera.viewfinder", md: "center_focus_weak" },
   image: { sf: "photo", md: "image" },
   info: { sf: "info.circle", md: "info" },
+  keyboard: { sf: "keyboard", md: "keyboard" },
   label: { sf: "tag", md: "label" },
   length: { sf: "ruler", md: "straighten" },
   library: { sf: "photo.on.rectangle", md: "photo_library" },

@@ -23,7 +23,7 @@ export const MAXIMUM_NOTE_LENGTH = 5000;
 export const MAXIMUM_INTERVAL_DAYS = 365;
 export const MAXIMUM_DIMENSION_CM = 1000;
 
-function createTextRule(maximumLength: number): z.ZodString {
+export function createTextRule(maximumLength: number): z.ZodString {
   return z
     .string()
     .overwrite(cleanText)

@@ -9,6 +9,7 @@ import type { PhotoStorage } from "./photo-storage";
 import type { PhotoService } from "./photos";
 import type { SecureStorage } from "./secure-storage";
 import type { PushService } from "./push";
+import type { PrintingService } from "./printing";
 import type { SystemService } from "./system";
 
 /** The device boundaries that an entry point hands to the app. */
@@ -21,6 +22,7 @@ export type Services = NativeControls & {
   photos: PhotoService;
   secureStorage: SecureStorage;
   push: PushService;
+  printing: PrintingService;
   system: SystemService;
 };
 

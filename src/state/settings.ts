@@ -3,12 +3,16 @@ import { createMMKV } from "react-native-mmkv";
 
 import type { ColorScheme } from "@/constants/theme";
 import type { CalendarDate } from "@/domain/records";
+import type { LabelSize } from "@/domain/labels/label-stock";
+import { getDefaultPaperSize, type PaperSize } from "@/domain/printing/paper";
 import type { LengthUnit, TemperatureUnit, WeightUnit } from "@/domain/units";
 
 export type Settings = {
   temperatureUnit: TemperatureUnit;
   lengthUnit: LengthUnit;
   weightUnit: WeightUnit;
+  paperSize: PaperSize;
+  labelSize: LabelSize;
   appearance: ColorScheme | "system";
   isReminderEnabled: boolean;
   /** `HH:MM`, local time. */
@@ -27,6 +31,8 @@ export function createDefaultSettings(): Settings {
     temperatureUnit: temperatureUnit ?? (usesUsUnits ? "fahrenheit" : "celsius"),
     lengthUnit: usesUsUnits ? "in" : "cm",
     weightUnit: usesUsUnits ? "oz" : "g",
+    paperSize: getDefaultPaperSize(regionCode),
+    labelSize: "tub",
     appearance: "system",
     isReminderEnabled: false,
     reminderTime: "18:00",

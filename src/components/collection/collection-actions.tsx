@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ScanButton } from "@/components/labels/scan-button";
 import { MenuButton } from "@/components/ui/icon-button";
 import type { MenuItem } from "@/services/native-controls";
 
@@ -21,6 +22,7 @@ export function CollectionActions(): ReactElement {
   ];
   return (
     <>
+      <ScanButton />
       <MenuButton
         variant="header"
         icon="add"

@@ -17,6 +17,11 @@ export function CollectionChips({ layout, archivedAnimalCount }: CollectionChips
         leading={<Icon name="search" size={18} />}
         onPress={() => router.push("/animal-search")}
       />
+      <Chip
+        label={t("labels.title")}
+        leading={<Icon name="label" size={18} />}
+        onPress={() => router.push("/labels")}
+      />
       {layout.rooms.length > 1 && (
         <Chip
           label={t("collection.list.reorderRooms")}

@@ -1,7 +1,9 @@
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MenuButton } from "@/components/ui/icon-button";
+import { ScanButton } from "@/components/labels/scan-button";
+import { IconButton, MenuButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen/screen";
 import type { TaskFilter } from "@/domain/care/tasks";
 import { useTodayTasks } from "@/hooks/today/use-today-tasks";
@@ -31,6 +33,15 @@ export function TodayScreen(): ReactElement {
       maxContentWidth={LIST_MAX_WIDTH}
       actions={
         <>
+          {todayTasks.hasSchedules && (
+            <IconButton
+              variant="header"
+              icon="print"
+              accessibilityLabel={t("printing.checklist.title")}
+              onPress={() => router.push("/forms/checklist")}
+            />
+          )}
+          <ScanButton />
           {todayTasks.hasSchedules && (
             <MenuButton
               variant="header"

@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, getTableColumns, gt, gte, inArray, lt, type SQL } from "drizzle-orm";
+import { and, asc, count, desc, eq, getTableColumns, gt, gte, inArray, lt, ne, type SQL } from "drizzle-orm";
 
 import { addCalendarDays, parseCalendarDate } from "@/domain/calendar-date";
 import { isMeal } from "@/domain/care/meals";
@@ -40,6 +40,16 @@ export function readEnclosureTimeline(
   eventCount: number,
 ): Timeline {
   return readTimeline(store, eq(careEvents.enclosureId, enclosureId), eventCount);
+}
+
+/** Returns the animal's newest `eventCount` events other than weights, newest first. */
+export function listRecentCareEvents(
+  store: CollectionStore,
+  animalId: string,
+  eventCount: number,
+): CareEvent[] {
+  const condition = and(eq(careEvents.animalId, animalId), ne(careEvents.kind, "weight"))!;
+  return readTimeline(store, condition, eventCount).events;
 }
 
 export function findLatestEvent(

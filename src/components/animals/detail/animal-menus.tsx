@@ -7,6 +7,7 @@ import type { Animal } from "@/domain/records";
 import type { AnimalActions } from "@/hooks/animals/use-animal-actions";
 import { useLogEvent } from "@/hooks/animals/use-log-event";
 import { usePhotoMenuItems } from "@/hooks/photos/use-photo-menu-items";
+import { useShareAnimalRecord } from "@/hooks/printing/use-share-animal-record";
 import type { MenuItem } from "@/services/native-controls";
 
 type AnimalMenusProps = { animal: Animal; actions: AnimalActions; onMove: () => void };
@@ -14,6 +15,7 @@ type AnimalMenusProps = { animal: Animal; actions: AnimalActions; onMove: () => 
 /** The header's photo menu and action menu. */
 export function AnimalMenus({ animal, actions, onMove }: AnimalMenusProps): ReactElement {
   const { t } = useTranslation();
+  const shareRecord = useShareAnimalRecord(animal.id);
   const { logOneTapEvent } = useLogEvent(animal);
   const photoItems = usePhotoMenuItems(animal.photoId, actions.setPhoto);
 
@@ -38,6 +40,7 @@ export function AnimalMenus({ animal, actions, onMove }: AnimalMenusProps): Reac
       icon: "edit",
       onSelect: () => router.push({ pathname: "/forms/animal", params: { id: animal.id } }),
     },
+    { label: t("printing.record.action"), icon: "document", onSelect: shareRecord },
     ...(animal.status === "active" ? activeItems : archivedItems),
     { label: t("common.delete"), icon: "delete", isDestructive: true, onSelect: actions.removeAnimal },
   ];

@@ -1,1 +1,56 @@
-export const labels = {} as const;
+export const labels = {
+  title: "Labels",
+  documentTitle: "Scute labels",
+  unplaced: "Unplaced",
+  labelSize: "Label size",
+  labelSizes: { tub: "Tub", vivarium: "Vivarium" },
+  selectAll: "Select all",
+  selectNone: "Select none",
+  selectGroup: "All labels in {{name}}",
+  selectedOf: "{{selectedCount}} of {{totalCount}}",
+  showAll: "Show all enclosures",
+  selectFirst: "Choose at least one label first.",
+  image: "Image",
+  pdf: "PDF",
+  pdfWithCount: "PDF ({{count}})",
+  tooManyForImage: "An image holds up to {{count}} labels of this size. Choose fewer, or share a PDF.",
+  sheet: {
+    startAt: "Start at label {{position}}",
+    stock: "{{productName}} · {{size}} · {{count}} per sheet",
+    instructions:
+      "Reusing a sheet? Tap its first free label. Print at 100% (actual size), so that the labels line up.",
+    sizes: { a4: { tub: "64×24 mm", vivarium: "99×68 mm" }, letter: { tub: "2⅝×1 in", vivarium: "4×2 in" } },
+    startPosition: "First label to print on",
+    position: "Label {{position}}",
+  },
+  empty: {
+    title: "No enclosures to label",
+    message: "Every enclosure that you add gets a label with its own QR code.",
+    action: "Add an enclosure",
+  },
+  scan: {
+    title: "Scan a label",
+    hint: "Point the camera at the QR code on a label.",
+    torchOn: "Turn the torch on",
+    torchOff: "Turn the torch off",
+    typeCode: "Type the code",
+    useCamera: "Use the camera",
+    codeLabel: "Label code",
+    codeHint: "The 10 letters and digits at the bottom of the label.",
+    invalidCode: "A label code has {{count}} letters and digits.",
+    open: "Open enclosure",
+    denied: {
+      title: "Camera is off",
+      message: "Type the code that is printed on the label, or allow the camera in Settings.",
+    },
+    unavailable: {
+      title: "The camera did not start",
+      message: "Another app may be using it. You can type the code that is printed on the label.",
+    },
+    unknown: {
+      title: "Label not in your collection",
+      message: "It may belong to a deleted enclosure, or to one that has not synced to this device yet.",
+    },
+    choose: { title: "Which enclosure?", message: "These enclosures have the same label code." },
+  },
+} as const;

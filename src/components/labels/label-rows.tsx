@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import type { LabelContent } from "@/domain/labels/label-content";
+import type { LabelGroupRow } from "@/domain/labels/label-list";
+import type { LabelStock } from "@/domain/labels/label-stock";
+import { createStylesHook } from "@/hooks/ui/use-theme";
+
+import { LabelFace } from "./label-face";
+
+const MARK_SIZE = 24;
+const BORDER_WIDTH = 1;
+const MAXIMUM_PREVIEW_WIDTH = 400;
+
+function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
+  return (
+    <Icon
+      name={isSelected ? "checkCircle" : "circle"}
+      size={MARK_SIZE}
+      color={isSelected ? "primary" : "textSecondary"}
+    />
+  );
+}
+
+type GroupRowProps = { group: LabelGroupRow; selectedIds: ReadonlySet<string>; onToggle: () => void };
+
+export function GroupRow({ group, selectedIds, onToggle }: GroupRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = group.name ?? t("labels.unplaced");
+  const totalCount = group.enclosureIds.length;
+  const selectedCount = group.enclosureIds.filter((id) => selectedIds.has(id)).length;
+  const isSelected = selectedCount === totalCount;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected || (selectedCount > 0 && "mixed")}
+      accessibilityLabel={t("labels.selectGroup", { name })}
+      onPress={onToggle}
+      style={[styles.row, group.type === "room" && styles.roomRow]}
+    >
+      <SelectionMark isSelected={isSelected} />
+      <Text variant={group.type === "room" ? "title" : "label"} numberOfLines={2} style={styles.groupName}>
+        {name}
+      </Text>
+      <Text variant="caption">{t("labels.selectedOf", { selectedCount, totalCount })}</Text>
+    </Touchable>
+  );
+}
+
+type LabelRowProps = {
+  label: LabelContent;
+  stock: LabelStock;
+  width: number;
+  isSelected: boolean;
+  onToggle: () => void;
+};
+
+export function LabelRow({ label, stock, width, isSelected, onToggle }: LabelRowProps): ReactElement {
+  const styles = useStyles();
+  const previewWidth = Math.min(MAXIMUM_PREVIEW_WIDTH, width - MARK_SIZE - SPACING.md - 2 * BORDER_WIDTH);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      accessibilityLabel={[label.title, label.speciesNames].filter(Boolean).join(", ")}
+      onPress={onToggle}
+      style={[styles.row, styles.labelRow]}
+    >
+      <SelectionMark isSelected={isSelected} />
+      <View style={[styles.preview, isSelected && styles.selectedPreview]}>
+        <LabelFace label={label} stock={stock} pointsPerMm={previewWidth / stock.widthMm} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  roomRow: { marginTop: SPACING.md },
+  labelRow: { paddingVertical: SPACING.md / 2 },
+  groupName: { flex: 1 },
+  preview: {
+    borderRadius: RADIUS.control,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    overflow: "hidden",
+  },
+  selectedPreview: { borderColor: colors.primary },
+}));

@@ -1,0 +1,144 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen/screen";
+import { ScreenList } from "@/components/ui/screen/screen-list";
+import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
+import { Row } from "@/components/ui/stack";
+import { RADIUS, SPACING } from "@/constants/theme";
+import type { LabelListRow } from "@/domain/labels/label-list";
+import { useLabelExport } from "@/hooks/labels/use-label-export";
+import { useLabelSelection } from "@/hooks/labels/use-label-selection";
+import { useLabelSheet } from "@/hooks/labels/use-label-sheet";
+import { useLayout } from "@/hooks/ui/use-layout";
+import { createStylesHook } from "@/hooks/ui/use-theme";
+
+import { LabelImage } from "./label-image";
+import { GroupRow, LabelRow } from "./label-rows";
+import { SheetOptions } from "./sheet-options";
+
+const MAXIMUM_CONTENT_WIDTH = 880;
+
+function EmptyLabelsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("labels.title")}>
+      <ScreenScrollView>
+        <EmptyState
+          scene={{ habitat: "savanna", silhouette: "gecko" }}
+          title={t("labels.empty.title")}
+          message={t("labels.empty.message")}
+          action={{
+            label: t("labels.empty.action"),
+            icon: "add",
+            onPress: () => router.push("/forms/enclosure"),
+          }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isTablet, contentWidth } = useLayout(MAXIMUM_CONTENT_WIDTH);
+  const { rows, enclosureIds, selectedIds, selectedLabels, toggleEnclosures, showAllEnclosures } =
+    useLabelSelection(enclosureId);
+  const sheet = useLabelSheet();
+  const { activeFormat, imageRequest, sharePdf, shareImage } = useLabelExport(selectedLabels, sheet);
+  if (rows.length === 0) return <EmptyLabelsScreen />;
+
+  const columnCount = isTablet ? 2 : 1;
+  const selectedCount = selectedLabels.length;
+
+  function renderRow({ item }: { item: LabelListRow }): ReactElement {
+    if (item.type !== "label") {
+      return (
+        <GroupRow
+          group={item}
+          selectedIds={selectedIds}
+          onToggle={() => toggleEnclosures(item.enclosureIds)}
+        />
+      );
+    }
+    return (
+      <LabelRow
+        label={item.label}
+        stock={sheet.stock}
+        width={isTablet ? contentWidth / columnCount - SPACING.lg : contentWidth}
+        isSelected={selectedIds.has(item.label.enclosureId)}
+        onToggle={() => toggleEnclosures([item.label.enclosureId])}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t("labels.title")}
+      maxContentWidth={MAXIMUM_CONTENT_WIDTH}
+      actions={
+        <Button
+          variant="text"
+          label={t(selectedCount === enclosureIds.length ? "labels.selectNone" : "labels.selectAll")}
+          onPress={() => toggleEnclosures(enclosureIds)}
+          style={styles.headerButton}
+        />
+      }
+      footer={
+        <Row style={styles.footer}>
+          <Button
+            variant="secondary"
+            icon="image"
+            label={t("labels.image")}
+            isLoading={activeFormat === "image"}
+            onPress={shareImage}
+            style={styles.footerButton}
+          />
+          <Button
+            icon="share"
+            label={selectedCount > 0 ? t("labels.pdfWithCount", { count: selectedCount }) : t("labels.pdf")}
+            isLoading={activeFormat === "pdf"}
+            onPress={sharePdf}
+            style={styles.footerButton}
+          />
+        </Row>
+      }
+    >
+      <ScreenList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        numColumns={columnCount}
+        overrideItemLayout={(layout, row) => {
+          layout.span = row.type === "label" ? 1 : columnCount;
+        }}
+        ListHeaderComponent={<SheetOptions sheet={sheet} selectedCount={selectedCount} />}
+        ListFooterComponent={
+          showAllEnclosures && (
+            <Button variant="text" label={t("labels.showAll")} onPress={showAllEnclosures} />
+          )
+        }
+      />
+      {imageRequest && (
+        <LabelImage labels={selectedLabels} stock={sheet.stock} onReady={imageRequest.resolve} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  footer: {
+    padding: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  headerButton: { paddingHorizontal: SPACING.sm },
+  footerButton: { flex: 1, paddingHorizontal: SPACING.md },
+}));

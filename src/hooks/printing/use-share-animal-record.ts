@@ -1,0 +1,32 @@
+import { createAnimalRecordDocument } from "@/domain/printing/animal-record-document";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCatalogue } from "@/hooks/guides/use-catalogue";
+import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { useServices } from "@/services/services";
+import { readAnimalRecord } from "@/state/animals/animal-record";
+import { getToday } from "@/state/database/store-clock";
+import { getSetting } from "@/state/settings";
+
+import { useExport } from "./use-export";
+
+/** Returns a function that shares the one-page record of the animal as a PDF. */
+export function useShareAnimalRecord(animalId: string): () => void {
+  const store = useCollectionStore();
+  const { printing } = useServices();
+  const { speciesById } = useCatalogue();
+  const { formatWeight } = useMeasurementFormat();
+  const { runExport } = useExport();
+
+  return () =>
+    runExport(() => {
+      const record = readAnimalRecord(store, animalId);
+      return printing.sharePdf(
+        createAnimalRecordDocument(record, {
+          scientificName: speciesById.get(record.animal.speciesId ?? "")?.scientificName,
+          formatWeight,
+          paperSize: getSetting("paperSize"),
+          today: getToday(store),
+        }),
+      );
+    });
+}
