@@ -111,6 +111,19 @@ test("500 animals", async ({ page }) => {
   await captureScreen(page, "collection-large");
 });
 
+test("unplaced animal", async ({ page }) => {
+  await openWithSampleCollection(page, "/collection");
+  await selectMenuItem(page, "Add to collection", "Add an animal");
+  await page.getByRole("textbox", { name: "Name", exact: true }).fill("Clover");
+  await tapButton(page, "Save");
+  await expect(page.getByRole("textbox", { name: "Name", exact: true })).toBeHidden();
+  await page.goto("/collection");
+  await expect(getVisibleText(page, "Reptile room")).toBeVisible();
+  await scrollScreen(page, 2000);
+  await expect(getVisibleText(page, "Unplaced")).toBeVisible();
+  await captureScreen(page, "collection-unplaced");
+});
+
 test("archive and missing enclosure", async ({ page }) => {
   await page.goto("/archive");
   await expect(getVisibleText(page, "The archive is empty")).toBeVisible();

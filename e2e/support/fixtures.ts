@@ -43,7 +43,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 type Point = { x: number; y: number };
 const TOUCH_STEP_COUNT = 12;
 
-/** Drags one finger by `offset` from the centre of `locator`, after holding it still for `holdMs`. */
+/** Drags one finger by `offset` from the centre of `locator`, and holds it still for `holdMs` at both ends. */
 export async function dragWithTouch(locator: Locator, offset: Point, holdMs = 0): Promise<void> {
   const page = locator.page();
   const box = (await locator.boundingBox())!;
@@ -61,5 +61,6 @@ export async function dragWithTouch(locator: Locator, offset: Point, holdMs = 0)
     });
     await page.waitForTimeout(20);
   }
+  await page.waitForTimeout(holdMs);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }

@@ -13,25 +13,35 @@ type TubProps = {
   caption?: string;
   isEmpty?: boolean;
   isSelected?: boolean;
+  /** Reduces the padding and moves `markers` onto the corner, so that the name has the full width. */
+  isNarrow?: boolean;
   markers?: ReactNode;
 };
 
 /** One cell of a rack's grid. */
-export function Tub({ name, caption, isEmpty, isSelected, markers }: TubProps): ReactElement {
+export function Tub({ name, caption, isEmpty, isSelected, isNarrow, markers }: TubProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.tub, isEmpty && styles.emptyTub, isSelected && styles.selectedTub]}>
+    <View
+      style={[
+        styles.tub,
+        isEmpty && styles.emptyTub,
+        isSelected && styles.selectedTub,
+        isNarrow && styles.narrowTub,
+      ]}
+    >
       <Row isSpread style={styles.nameRow}>
-        <Text variant="figureSmall" numberOfLines={1} style={styles.name}>
+        <Text variant="figureSmall" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
           {name}
         </Text>
-        {markers}
+        {!isNarrow && markers}
       </Row>
       {caption ? (
         <Text variant="caption" numberOfLines={1}>
           {caption}
         </Text>
       ) : null}
+      {isNarrow && markers ? <View style={styles.cornerMarker}>{markers}</View> : null}
     </View>
   );
 }
@@ -54,6 +64,15 @@ const useStyles = createStylesHook((colors) => ({
     borderStyle: "solid",
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,
+  },
+  narrowTub: { paddingHorizontal: SPACING.xs + 1, paddingTop: SPACING.md },
+  cornerMarker: {
+    position: "absolute",
+    top: -4,
+    right: -4,
+    padding: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
   },
   nameRow: { gap: 2 },
   name: { flexShrink: 1 },

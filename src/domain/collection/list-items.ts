@@ -3,8 +3,8 @@ import { chunk } from "es-toolkit/array";
 import type { Animal } from "../records";
 import type { EnclosureNode, Layout, RackNode, RoomItem, RoomNode } from "./layout";
 
-/** A taller rack is split into several list items, so that it is virtualized too. */
-const MAX_SHELVES_PER_ITEM = 8;
+/** A larger rack is split into several list items, so that it is virtualized too. */
+const MAX_TUBS_PER_ITEM = 100;
 
 /** Whether the item starts or ends the card that it shares with its neighbours. */
 type CardEdges = { isFirst: boolean; isLast: boolean };
@@ -22,7 +22,8 @@ export type CollectionListItem = { key: string } & (
 
 function listRackItems(rack: RackNode): CollectionListItem[] {
   const shelves = chunk(rack.enclosures, rack.columnCount);
-  const shelfGroups = shelves.length > 0 ? chunk(shelves, MAX_SHELVES_PER_ITEM) : [[]];
+  const shelfGroups =
+    shelves.length > 0 ? chunk(shelves, Math.ceil(MAX_TUBS_PER_ITEM / rack.columnCount)) : [[]];
   return shelfGroups.map((shelfGroup, index) => ({
     key: `${rack.id}:${index}`,
     type: "rack",

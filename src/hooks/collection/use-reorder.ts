@@ -13,7 +13,7 @@ import {
 } from "@/domain/collection/layout";
 import type { Animal } from "@/domain/records";
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { i18n } from "@/i18n";
 import { reorderAnimal, reorderItem, reorderRoom } from "@/state/collection/layout-writes";
 import type { CollectionStore } from "@/state/database/collection-store";
@@ -77,7 +77,7 @@ function findTarget(
 /** Returns the direct contents of `scope`, or undefined when it no longer exists. Each move is saved at once. */
 export function useReorder(scope: CareScope): ReorderTarget | undefined {
   const { t } = useTranslation();
-  const runWrite = useUndoableWrite();
+  const { runWrite } = useWriteFeedback();
   const target = findTarget(useCollectionStore(), useCollectionLayout(), scope);
   if (!target) return undefined;
 
@@ -88,7 +88,6 @@ export function useReorder(scope: CareScope): ReorderTarget | undefined {
       AccessibilityInfo.announceForAccessibility(
         t("collection.reorder.moved", { name, position: targetIndex + 1, total: target.items.length }),
       );
-      return null;
     });
   return { ...target, moveItem };
 }

@@ -10,8 +10,8 @@ import type { Schedule, ScheduleKind } from "@/domain/records";
 import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
 import { useToday } from "@/hooks/collection-data/use-today";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
 import type { FormSubmissionOptions } from "@/hooks/ui/use-form-submission";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { createSchedules, listSchedules, SCHEDULE_TYPES, updateSchedule } from "@/state/care/schedules";
 import { runUndoable } from "@/state/database/record-writes";
 import { pickChangedFields } from "@/utils/changed-fields";
@@ -43,7 +43,7 @@ export function useNewScheduleForm(initialScope: CareScope): NewScheduleForm {
   const { t } = useTranslation();
   const store = useCollectionStore();
   const today = useToday();
-  const runWrite = useUndoableWrite();
+  const { offerUndo } = useWriteFeedback();
   const layout = useCollectionLayout();
   const schedules = useCollectionQuery(SCHEDULE_TYPES, listSchedules);
   const [scope, setScope] = useState(initialScope);
@@ -62,7 +62,7 @@ export function useNewScheduleForm(initialScope: CareScope): NewScheduleForm {
     const { undo } = runUndoable(store, () =>
       createSchedules(store, plan.enclosureIds, clearHiddenItemName(values)),
     );
-    runWrite(() => ({ message: t("collection.schedule.added", { count }), undo }));
+    offerUndo(t("collection.schedule.added", { count }), undo);
     return true;
   }
 

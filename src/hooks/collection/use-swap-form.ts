@@ -7,8 +7,8 @@ import { swapFormRule } from "@/domain/collection/form-rules";
 import { listRouteStops, type RouteStop } from "@/domain/collection/layout";
 import type { Animal } from "@/domain/records";
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
 import type { FormSubmissionOptions } from "@/hooks/ui/use-form-submission";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { swapAnimals } from "@/state/animals/swap-animals";
 
 import { useCollectionLayout } from "./use-collection-layout";
@@ -25,7 +25,7 @@ type SwapForm = FormSubmissionOptions<SwapValues, SwapValues> & {
 export function useSwapForm(animalId: string): SwapForm {
   const { t } = useTranslation();
   const store = useCollectionStore();
-  const runWrite = useUndoableWrite();
+  const { offerUndo } = useWriteFeedback();
   const form = useForm({
     resolver: zodResolver(swapFormRule),
     defaultValues: { otherAnimalId: "", movesSchedules: true },
@@ -42,10 +42,7 @@ export function useSwapForm(animalId: string): SwapForm {
   function saveSwap(values: SwapValues): void {
     if (!animal || !otherAnimal) throw new Error("An animal of the swap is no longer in an enclosure.");
     const undo = swapAnimals(store, { animalId, ...values });
-    runWrite(() => ({
-      message: t("collection.swap.done", { first: animal.name, second: otherAnimal.name }),
-      undo,
-    }));
+    offerUndo(t("collection.swap.done", { first: animal.name, second: otherAnimal.name }), undo);
   }
 
   return { form, onSave: saveSwap, animal, otherAnimal, candidates };

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RowGroup } from "@/components/ui/card";
-import { MenuButton } from "@/components/ui/icon-button";
 import { Icon } from "@/components/ui/icon";
+import { MenuButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import type { ScheduleWithSnooze } from "@/domain/care/due-dates";

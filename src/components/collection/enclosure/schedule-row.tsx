@@ -21,6 +21,8 @@ import { i18n } from "@/i18n";
 import type { MenuItem } from "@/services/native-controls";
 import { formatShortDate } from "@/utils/format-date";
 
+const MAX_TITLE_LENGTH_BESIDE_BADGE = 24;
+
 function getDueStatus(schedule: ScheduleWithSnooze, today: CalendarDate): { label: string; tone: Tone } {
   const date = formatShortDate(getFirstVisibleDate(schedule), today);
   if (isPaused(schedule, today))
@@ -47,6 +49,7 @@ export function ScheduleRow({
   const title = itemName ?? t(`collection.scheduleKinds.${kind}`);
   const interval = t("collection.schedule.every", { count: intervalDays });
   const status = getDueStatus(schedule, today);
+  const hasBadge = !hasLargeText && title.length <= MAX_TITLE_LENGTH_BESIDE_BADGE;
   const editSchedule = (): void => router.push({ pathname: "/forms/schedule", params: { id } });
 
   const menuItems: MenuItem[] = [
@@ -64,10 +67,10 @@ export function ScheduleRow({
   return (
     <ListRow
       title={title}
-      subtitle={hasLargeText ? joinTextParts([interval, status.label]) : interval}
+      subtitle={hasBadge ? interval : joinTextParts([interval, status.label])}
       accessibilityLabel={[title, interval, status.label].join(", ")}
       leading={<CareDisc kind={kind} />}
-      trailing={hasLargeText ? null : <Badge {...status} />}
+      trailing={hasBadge ? <Badge {...status} /> : null}
       control={
         <MenuButton accessibilityLabel={t("collection.actionsFor", { name: title })} items={menuItems} />
       }

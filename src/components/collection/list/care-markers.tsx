@@ -16,6 +16,10 @@ export function describeCareStatus(status: CareStatus | undefined): string[] {
   return status.pausedScheduleIds.length > 0 ? [...dueTexts, i18n.t("collection.list.paused")] : dueTexts;
 }
 
+export function hasCareMarkers(status: CareStatus | undefined): boolean {
+  return !!status && status.dueKinds.length + status.pausedScheduleIds.length > 0;
+}
+
 type CareMarkersProps = { status: CareStatus | undefined; size: number; maxCount?: number };
 
 /** One icon for each kind of care that is due, overdue ones first, and one for a pause. */

@@ -90,5 +90,9 @@ export function CollectionList({ layout, careStatuses, header }: CollectionListP
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE + SPACING.sm, justifyContent: "center", paddingVertical: SPACING.xs },
+  header: {
+    minHeight: MIN_TOUCH_SIZE + SPACING.sm,
+    justifyContent: "center",
+    paddingVertical: SPACING.xs + 2,
+  },
 });

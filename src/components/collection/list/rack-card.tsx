@@ -17,11 +17,11 @@ import { useContainerMenus } from "@/hooks/collection/use-container-menus";
 
 import { formatOccupants } from "../occupant-text";
 import { Tub, TUB_GAP } from "../tub";
-import { CareMarkers, describeCareStatus } from "./care-markers";
+import { CareMarkers, describeCareStatus, hasCareMarkers } from "./care-markers";
 
 /** A rack whose tubs would be narrower than this scrolls sideways instead. */
-const MIN_TUB_WIDTH = 68;
-const MIN_TUB_WIDTH_FOR_TWO_MARKERS = 88;
+const MIN_TUB_WIDTH = 54;
+const NARROW_TUB_WIDTH = 92;
 const CARD_INSET = SPACING.md + 1;
 
 function RackHeader({ rack, careStatuses }: { rack: RackNode; careStatuses: CareStatuses }): ReactElement {
@@ -61,6 +61,7 @@ export function RackCard({
   const { fontScale } = useWindowDimensions();
   const fittedTubWidth = (width - 2 * CARD_INSET + TUB_GAP) / rack.columnCount - TUB_GAP;
   const tubWidth = Math.max(fittedTubWidth, MIN_TUB_WIDTH * fontScale);
+  const isNarrow = tubWidth < NARROW_TUB_WIDTH * fontScale;
 
   const grid = (
     <View style={[styles.grid, isLast && styles.lastGrid]}>
@@ -82,12 +83,15 @@ export function RackCard({
                 name={name}
                 caption={formatOccupants(animals)}
                 isEmpty={animals.length === 0}
+                isNarrow={isNarrow}
                 markers={
-                  <CareMarkers
-                    status={careStatuses[id]}
-                    size={14}
-                    maxCount={tubWidth >= MIN_TUB_WIDTH_FOR_TWO_MARKERS ? 2 : 1}
-                  />
+                  hasCareMarkers(careStatuses[id]) && (
+                    <CareMarkers
+                      status={careStatuses[id]}
+                      size={isNarrow ? 13 : 14}
+                      maxCount={isNarrow ? 1 : 2}
+                    />
+                  )
                 }
               />
             </Touchable>
@@ -113,10 +117,10 @@ export function RackCard({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.xs },
   title: { rowGap: 0, paddingVertical: SPACING.xs },
   name: { flexShrink: 1 },
-  grid: { gap: TUB_GAP, paddingHorizontal: SPACING.md, paddingBottom: TUB_GAP },
+  grid: { gap: TUB_GAP, paddingHorizontal: SPACING.md, paddingTop: TUB_GAP },
   lastGrid: { paddingBottom: SPACING.md },
   shelf: { flexDirection: "row", gap: TUB_GAP },
 });

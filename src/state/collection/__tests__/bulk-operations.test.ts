@@ -18,7 +18,7 @@ function createTestRack(store, rowCount) {
     name: "Rack A",
     location: { newRoomName: "Cellar" },
     rowCount,
-    columnCount: 2,
+    columnCount: 10,
     tubPrefix: "A",
     size: UNKNOWN_SIZE,
     type: null,
@@ -119,13 +119,13 @@ describe("swap", () => {
   });
 });
 
-it("splits a tall rack into several list items without losing a tub", () => {
+it("splits a large rack into several list items without losing a tub", () => {
   const store = createTestStore();
-  createTestRack(store, 20);
+  createTestRack(store, 25);
 
   const rackItems = listCollectionItems(readLayout(store)).filter((item) => item.type === "rack");
 
-  expect(rackItems.map((item) => item.shelves.flat().length)).toEqual([16, 16, 8]);
+  expect(rackItems.map((item) => item.shelves.flat().length)).toEqual([100, 100, 50]);
 });
 
 it("keeps a rename and a move that happened while the enclosure form was open", () => {
