@@ -1,6 +1,7 @@
 import type { CollectionStore } from "@/state/database/collection-store";
 import { openCollectionDatabase } from "@/state/database/open-collection-database";
 
+import { createTestClutch, type TestClutchOptions } from "./database/create-test-clutch";
 import { createTestEnclosure, type TestEnclosureOptions } from "./database/create-test-enclosure";
 import { previewPush } from "./push/fake-push";
 import { generateCollection, type GeneratorOptions } from "./sample-data/generate-collection";
@@ -13,6 +14,7 @@ export async function openStoreWithConsole(): Promise<CollectionStore> {
     scute: {
       emitDueTaskMessage: previewPush.emitDueTaskMessage,
       loadSampleCollection: () => loadSampleCollection(store),
+      createTestClutch: (options?: TestClutchOptions) => createTestClutch(store, options),
       createTestEnclosure: (options?: TestEnclosureOptions) => createTestEnclosure(store, options),
       generateCollection: (options: GeneratorOptions) => void generateCollection(store, options),
     },

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BreedingChip } from "@/components/breeding/breeding-chip";
 import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import type { Layout } from "@/domain/collection/layout";
@@ -17,6 +18,7 @@ export function CollectionChips({ layout, archivedAnimalCount }: CollectionChips
         leading={<Icon name="search" size={18} />}
         onPress={() => router.push("/animal-search")}
       />
+      <BreedingChip />
       <Chip
         label={t("labels.title")}
         leading={<Icon name="label" size={18} />}

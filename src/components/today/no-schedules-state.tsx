@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { HatchingSection } from "@/components/breeding/hatching-section";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { listRouteStops, type Layout } from "@/domain/collection/layout";
@@ -12,6 +13,7 @@ export function NoSchedulesState({ layout }: { layout: Layout }): ReactElement {
   const hasEnclosures = listRouteStops(layout).length > 0;
   return (
     <ScreenScrollView>
+      <HatchingSection />
       <EmptyState
         scene={{ habitat: "savanna", silhouette: "tortoise" }}
         title={t("today.empty.title")}

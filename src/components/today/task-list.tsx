@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { HatchingSection } from "@/components/breeding/hatching-section";
 import { RowGroup } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -46,6 +47,7 @@ function TaskListHeader({
           {hasFood && <FoodPreparationRow preparation={foodPreparation} />}
         </RowGroup>
       )}
+      {filter === "all" && <HatchingSection />}
     </Column>
   );
 }

@@ -24,6 +24,8 @@ type DateFieldProps<Input extends FieldValues, Output> = ControlledFieldProps<
   isOptional?: boolean;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
+  /** Called after the user has changed the date. */
+  onChange?: (date: CalendarDate | null) => void;
 };
 
 export function DateField<Input extends FieldValues, Output>({
@@ -34,12 +36,18 @@ export function DateField<Input extends FieldValues, Output>({
   isOptional,
   minimumDate,
   maximumDate,
+  onChange,
 }: DateFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const { DateTimeInput } = useServices();
   const today = useToday();
   const { field, fieldState } = useController({ control, name });
   const initialDate = minimumDate && minimumDate > today ? minimumDate : today;
+
+  function selectDate(date: CalendarDate | null): void {
+    field.onChange(date);
+    onChange?.(date);
+  }
 
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
@@ -54,21 +62,21 @@ export function DateField<Input extends FieldValues, Output>({
                 value={parseCalendarDate(field.value)}
                 minimumDate={minimumDate ? parseCalendarDate(minimumDate) : undefined}
                 maximumDate={maximumDate ? parseCalendarDate(maximumDate) : undefined}
-                onChange={(date) => field.onChange(toCalendarDate(date))}
+                onChange={(date) => selectDate(toCalendarDate(date))}
               />
             </Row>
             {isOptional && (
               <IconButton
                 icon="close"
                 accessibilityLabel={t("common.clearField", { label })}
-                onPress={() => field.onChange(null)}
+                onPress={() => selectDate(null)}
               />
             )}
           </>
         ) : (
           <Touchable
             accessibilityLabel={t("common.setField", { label })}
-            onPress={() => field.onChange(initialDate)}
+            onPress={() => selectDate(initialDate)}
             style={{ flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" }}
           >
             <Text color="primary">{t("common.setDate")}</Text>

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RowGroup } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { TabletColumns } from "@/components/ui/stack";
+import type { Animal } from "@/domain/records";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useToday } from "@/hooks/collection-data/use-today";
+import { BREEDING_TYPES, findClutch, listParentClutches } from "@/state/breeding/clutch-queries";
+
+import { ClutchRow } from "./clutch-row";
+import { RelativeRow } from "./relative-row";
+
+const COLLAPSED_ROW_COUNT = 3;
+
+/** The clutch and parents that an animal came from, and the clutches that it is a parent of. */
+export function AnimalBreeding({ animal }: { animal: Animal }): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const origin = useCollectionQuery(BREEDING_TYPES, findClutch, animal.clutchId);
+  const clutches = useCollectionQuery(BREEDING_TYPES, listParentClutches, animal.id);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleClutches = isExpanded ? clutches : clutches.slice(0, COLLAPSED_ROW_COUNT);
+  if (!origin && clutches.length === 0) return null;
+
+  return (
+    <TabletColumns>
+      {origin && (
+        <Section title={t("breeding.animal.origin")}>
+          <RowGroup>
+            {origin.female && <RelativeRow animal={origin.female} sex="female" />}
+            {origin.male && <RelativeRow animal={origin.male} sex="male" />}
+            <ClutchRow clutch={origin} today={today} />
+          </RowGroup>
+        </Section>
+      )}
+      {clutches.length > 0 && (
+        <Section title={t("breeding.animal.clutches")}>
+          <RowGroup>
+            {visibleClutches.map((clutch) => (
+              <ClutchRow key={clutch.id} clutch={clutch} today={today} />
+            ))}
+            {visibleClutches.length < clutches.length && (
+              <ListRow
+                title={t("breeding.animal.showAll", { count: clutches.length })}
+                titleColor="primary"
+                trailing={null}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
+          </RowGroup>
+        </Section>
+      )}
+    </TabletColumns>
+  );
+}

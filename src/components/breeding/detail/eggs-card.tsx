@@ -1,0 +1,83 @@
+import { range } from "es-toolkit/math";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import Svg, { Path } from "react-native-svg";
+
+import { Card } from "@/components/ui/card";
+import { Row } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { ACCENT_COLORS } from "@/constants/theme";
+import type { Clutch } from "@/domain/records";
+import { openClutchForm } from "@/hooks/breeding/clutch-navigation";
+import { useColors } from "@/hooks/ui/use-theme";
+
+/** A larger clutch, such as spawn, shows only its figures. */
+const MAX_DRAWN_EGG_COUNT = 60;
+const MAX_FULL_SIZE_EGG_COUNT = 16;
+const EGG_PATH = "M16 1C24 1 31 14 31 25C31 34 24.5 41 16 41S1 34 1 25C1 14 8 1 16 1Z";
+const HATCHED_EGG_PATH =
+  "M2 19L7 24L11 17L16 24L21 16L25 23L30 19Q31 22 31 25C31 34 24.5 41 16 41S1 34 1 25Q1 22 2 19Z";
+
+type EggKind = "intact" | "hatched" | "infertile";
+
+function Egg({ kind, width }: { kind: EggKind; width: number }): ReactElement {
+  const colors = useColors();
+  const isInfertile = kind === "infertile";
+  const color = kind === "hatched" ? ACCENT_COLORS.supplement : ACCENT_COLORS.food;
+  return (
+    <Svg aria-hidden width={width} height={(width * 42) / 32} viewBox="0 0 32 42">
+      <Path
+        d={kind === "hatched" ? HATCHED_EGG_PATH : EGG_PATH}
+        fill={isInfertile ? "none" : color}
+        fillOpacity={0.4}
+        stroke={isInfertile ? colors.textSecondary : color}
+        strokeWidth={1.4}
+        strokeLinejoin="round"
+        strokeDasharray={isInfertile ? "3 3" : undefined}
+      />
+    </Svg>
+  );
+}
+
+export function EggsCard({ clutch }: { clutch: Clutch }): ReactElement | null {
+  const { t } = useTranslation();
+  const { eggCount, fertileCount, hatchlingCount } = clutch;
+  if (eggCount === null) return null;
+
+  const summary =
+    fertileCount === null
+      ? t("breeding.eggs", { count: eggCount })
+      : t("breeding.detail.fertileOfEggs", { fertileCount, eggCount });
+
+  function getEggKind(index: number): EggKind {
+    if (index < (hatchlingCount ?? 0)) return "hatched";
+    return fertileCount !== null && index >= fertileCount ? "infertile" : "intact";
+  }
+
+  return (
+    <Touchable
+      accessibilityLabel={t("breeding.detail.editEggs", { summary })}
+      onPress={() => openClutchForm(clutch.id, "laid")}
+    >
+      <Card>
+        <Row isSpread wraps>
+          <Text variant="label">{t("breeding.detail.eggs")}</Text>
+          <Text variant="figure">{summary}</Text>
+        </Row>
+        {eggCount <= MAX_DRAWN_EGG_COUNT && (
+          <Row wraps>
+            {range(eggCount).map((index) => (
+              <Egg
+                key={index}
+                kind={getEggKind(index)}
+                width={eggCount > MAX_FULL_SIZE_EGG_COUNT ? 19 : 32}
+              />
+            ))}
+          </Row>
+        )}
+        {fertileCount === null && <Text variant="caption">{t("breeding.detail.fertileUnknown")}</Text>}
+      </Card>
+    </Touchable>
+  );
+}
