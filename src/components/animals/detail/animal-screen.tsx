@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AnimalBreeding } from "@/components/breeding/animal-breeding";
 import { EnclosurePickerSheet } from "@/components/collection/pickers/enclosure-picker-sheet";
 import { TimelineList } from "@/components/timeline/timeline-list";
 import { Button } from "@/components/ui/button";
@@ -59,6 +60,7 @@ function AnimalContent({ animal, location, lastFed, lastShed, weights }: AnimalD
           </Column>
           <WeightCard weights={weights} isArchived={isArchived} />
         </TabletColumns>
+        <AnimalBreeding animal={animal} />
       </TimelineList>
       {isPickerOpen && (
         <EnclosurePickerSheet

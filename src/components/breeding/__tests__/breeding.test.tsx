@@ -181,6 +181,16 @@ it("opens a clutch near its hatch date from Today", async () => {
   expect(await screen.findByText("Day 57 of 60")).toBeOnTheScreen();
 });
 
+it("links one of the young to its parents, and a parent to its clutches", async () => {
+  const { clutch } = createTestClutch(store, HATCHED);
+  const hatchling = createAnimal(store, { name: "Pip", clutchId: clutch.id });
+  await renderApp(`/animals/${hatchling.id}`, { store });
+  await pressControl(/^Atlas, Male/);
+  expect(await screen.findByText("Clutches")).toBeOnTheScreen();
+  await pressControl(/^Nyx × Atlas/);
+  expect(await screen.findByText("1 of 3 added")).toBeOnTheScreen();
+});
+
 it("says when a clutch does not exist", async () => {
   await renderApp("/clutches/unknown", { store });
   expect(await screen.findByText("Clutch not found")).toBeOnTheScreen();
