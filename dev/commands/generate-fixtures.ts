@@ -9,7 +9,7 @@ import { exportArchive } from "@/state/backup/export-archive";
 import { createNodeOutputFile } from "../database/node-files";
 import { openNodeStore } from "../database/open-node-store";
 import { loadCompleteCollection } from "../sample-data/load-complete-collection";
-import { createSeededRandom } from "../sample-data/seeded-random";
+import { createSeededRandom } from "@/utils/seeded-random";
 import { createMemoryPhotoStorage } from "../testing/memory-photo-storage";
 
 // Writes a device database and its backup, which every later version must open.

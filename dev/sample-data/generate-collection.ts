@@ -11,7 +11,7 @@ import { insertRecords } from "@/state/database/record-writes";
 import { getToday } from "@/state/database/store-clock";
 
 import { createEventData } from "./create-event-data";
-import { createSeededRandom, type SeededRandom } from "./seeded-random";
+import { createSeededRandom, type SeededRandom } from "@/utils/seeded-random";
 
 const TUBS_PER_RACK = 25;
 const RACKS_PER_ROOM = 4;

@@ -1,37 +1,54 @@
-import type { ReactElement } from "react";
-import Svg, { Circle, Path, Rect } from "react-native-svg";
+import { type ReactElement, useId } from "react";
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
-import type { ActivityPeriod, Habitat } from "@/api/generated-types";
+import { composeScene, type Scene } from "./scene-composition";
+import { SCENE_EXTENT, SCENE_SIZE } from "./scene-shapes";
+import { SILHOUETTE_PATHS } from "./silhouette-paths";
 
-import { SILHOUETTE_PATHS, type SilhouetteName } from "./silhouette-paths";
+export type { Scene };
 
-export type Scene = {
-  habitat: Habitat;
-  silhouette: SilhouetteName;
-  activityPeriod?: ActivityPeriod;
-  /** Varies the composition; equal seeds draw equal scenes. */
-  seed?: string;
-};
+const VIEW_BOX = `${-SCENE_SIZE / 2} 0 ${SCENE_SIZE} ${SCENE_SIZE}`;
+const HORIZON_Y = 235;
+const HALO_WIDTH = 20;
 
-const PALETTES: Record<Habitat, { sky: string; hills: string; ground: string; ink: string }> = {
-  desert: { sky: "#F0CF96", hills: "#DDA066", ground: "#B96F45", ink: "#3B2012" },
-  savanna: { sky: "#EBDC9C", hills: "#CBB261", ground: "#98853F", ink: "#30290F" },
-  rainforest: { sky: "#BDDBA2", hills: "#72A873", ground: "#2F6349", ink: "#10261B" },
-  temperate_forest: { sky: "#D3DFB4", hills: "#93AC76", ground: "#56713F", ink: "#1C2714" },
-  mountain: { sky: "#CDD6E6", hills: "#93A1BD", ground: "#5A6887", ink: "#1B2236" },
-  wetland: { sky: "#BFE0DE", hills: "#74B0B6", ground: "#336F7D", ink: "#0F2A33" },
-};
-
-/** Fills its parent with a landscape and an animal's silhouette. */
-export function HabitatScene({ habitat, silhouette }: Scene): ReactElement {
-  const { sky, hills, ground, ink } = PALETTES[habitat];
+/** Fills its parent with a landscape and an animal's silhouette. A frame of any shape shows the whole animal. */
+export function HabitatScene(scene: Scene): ReactElement {
+  // React's ids contain punctuation, which a `url(#id)` reference does not accept everywhere.
+  const gradientId = `sky${useId().replace(/\W/g, "")}`;
+  const { palette, backdrop, skyPath, disc, animalTransform } = composeScene(scene);
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 400 300" preserveAspectRatio="xMidYMid slice">
-      <Rect width={400} height={300} fill={sky} />
-      <Circle cx={200} cy={140} r={100} fill="#FFFFFF" opacity={0.55} />
-      <Path d="M0 190C120 160 180 260 400 200V300H0Z" fill={hills} opacity={0.7} />
-      <Path d="M0 270C140 290 260 220 400 250V300H0Z" fill={ground} />
-      <Path d={SILHOUETTE_PATHS[silhouette]} fill={ink} transform="translate(128 68) scale(0.28)" />
+    <Svg aria-hidden width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMid meet">
+      <Defs>
+        <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={HORIZON_Y}>
+          <Stop offset={0} stopColor={palette.zenith} />
+          <Stop offset={1} stopColor={palette.horizon} />
+        </LinearGradient>
+      </Defs>
+      <Rect
+        x={-SCENE_EXTENT}
+        y={-SCENE_EXTENT}
+        width={2 * SCENE_EXTENT}
+        height={2 * SCENE_EXTENT}
+        fill={`url(#${gradientId})`}
+      />
+      <Path d={skyPath} fill={palette.disc} fillOpacity={scene.activityPeriod === "nocturnal" ? 0.9 : 0.45} />
+      <Circle
+        {...disc}
+        fill={palette.disc}
+        stroke={palette.disc}
+        strokeOpacity={0.2}
+        strokeWidth={2 * HALO_WIDTH}
+      />
+      <Path d={backdrop.far} fill={palette.far} />
+      <Path d={backdrop.middle} fill={palette.middle} />
+      {backdrop.highlights && <Path d={backdrop.highlights} fill={palette.disc} fillOpacity={0.6} />}
+      <Path d={backdrop.near} fill={palette.near} />
+      <Path
+        d={SILHOUETTE_PATHS[scene.silhouette]}
+        fill={palette.ink}
+        fillRule="evenodd"
+        transform={animalTransform}
+      />
     </Svg>
   );
 }

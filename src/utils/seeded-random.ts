@@ -4,7 +4,7 @@ export type SeededRandom = {
   getBytes: (byteCount: number) => Uint8Array;
 };
 
-/** Returns a SplitMix32 generator, so that one `seed` always produces the same collection. */
+/** Returns a SplitMix32 generator, so that one `seed` always produces the same values. */
 export function createSeededRandom(seed: number): SeededRandom {
   let state = seed;
 
@@ -16,4 +16,12 @@ export function createSeededRandom(seed: number): SeededRandom {
   }
 
   return { getInteger, getBytes: (byteCount) => new Uint8Array(byteCount).map(() => getInteger(256)) };
+}
+
+/** Returns the 32-bit FNV-1a hash of `text`, for use as a seed. */
+export function hashText(text: string): number {
+  return [...text].reduce(
+    (hash, character) => Math.imul(hash ^ character.charCodeAt(0), 0x01000193),
+    0x811c9dc5,
+  );
 }
