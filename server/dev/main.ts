@@ -6,6 +6,7 @@ import { CONTENT_DIRECTORY } from "../src/content/read-content.ts";
 import { connectDatabase } from "../src/database/connection.ts";
 import { migrateDatabase } from "../src/database/migrate.ts";
 import { createGuideViewCounter } from "../src/guide-views/counter.ts";
+import { createWorkerIdentifier } from "../src/identify/identifier.ts";
 import { createLogger } from "../src/logger.ts";
 import { scheduleMaintenance } from "../src/maintenance.ts";
 import { runEntryPoint } from "../src/operator-error.ts";
@@ -35,6 +36,7 @@ await runEntryPoint(async () => {
     weatherProvider: config.WEATHER_BASE_URL
       ? createOpenMeteoProvider({ baseUrl: config.WEATHER_BASE_URL, apiKey: config.WEATHER_API_KEY })
       : sampleWeatherProvider,
+    identifier: createWorkerIdentifier(config, logger),
     mailer: createMailer(config.SMTP_URL ?? inbox.smtpUrl, config.MAIL_FROM),
     additionalRouters: [inbox.router],
   });

@@ -11,6 +11,8 @@ import { createHealthRouter } from "./health/router.ts";
 import { handleError, handleUnknownRoute } from "./http/error-handler.ts";
 import { createRateLimiter } from "./http/rate-limit.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
+import type { Identifier } from "./identify/identifier.ts";
+import { createIdentifyRouter } from "./identify/router.ts";
 import type { Logger } from "./logger.ts";
 import { createMediaRouter } from "./media/router.ts";
 import { createSpeciesRouter } from "./species/router.ts";
@@ -27,6 +29,7 @@ export interface AppDependencies {
   guideViewCounter: GuideViewCounter;
   weatherProvider: WeatherProvider;
   mailer: Mailer;
+  identifier: Identifier;
   /** Routers that an entry point mounts after the API's own. */
   additionalRouters?: Router[];
 }
@@ -54,6 +57,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createAuthRouter(dependencies));
   app.use(createSyncRouter(dependencies));
   app.use(createPhotosRouter(dependencies));
+  app.use(createIdentifyRouter(dependencies));
   for (const router of additionalRouters) app.use(router);
 
   app.use(handleUnknownRoute);

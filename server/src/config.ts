@@ -22,6 +22,8 @@ export const configSchema = z.object({
   MAIL_FROM: z.string().includes("@"),
   LOG_LEVEL: z.enum(["silent", "fatal", "error", "warn", "info", "debug", "trace"]).default("info"),
   ASSET_DIRECTORY: z.string().default(path.join(SERVER_DIRECTORY, "assets")),
+  IDENTIFY_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(20),
+  IDENTIFY_THREAD_COUNT: z.coerce.number().int().min(1).max(16).default(2),
   WEATHER_BASE_URL: baseUrlSchema.optional(),
   WEATHER_API_KEY: z.string().optional(),
 });

@@ -3,6 +3,7 @@ import { parseConfig, productionConfigSchema } from "./config.ts";
 import { connectDatabase } from "./database/connection.ts";
 import { migrateDatabase } from "./database/migrate.ts";
 import { createGuideViewCounter } from "./guide-views/counter.ts";
+import { createWorkerIdentifier } from "./identify/identifier.ts";
 import { createLogger } from "./logger.ts";
 import { scheduleMaintenance } from "./maintenance.ts";
 import { runEntryPoint } from "./operator-error.ts";
@@ -25,6 +26,7 @@ await runEntryPoint(async () => {
       baseUrl: config.WEATHER_BASE_URL,
       apiKey: config.WEATHER_API_KEY,
     }),
+    identifier: createWorkerIdentifier(config, logger),
     mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
   });
   await database.$client.end();

@@ -19,6 +19,7 @@ export async function createTestApp(overrides: TestAppOverrides = {}) {
     logger,
     guideViewCounter: createGuideViewCounter(database, logger),
     weatherProvider: sampleWeatherProvider,
+    identifier: { identify: () => Promise.reject(new Error("The test app has no identifier.")) },
     mailer: { sendMail: () => Promise.reject(new Error("The test app has no mailer.")) },
     ...overrides,
     config: { ...parseDevelopmentConfig({}), RATE_LIMIT_PER_MINUTE: 1_000_000, ...overrides.config },

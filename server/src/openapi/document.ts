@@ -3,6 +3,7 @@ import { authPaths } from "../auth/openapi.ts";
 import { healthPaths } from "../health/openapi.ts";
 import { photoPaths } from "../photos/openapi.ts";
 import { mediaPaths } from "../media/openapi.ts";
+import { identifyPaths } from "../identify/openapi.ts";
 import { speciesPaths } from "../species/openapi.ts";
 import { syncPaths } from "../sync/openapi.ts";
 import { taxaPaths } from "../taxa/openapi.ts";
@@ -26,6 +27,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
       ...taxaPaths,
       ...mediaPaths,
       ...weatherPaths,
+      ...identifyPaths,
     },
   });
 }

@@ -1,0 +1,482 @@
+# The species that the classifier can suggest. Run `npm run identify:train` after adding one or changing a rank.
+# keepingRank: 1 is the most kept; null for a species that is rarely kept.
+# isVenomous: true for every species with known or suspected venom, however mild. False does not mean harmless.
+# imagenetClasses: the ImageNet classes that resemble the species' genus or family (model-labelled).
+- { scientificName: Acanthosaura capra, commonName: Mountain Horned Dragon, group: agamas, keepingRank: 390, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Acanthosaura coronata, commonName: Crowned Spiny Lizard, group: agamas, keepingRank: null, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Acanthosaura lepidogaster, commonName: Brown Pricklenape, group: agamas, keepingRank: 701, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Agalychnis callidryas, commonName: Red-eyed Tree Frog, group: frogs, keepingRank: 24, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Agama agama, commonName: Red-headed Agama, group: agamas, keepingRank: 91, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Agkistrodon contortrix, commonName: Southern Copperhead, group: snakes, keepingRank: 523, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Agkistrodon piscivorus, commonName: Water Moccasin, group: snakes, keepingRank: 567, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Ahaetulla nasuta, commonName: Long-nosed Vine Snake, group: snakes, keepingRank: 546, isVenomous: true, imagenetClasses: [59] }
+- { scientificName: Ahaetulla prasina, commonName: Asian Vine Snake, group: snakes, keepingRank: 247, isVenomous: true, imagenetClasses: [59] }
+- { scientificName: Aldabrachelys gigantea, commonName: Aldabra Giant Tortoise, group: turtles_and_tortoises, keepingRank: 330, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Alligator sinensis, commonName: Chinese Alligator, group: other, keepingRank: null, isVenomous: false, imagenetClasses: [49, 50] }
+- { scientificName: Amblyrhynchus cristatus, commonName: Marine Iguana, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Ambystoma maculatum, commonName: Spotted Salamander, group: salamanders, keepingRank: 423, isVenomous: false, imagenetClasses: [28, 29] }
+- { scientificName: Ambystoma mavortium, commonName: Barred Tiger Salamander, group: salamanders, keepingRank: 930, isVenomous: false, imagenetClasses: [28, 29] }
+- { scientificName: Ambystoma mexicanum, commonName: Axolotl, group: salamanders, keepingRank: 90, isVenomous: false, imagenetClasses: [28, 29] }
+- { scientificName: Ambystoma opacum, commonName: Marbled Salamander, group: salamanders, keepingRank: 387, isVenomous: false, imagenetClasses: [28, 29] }
+- { scientificName: Ambystoma tigrinum, commonName: Eastern Tiger Salamander, group: salamanders, keepingRank: 346, isVenomous: false, imagenetClasses: [28, 29] }
+- { scientificName: Ameerega bilinguis, commonName: Ecuador Poison Frog, group: poison_dart_frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Ameerega trivittata, commonName: Three-striped Dart Frog, group: poison_dart_frogs, keepingRank: 318, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Anaxyrus americanus, commonName: American Toad, group: frogs, keepingRank: 1113, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Andrias japonicus, commonName: Japanese Giant Salamander, group: salamanders, keepingRank: 736, isVenomous: false, imagenetClasses: [29, 26] }
+- { scientificName: Aneides aeneus, commonName: Green Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27, 28] }
+- { scientificName: Anolis carolinensis, commonName: Green Anole, group: iguanas, keepingRank: 66, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Anolis equestris, commonName: Knight Anole, group: iguanas, keepingRank: 143, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Antaresia childreni, commonName: Children's Python, group: snakes, keepingRank: 69, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Apalone ferox, commonName: Florida Softshell Turtle, group: turtles_and_tortoises, keepingRank: 274, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Apalone spinifera, commonName: Spiny Softshell Turtle, group: turtles_and_tortoises, keepingRank: 182, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Aplastodiscus arildae, commonName: Aplastodiscus arildae, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Argyrophis diardii, commonName: Diard's Blindsnake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52] }
+- { scientificName: Asthenodipsas malaccana, commonName: Malayan Slug Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Astrochelys yniphora, commonName: Ploughshare Tortoise, group: turtles_and_tortoises, keepingRank: 975, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Atelopus varius, commonName: Variable Harlequin Toad, group: frogs, keepingRank: 643, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Atelopus zeteki, commonName: Panamanian Golden Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Basiliscus plumifrons, commonName: Green Basilisk, group: iguanas, keepingRank: 45, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Bitis arietans, commonName: Puff Adder, group: snakes, keepingRank: 265, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Bitis gabonica, commonName: Gaboon Adder, group: snakes, keepingRank: 200, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Boa constrictor, commonName: Boa Constrictor, group: snakes, keepingRank: 28, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Boa imperator, commonName: Common Boa, group: snakes, keepingRank: 125, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Boiga cyanea, commonName: Green Cat Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Boiga cynodon, commonName: Dog-toothed Cat Snake, group: snakes, keepingRank: 482, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Boiga drapiezii, commonName: White-spotted Cat Snake, group: snakes, keepingRank: 693, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Boiga melanota, commonName: Western Mangrove Cat Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Boiga multomaculata, commonName: Many-spotted Cat Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Bombina bombina, commonName: European Fire-bellied Toad, group: frogs, keepingRank: 862, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Bombina orientalis, commonName: Oriental Fire-bellied Toad, group: frogs, keepingRank: 30, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Bombina variegata, commonName: Yellow-bellied Toad, group: frogs, keepingRank: 664, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Bothriechis schlegelii, commonName: Eyelash Viper, group: snakes, keepingRank: 424, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Breviceps adspersus, commonName: Common Rain Frog, group: frogs, keepingRank: 883, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Brookesia superciliaris, commonName: Brown Leaf Chameleon, group: chameleons, keepingRank: 447, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Bufo bufo, commonName: Common Toad, group: frogs, keepingRank: 716, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Bufotes viridis, commonName: European Green Toad, group: frogs, keepingRank: 179, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Bungarus candidus, commonName: Blue Krait, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Bungarus fasciatus, commonName: Banded Krait, group: snakes, keepingRank: 784, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Bungarus flaviceps, commonName: Red-headed Krait, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Caiman crocodilus, commonName: Common Caiman, group: other, keepingRank: 349, isVenomous: false, imagenetClasses: [49, 50] }
+- { scientificName: Calamaria pavimentata, commonName: Collared Reed Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Calliophis bivirgatus, commonName: Blue Malaysian Coral Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Calliophis maculiceps, commonName: Speckled Coral Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Callisaurus draconoides, commonName: Zebra-tailed Lizard, group: iguanas, keepingRank: 507, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Calloselasma rhodostoma, commonName: Malayan Pit Viper, group: snakes, keepingRank: 931, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Calotes versicolor, commonName: Oriental Garden Lizard, group: agamas, keepingRank: 124, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Calumma parsonii, commonName: Parson's Chameleon, group: chameleons, keepingRank: 241, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Caretta caretta, commonName: Loggerhead Sea Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [33] }
+- { scientificName: Carettochelys insculpta, commonName: Pig-nosed Turtle, group: turtles_and_tortoises, keepingRank: 613, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Centrochelys sulcata, commonName: Sulcata Tortoise, group: turtles_and_tortoises, keepingRank: 15, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Cerastes cerastes, commonName: Desert Horned Viper, group: snakes, keepingRank: 467, isVenomous: true, imagenetClasses: [66] }
+- { scientificName: Ceratophrys cornuta, commonName: Surinam Horned Frog, group: frogs, keepingRank: 164, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Ceratophrys cranwelli, commonName: Cranwell's Horned Frog, group: frogs, keepingRank: 67, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Ceratophrys ornata, commonName: Ornate Horned Frog, group: frogs, keepingRank: 42, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Cerberus schneiderii, commonName: Southeast Asian Bockadam, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Chalcides ocellatus, commonName: Ocellated Skink, group: skinks, keepingRank: 408, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Chamaeleo calyptratus, commonName: Veiled Chameleon, group: chameleons, keepingRank: 9, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Charina bottae, commonName: Rubber Boa, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Chelodina longicollis, commonName: Eastern Long-necked Turtle, group: turtles_and_tortoises, keepingRank: 299, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Chelodina oblonga, commonName: Oblong Turtle, group: turtles_and_tortoises, keepingRank: 249, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Chelonia mydas, commonName: Green Sea Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [33] }
+- { scientificName: Chelonoidis carbonarius, commonName: Red-footed Tortoise, group: turtles_and_tortoises, keepingRank: 29, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Chelonoidis chilensis, commonName: Chaco Tortoise, group: turtles_and_tortoises, keepingRank: 430, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Chelonoidis niger, commonName: Galápagos Giant Tortoise, group: turtles_and_tortoises, keepingRank: 750, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Chelus fimbriata, commonName: Mata Mata, group: turtles_and_tortoises, keepingRank: 102, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Chelydra serpentina, commonName: Common Snapping Turtle, group: turtles_and_tortoises, keepingRank: 76, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Chersina angulata, commonName: Angulate Tortoise, group: turtles_and_tortoises, keepingRank: 737, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Chlamydosaurus kingii, commonName: Frilled Dragon, group: agamas, keepingRank: 13, isVenomous: false, imagenetClasses: [43] }
+- { scientificName: Chrysemys picta, commonName: Painted Turtle, group: turtles_and_tortoises, keepingRank: 61, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Chrysopelea ornata, commonName: Golden Flying Snake, group: snakes, keepingRank: 336, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Chrysopelea paradisi, commonName: Paradise Flying Snake, group: snakes, keepingRank: 919, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Clemmys guttata, commonName: Spotted Turtle, group: turtles_and_tortoises, keepingRank: 374, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Coelognathus flavolineatus, commonName: Yellow-striped Rat Snake, group: snakes, keepingRank: 797, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Coelognathus radiatus, commonName: Radiated Rat Snake, group: snakes, keepingRank: 276, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Coleonyx variegatus, commonName: Western Banded Gecko, group: geckos, keepingRank: 573, isVenomous: false, imagenetClasses: [38] }
+- { scientificName: Conolophus subcristatus, commonName: Galapagos Land Iguana, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Corallus caninus, commonName: Emerald Tree Boa, group: snakes, keepingRank: 46, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Correlophus ciliatus, commonName: Crested Gecko, group: geckos, keepingRank: 7, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Corucia zebrata, commonName: Monkey-tailed Skink, group: skinks, keepingRank: 145, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Crocodylus acutus, commonName: American Crocodile, group: other, keepingRank: null, isVenomous: false, imagenetClasses: [49] }
+- { scientificName: Crocodylus moreletii, commonName: Morelet's Crocodile, group: other, keepingRank: 288, isVenomous: false, imagenetClasses: [49] }
+- { scientificName: Crocodylus niloticus, commonName: Nile Crocodile, group: other, keepingRank: 565, isVenomous: false, imagenetClasses: [49] }
+- { scientificName: Crocodylus porosus, commonName: Saltwater Crocodile, group: other, keepingRank: 1031, isVenomous: false, imagenetClasses: [49] }
+- { scientificName: Crotalus adamanteus, commonName: Eastern Diamondback Rattlesnake, group: snakes, keepingRank: 478, isVenomous: true, imagenetClasses: [67, 68] }
+- { scientificName: Crotalus atrox, commonName: Western Diamond-backed Rattlesnake, group: snakes, keepingRank: 279, isVenomous: true, imagenetClasses: [67, 68] }
+- { scientificName: Crotalus cerastes, commonName: Sidewinder, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [67, 68] }
+- { scientificName: Crotalus horridus, commonName: Timber Rattlesnake, group: snakes, keepingRank: 1078, isVenomous: true, imagenetClasses: [67, 68] }
+- { scientificName: Crotalus oreganus, commonName: Northern Pacific Rattlesnake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [67, 68] }
+- { scientificName: Crotalus scutulatus, commonName: Mojave Rattlesnake, group: snakes, keepingRank: 768, isVenomous: true, imagenetClasses: [67, 68] }
+- { scientificName: Crotalus viridis, commonName: Prairie Rattlesnake, group: snakes, keepingRank: 874, isVenomous: true, imagenetClasses: [67, 68] }
+- { scientificName: Cryptobranchus alleganiensis, commonName: Hellbender, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [29, 26] }
+- { scientificName: Ctenosaura pectinata, commonName: Mexican Spiny-tailed Iguana, group: iguanas, keepingRank: 361, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Ctenosaura similis, commonName: Black Spiny-tailed Iguana, group: iguanas, keepingRank: 223, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Cuora amboinensis, commonName: Southeast Asian Box Turtle, group: turtles_and_tortoises, keepingRank: 79, isVenomous: false, imagenetClasses: [37] }
+- { scientificName: Cuora flavomarginata, commonName: Chinese Box Turtle, group: turtles_and_tortoises, keepingRank: 147, isVenomous: false, imagenetClasses: [37] }
+- { scientificName: Cuora galbinifrons, commonName: Indochinese Box Turtle, group: turtles_and_tortoises, keepingRank: 425, isVenomous: false, imagenetClasses: [37] }
+- { scientificName: Cuora mouhotii, commonName: Keeled Box Turtle, group: turtles_and_tortoises, keepingRank: 642, isVenomous: false, imagenetClasses: [37] }
+- { scientificName: Cyclemys dentata, commonName: Asian Leaf Turtle, group: turtles_and_tortoises, keepingRank: 313, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Cyclura cornuta, commonName: Rhinoceros Iguana, group: iguanas, keepingRank: 240, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Cyclura lewisi, commonName: Grand Cayman Iguana, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Cylindrophis jodiae, commonName: Jodi's Pipe-Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Cynops pyrrhogaster, commonName: Japanese Fire-bellied Newt, group: salamanders, keepingRank: 617, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Daboia siamensis, commonName: Eastern Russell's Viper, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Dendrelaphis caudolineatus, commonName: Gray Bronzeback, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Dendrelaphis ngansonensis, commonName: Nganson Bronzeback, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Dendrelaphis pictus, commonName: Common Bronze-back, group: snakes, keepingRank: 1182, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Dendroaspis angusticeps, commonName: Eastern Green Mamba, group: snakes, keepingRank: 728, isVenomous: true, imagenetClasses: [64] }
+- { scientificName: Dendroaspis polylepis, commonName: Black Mamba, group: snakes, keepingRank: 438, isVenomous: true, imagenetClasses: [64] }
+- { scientificName: Dendrobates auratus, commonName: Green and Black Dart Frog, group: poison_dart_frogs, keepingRank: 21, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Dendrobates leucomelas, commonName: Bumblebee Dart Frog, group: poison_dart_frogs, keepingRank: 50, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Dendrobates tinctorius, commonName: Dyeing Dart Frog, group: poison_dart_frogs, keepingRank: 19, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Dendrobates truncatus, commonName: Yellow-striped Dart Frog, group: poison_dart_frogs, keepingRank: 577, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Dermochelys coriacea, commonName: Leatherback Sea Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [34] }
+- { scientificName: Diadophis punctatus, commonName: Ring-necked Snake, group: snakes, keepingRank: 604, isVenomous: true, imagenetClasses: [53] }
+- { scientificName: Dicamptodon tenebrosus, commonName: Pacific Giant Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [28, 26] }
+- { scientificName: Dipsosaurus dorsalis, commonName: Desert Iguana, group: iguanas, keepingRank: 351, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Dispholidus typus, commonName: Boomslang, group: snakes, keepingRank: 745, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Drymarchon couperi, commonName: Eastern Indigo Snake, group: snakes, keepingRank: 852, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Dryocalamus davisonii, commonName: Blanford's Bridal Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Dryocalamus subannulatus, commonName: Malayan Bridal Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Duttaphrynus melanostictus, commonName: Asian Common Toad, group: frogs, keepingRank: 180, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Dyscophus antongilii, commonName: Madagascar Tomato Frog, group: frogs, keepingRank: 391, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Dyscophus guineti, commonName: False Tomato Frog, group: frogs, keepingRank: 85, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Echis carinatus, commonName: Saw-scaled Viper, group: snakes, keepingRank: 861, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Egernia cunninghami, commonName: Cunningham's Skink, group: skinks, keepingRank: 589, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Elaphe carinata, commonName: King Rat Snake, group: snakes, keepingRank: 275, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elaphe climacophora, commonName: Japanese Rat Snake, group: snakes, keepingRank: 162, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elaphe dione, commonName: Dione's Rat Snake, group: snakes, keepingRank: 196, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elaphe quadrivirgata, commonName: Japanese Four-lined Ratsnake, group: snakes, keepingRank: 1091, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elaphe quatuorlineata, commonName: Four-lined Snake, group: snakes, keepingRank: 493, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elaphe sauromates, commonName: Blotched Rat Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elaphe schrenckii, commonName: Russian Rat Snake, group: snakes, keepingRank: 245, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elaphe taeniura, commonName: Beauty Rat Snake, group: snakes, keepingRank: 56, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Elgaria coerulea, commonName: Northern Alligator Lizard, group: other, keepingRank: null, isVenomous: false, imagenetClasses: [44] }
+- { scientificName: Emydoidea blandingii, commonName: Blanding's Turtle, group: turtles_and_tortoises, keepingRank: 501, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Emydura subglobosa, commonName: Pink-bellied Side-necked Turtle, group: turtles_and_tortoises, keepingRank: 127, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Emys orbicularis, commonName: European Pond Turtle, group: turtles_and_tortoises, keepingRank: 82, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Engystomops pustulosus, commonName: Túngara Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Ensatina eschscholtzii, commonName: Ensatina Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27, 28] }
+- { scientificName: Epicrates cenchria, commonName: Brazilian Rainbow Boa, group: snakes, keepingRank: 33, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Epidalea calamita, commonName: Natterjack Toad, group: frogs, keepingRank: 1100, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Epipedobates anthonyi, commonName: Anthony's Dart Frog, group: poison_dart_frogs, keepingRank: 397, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Epipedobates tricolor, commonName: Phantasmal Dart Frog, group: poison_dart_frogs, keepingRank: 253, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Eretmochelys imbricata, commonName: Hawksbill Sea Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [33] }
+- { scientificName: Erpeton tentaculatum, commonName: Tentacled Snake, group: snakes, keepingRank: 723, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Eryx colubrinus, commonName: Kenyan Sand Boa, group: snakes, keepingRank: 99, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Eublepharis macularius, commonName: Leopard Gecko, group: geckos, keepingRank: 3, isVenomous: false, imagenetClasses: [38] }
+- { scientificName: Eublepharis satpuraensis, commonName: Satpura Eyelid Gecko, group: geckos, keepingRank: null, isVenomous: false, imagenetClasses: [38] }
+- { scientificName: Eumeces schneiderii, commonName: Schneider's Skink, group: skinks, keepingRank: 122, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Eunectes beniensis, commonName: Beni Anaconda, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Eunectes murinus, commonName: Green Anaconda, group: snakes, keepingRank: 49, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Eunectes notaeus, commonName: Yellow Anaconda, group: snakes, keepingRank: 197, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Eutropis multifasciata, commonName: Many-lined Sun Skink, group: skinks, keepingRank: 176, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Furcifer lateralis, commonName: Carpet Chameleon, group: chameleons, keepingRank: 75, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Furcifer oustaleti, commonName: Oustalet's Chameleon, group: chameleons, keepingRank: 130, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Furcifer pardalis, commonName: Panther Chameleon, group: chameleons, keepingRank: 35, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Gambelia wislizenii, commonName: Long-nosed Leopard Lizard, group: iguanas, keepingRank: 348, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Gavialis gangeticus, commonName: Gharial, group: other, keepingRank: null, isVenomous: false, imagenetClasses: [49] }
+- { scientificName: Gekko chinensis, commonName: Gray's Chinese Gecko, group: geckos, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Gekko gecko, commonName: Tokay Gecko, group: geckos, keepingRank: 23, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Gekko kuhli, commonName: Kuhl's Flying Gecko, group: geckos, keepingRank: 100, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Gekko vittatus, commonName: White-lined Gecko, group: geckos, keepingRank: 101, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Geochelone elegans, commonName: Indian Star Tortoise, group: turtles_and_tortoises, keepingRank: 78, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Glyphoglossus molossus, commonName: Blunt-headed Burrowing Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Glyptemys insculpta, commonName: North American Wood Turtle, group: turtles_and_tortoises, keepingRank: 890, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Gonatodes albogularis, commonName: Yellow-headed Gecko, group: geckos, keepingRank: 302, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Gonyosoma boulengeri, commonName: Rhinoceros Rat Snake, group: snakes, keepingRank: 555, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Gonyosoma oxycephalum, commonName: Red-tailed Green Rat Snake, group: snakes, keepingRank: 84, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Gopherus agassizii, commonName: Agassiz's Desert Tortoise, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Gopherus berlandieri, commonName: Texas Tortoise, group: turtles_and_tortoises, keepingRank: 1127, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Gopherus polyphemus, commonName: Gopher Tortoise, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Graptemys geographica, commonName: Northern Map Turtle, group: turtles_and_tortoises, keepingRank: 328, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Graptemys nigrinoda, commonName: Black-knobbed Map Turtle, group: turtles_and_tortoises, keepingRank: 345, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Graptemys oculifera, commonName: Ringed Map Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Graptemys ouachitensis, commonName: Ouachita Map Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Graptemys pseudogeographica, commonName: False Map Turtle, group: turtles_and_tortoises, keepingRank: 70, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Graptemys pulchra, commonName: Alabama Map Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Heloderma horridum, commonName: Mexican Beaded Lizard, group: other, keepingRank: 624, isVenomous: true, imagenetClasses: [45] }
+- { scientificName: Heloderma suspectum, commonName: Gila Monster, group: other, keepingRank: 706, isVenomous: true, imagenetClasses: [45] }
+- { scientificName: Hemitheconyx caudicinctus, commonName: African Fat-tailed Gecko, group: geckos, keepingRank: 36, isVenomous: false, imagenetClasses: [38] }
+- { scientificName: Hemorrhois ravergieri, commonName: Spotted Whip Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Heterodon nasicus, commonName: Western Hognose Snake, group: snakes, keepingRank: 20, isVenomous: true, imagenetClasses: [54] }
+- { scientificName: Heterodon platirhinos, commonName: Eastern Hognose Snake, group: snakes, keepingRank: 297, isVenomous: true, imagenetClasses: [54] }
+- { scientificName: Heterodon simus, commonName: Southern Hognose Snake, group: snakes, keepingRank: 1049, isVenomous: true, imagenetClasses: [54] }
+- { scientificName: Holbrookia maculata, commonName: Lesser Earless Lizard, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Homalopsis mereljcoxi, commonName: Jack's Water Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Homopus areolatus, commonName: Parrot-beaked Tortoise, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Hoplobatrachus rugulosus, commonName: Chinese Edible Frog, group: frogs, keepingRank: 700, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Hydrodynastes gigas, commonName: False Water Cobra, group: snakes, keepingRank: 312, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Hyla arborea, commonName: European Tree Frog, group: frogs, keepingRank: 435, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Hyla cinerea, commonName: American Green Tree Frog, group: frogs, keepingRank: 135, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Hyla japonica, commonName: Japanese Tree Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Hyla orientalis, commonName: Eastern Tree Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Hymenochirus boettgeri, commonName: African Dwarf Frog, group: frogs, keepingRank: 210, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Hyperolius argus, commonName: Argus Reed Frog, group: frogs, keepingRank: 548, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Hyperolius marmoratus, commonName: Painted Reed Frog, group: frogs, keepingRank: 471, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Hypsiscopus murphyi, commonName: Murphy's Mud Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Ichthyosaura alpestris, commonName: Alpine Newt, group: salamanders, keepingRank: 513, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Iguana iguana, commonName: Green Iguana, group: iguanas, keepingRank: 43, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Incilius alvarius, commonName: Colorado River Toad, group: frogs, keepingRank: 818, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Incilius nebulifer, commonName: Gulf Coast Toad, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Indotestudo elongata, commonName: Elongated Tortoise, group: turtles_and_tortoises, keepingRank: 138, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Indotyphlops braminus, commonName: Flowerpot Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52] }
+- { scientificName: Intellagama lesueurii, commonName: Australian Water Dragon, group: agamas, keepingRank: 188, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Kaloula pulchra, commonName: Chubby Frog, group: frogs, keepingRank: 53, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Kinixys belliana, commonName: Bell's Hingeback Tortoise, group: turtles_and_tortoises, keepingRank: 310, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Kinixys homeana, commonName: Home's Hingeback Tortoise, group: turtles_and_tortoises, keepingRank: 199, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Kinosternon baurii, commonName: Striped Mud Turtle, group: turtles_and_tortoises, keepingRank: 341, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Kinosternon flavescens, commonName: Yellow Mud Turtle, group: turtles_and_tortoises, keepingRank: 1026, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Kinosternon integrum, commonName: Mexican Mud Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Kinosternon scorpioides, commonName: Scorpion Mud Turtle, group: turtles_and_tortoises, keepingRank: 204, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Kinosternon steindachneri, commonName: Florida Mud Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Kinosternon subrubrum, commonName: Eastern Mud Turtle, group: turtles_and_tortoises, keepingRank: 148, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Lacerta agilis, commonName: Sand Lizard, group: other, keepingRank: 515, isVenomous: false, imagenetClasses: [46, 41] }
+- { scientificName: Lampropeltis alterna, commonName: Grey-banded Kingsnake, group: snakes, keepingRank: 201, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis californiae, commonName: California Kingsnake, group: snakes, keepingRank: 73, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis elapsoides, commonName: Scarlet Kingsnake, group: snakes, keepingRank: 641, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis getula, commonName: Eastern Kingsnake, group: snakes, keepingRank: 11, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis holbrooki, commonName: Speckled Kingsnake, group: snakes, keepingRank: 629, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis mexicana, commonName: Mexican Kingsnake, group: snakes, keepingRank: 150, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis nigra, commonName: Black Kingsnake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis polyzona, commonName: Nelson's Milk Snake, group: snakes, keepingRank: 161, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis pyromelana, commonName: Arizona Mountain Kingsnake, group: snakes, keepingRank: 257, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis splendida, commonName: Desert Kingsnake, group: snakes, keepingRank: 334, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Lampropeltis triangulum, commonName: Eastern Milk Snake, group: snakes, keepingRank: 98, isVenomous: false, imagenetClasses: [56] }
+- { scientificName: Laticauda laticaudata, commonName: Blue-banded Sea Krait, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [65] }
+- { scientificName: Lepidobatrachus laevis, commonName: Budgett's Frog, group: frogs, keepingRank: 283, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Lepidochelys kempii, commonName: Kemp's Ridley Sea Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [33] }
+- { scientificName: Lepidodactylus lugubris, commonName: Mourning Gecko, group: geckos, keepingRank: 407, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Leptodactylus pentadactylus, commonName: Smoky Jungle Frog, group: frogs, keepingRank: 627, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Lissotriton helveticus, commonName: Palmate Newt, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Lissotriton montandoni, commonName: Carpathian Newt, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Lissotriton vulgaris, commonName: Smooth Newt, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Litoria caerulea, commonName: White's Tree Frog, group: frogs, keepingRank: 10, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Litoria chloris, commonName: Australian Red-eyed Tree Frog, group: frogs, keepingRank: 1044, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Litoria infrafrenata, commonName: White-lipped Tree Frog, group: frogs, keepingRank: 93, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Lycodon capucinus, commonName: Common Wolf Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Lycodon effraenis, commonName: Brown Wolf Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Lycodon laoensis, commonName: Laotian Wolf Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Lygodactylus williamsi, commonName: Electric Blue Day Gecko, group: geckos, keepingRank: 165, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Malaclemys terrapin, commonName: Diamondback Terrapin, group: turtles_and_tortoises, keepingRank: 335, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Malacochersus tornieri, commonName: Pancake Tortoise, group: turtles_and_tortoises, keepingRank: 88, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Malayopython reticulatus, commonName: Reticulated Python, group: snakes, keepingRank: 14, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Manouria emys, commonName: Asian Forest Tortoise, group: turtles_and_tortoises, keepingRank: 215, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Manouria impressa, commonName: Impressed Tortoise, group: turtles_and_tortoises, keepingRank: 314, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Mantella aurantiaca, commonName: Golden Mantella, group: frogs, keepingRank: 177, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Mantella baroni, commonName: Baron's Painted Mantella, group: frogs, keepingRank: 426, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Masticophis flagellum, commonName: Coachwhip, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Mauremys japonica, commonName: Japanese Pond Turtle, group: turtles_and_tortoises, keepingRank: 473, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Mauremys mutica, commonName: Yellow Pond Turtle, group: turtles_and_tortoises, keepingRank: 703, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Mauremys nigricans, commonName: Red-necked Pond Turtle, group: turtles_and_tortoises, keepingRank: 840, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Mauremys reevesii, commonName: Reeves' Turtle, group: turtles_and_tortoises, keepingRank: 114, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Mauremys sinensis, commonName: Chinese Stripe-necked Turtle, group: turtles_and_tortoises, keepingRank: 128, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Micrurus fulvius, commonName: North American Coral Snake, group: snakes, keepingRank: 1169, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Moloch horridus, commonName: Thorny Devil, group: agamas, keepingRank: null, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Morelia bredli, commonName: Bredl's Python, group: snakes, keepingRank: 290, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Morelia spilota, commonName: Carpet Python, group: snakes, keepingRank: 5, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Morelia viridis, commonName: Green Tree Python, group: snakes, keepingRank: 6, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Naja atra, commonName: Chinese Cobra, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [63] }
+- { scientificName: Naja kaouthia, commonName: Monocled Cobra, group: snakes, keepingRank: 354, isVenomous: true, imagenetClasses: [63] }
+- { scientificName: Naja naja, commonName: Common Cobra, group: snakes, keepingRank: 574, isVenomous: true, imagenetClasses: [63] }
+- { scientificName: Naja sumatrana, commonName: Equatorial Spitting Cobra, group: snakes, keepingRank: 1073, isVenomous: true, imagenetClasses: [63] }
+- { scientificName: Nasikabatrachus sahyadrensis, commonName: Purple Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Natrix natrix, commonName: Grass Snake, group: snakes, keepingRank: 804, isVenomous: false, imagenetClasses: [58] }
+- { scientificName: Natrix tessellata, commonName: Dice Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [58] }
+- { scientificName: Necturus maculosus, commonName: Mudpuppy, group: salamanders, keepingRank: 962, isVenomous: false, imagenetClasses: [29] }
+- { scientificName: Nephrurus amyae, commonName: Centralian Rough Knob-tailed Gecko, group: geckos, keepingRank: 704, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Nephrurus levis, commonName: Smooth Knob-tailed Gecko, group: geckos, keepingRank: 369, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Nerodia sipedon, commonName: Northern Water Snake, group: snakes, keepingRank: 853, isVenomous: false, imagenetClasses: [58] }
+- { scientificName: Notechis scutatus, commonName: Mainland Tiger Snake, group: snakes, keepingRank: 1056, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Notophthalmus viridescens, commonName: Eastern Newt, group: salamanders, keepingRank: 319, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Oligodon barroni, commonName: Barron's Kukri Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Oligodon fasciolatus, commonName: Fasciolated Kukri Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Oligodon purpurascens, commonName: Brown Kukri Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Ommatotriton ophryticus, commonName: Northern Banded Newt, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Oophaga histrionica, commonName: Harlequin Dart Frog, group: poison_dart_frogs, keepingRank: 373, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Oophaga pumilio, commonName: Strawberry Dart Frog, group: poison_dart_frogs, keepingRank: 40, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Opheodrys aestivus, commonName: Rough Green Snake, group: snakes, keepingRank: 266, isVenomous: false, imagenetClasses: [55] }
+- { scientificName: Opheodrys vernalis, commonName: Smooth Green Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [55] }
+- { scientificName: Ophiophagus hannah, commonName: Hamadryad, group: snakes, keepingRank: 301, isVenomous: true, imagenetClasses: [63] }
+- { scientificName: Osteopilus septentrionalis, commonName: Cuban Tree Frog, group: frogs, keepingRank: 339, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Oxybelis aeneus, commonName: Brown Vinesnake, group: snakes, keepingRank: 974, isVenomous: true, imagenetClasses: [59] }
+- { scientificName: Oxybelis fulgidus, commonName: Green Vine Snake, group: snakes, keepingRank: 850, isVenomous: true, imagenetClasses: [59] }
+- { scientificName: Oxyuranus microlepidotus, commonName: Inland Taipan, group: snakes, keepingRank: 1032, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Paleosuchus palpebrosus, commonName: Dwarf Caiman, group: other, keepingRank: 169, isVenomous: false, imagenetClasses: [49, 50] }
+- { scientificName: Pantherophis alleghaniensis, commonName: Eastern Rat Snake, group: snakes, keepingRank: 217, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pantherophis bairdi, commonName: Baird's Rat Snake, group: snakes, keepingRank: 212, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pantherophis emoryi, commonName: Great Plains Rat Snake, group: snakes, keepingRank: 409, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pantherophis guttatus, commonName: Corn Snake, group: snakes, keepingRank: 4, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pantherophis obsoletus, commonName: Western Rat Snake, group: snakes, keepingRank: 27, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pantherophis vulpinus, commonName: Eastern Fox Snake, group: snakes, keepingRank: 694, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Paralaudakia caucasia, commonName: Caucasian Agama, group: agamas, keepingRank: null, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Paramesotriton hongkongensis, commonName: Hong Kong Warty Newt, group: salamanders, keepingRank: 833, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Pareas berdmorei, commonName: Berdmore's Slug Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pareas carinatus, commonName: Keeled Slug Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pareas margaritophorus, commonName: Mountain Slug Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Paroedura picta, commonName: Pictus Gecko, group: geckos, keepingRank: 123, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Pelobatrachus nasuta, commonName: Malayan Horned Frog, group: frogs, keepingRank: 134, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Pelodiscus sinensis, commonName: Chinese Softshell Turtle, group: turtles_and_tortoises, keepingRank: 238, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Pelodytes caucasicus, commonName: Caucasian Parsley Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Pelomedusa subrufa, commonName: African Helmeted Turtle, group: turtles_and_tortoises, keepingRank: 315, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Pelophylax esculentus, commonName: Edible Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Pelophylax lessonae, commonName: Pool Frog, group: frogs, keepingRank: 610, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Pelophylax ridibundus, commonName: Marsh Frog, group: frogs, keepingRank: 793, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Pelusios nanus, commonName: African Dwarf Mud Turtle, group: turtles_and_tortoises, keepingRank: 714, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Phelsuma cepediana, commonName: Bluetail Day Gecko, group: geckos, keepingRank: 947, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma grandis, commonName: Giant Day Gecko, group: geckos, keepingRank: 131, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma klemmeri, commonName: Neon Day Gecko, group: geckos, keepingRank: 540, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma laticauda, commonName: Gold Dust Day Gecko, group: geckos, keepingRank: 81, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma lineata, commonName: Lined Day Gecko, group: geckos, keepingRank: 156, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma madagascariensis, commonName: Madagascar Day Gecko, group: geckos, keepingRank: 105, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma ornata, commonName: Ornate Day Gecko, group: geckos, keepingRank: 1014, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma quadriocellata, commonName: Peacock Day Gecko, group: geckos, keepingRank: 172, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phelsuma standingi, commonName: Standing's Day Gecko, group: geckos, keepingRank: 531, isVenomous: false, imagenetClasses: [40] }
+- { scientificName: Phoenicolacerta laevis, commonName: Lebanon Lizard, group: other, keepingRank: null, isVenomous: false, imagenetClasses: [46, 41] }
+- { scientificName: Phrynops hilarii, commonName: Hilaire's Side-necked Turtle, group: turtles_and_tortoises, keepingRank: 605, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Phrynosoma cornutum, commonName: Texas Horned Lizard, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Phyllobates bicolor, commonName: Black-legged Dart Frog, group: poison_dart_frogs, keepingRank: 255, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Phyllobates terribilis, commonName: Golden Dart Frog, group: poison_dart_frogs, keepingRank: 142, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Phyllobates vittatus, commonName: Golfo Dulce Dart Frog, group: poison_dart_frogs, keepingRank: 203, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Phyllomedusa bicolor, commonName: Giant Waxy Monkey Frog, group: frogs, keepingRank: 104, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Physignathus cocincinus, commonName: Chinese Water Dragon, group: agamas, keepingRank: 38, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Pipa pipa, commonName: Surinam Toad, group: frogs, keepingRank: 111, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Pituophis catenifer, commonName: Gopher Snake, group: snakes, keepingRank: 181, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pituophis deppei, commonName: Mexican Bull Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pituophis melanoleucus, commonName: Pine Snake, group: snakes, keepingRank: 326, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Plestiodon fasciatus, commonName: American Five-lined Skink, group: skinks, keepingRank: 583, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Plestiodon laticeps, commonName: Broadhead Skink, group: skinks, keepingRank: null, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Plethodon angusticlavius, commonName: Ozark Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27, 28] }
+- { scientificName: Plethodon chattahoochee, commonName: Chattahoochee Slimy Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27, 28] }
+- { scientificName: Plethodon glutinosus, commonName: Northern Slimy Salamander, group: salamanders, keepingRank: 508, isVenomous: false, imagenetClasses: [25, 26, 27, 28] }
+- { scientificName: Plethodon metcalfi, commonName: Southern Gray-cheeked Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27, 28] }
+- { scientificName: Plethodon montanus, commonName: Northern Gray-cheeked Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27, 28] }
+- { scientificName: Pleurodeles waltl, commonName: Spanish Ribbed Newt, group: salamanders, keepingRank: 296, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Podarcis muralis, commonName: Common Wall Lizard, group: other, keepingRank: 976, isVenomous: false, imagenetClasses: [46, 41] }
+- { scientificName: Pogona barbata, commonName: Eastern Bearded Dragon, group: agamas, keepingRank: 304, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Pogona henrylawsoni, commonName: Rankin's Dragon, group: agamas, keepingRank: 109, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Pogona vitticeps, commonName: Bearded Dragon, group: agamas, keepingRank: 1, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Proteus anguinus, commonName: Olm, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [29] }
+- { scientificName: Psammodynastes pulverulentus, commonName: Common Mock Viper, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Pseudacris regilla, commonName: Pacific Treefrog, group: frogs, keepingRank: 987, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Pseudemys concinna, commonName: River Cooter, group: turtles_and_tortoises, keepingRank: 216, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Pseudemys gorzugi, commonName: Rio Grande Cooter, group: turtles_and_tortoises, keepingRank: 1057, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Pseudemys nelsoni, commonName: Florida Red-bellied Cooter, group: turtles_and_tortoises, keepingRank: 225, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Pseudemys peninsularis, commonName: Peninsula Cooter, group: turtles_and_tortoises, keepingRank: 322, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Pseudemys rubriventris, commonName: Northern Red-bellied Cooter, group: turtles_and_tortoises, keepingRank: 758, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Pseudonaja textilis, commonName: Eastern Brown Snake, group: snakes, keepingRank: 1002, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Ptyas korros, commonName: Indo-Chinese Rat Snake, group: snakes, keepingRank: 741, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Python bivittatus, commonName: Burmese Python, group: snakes, keepingRank: 68, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Python regius, commonName: Ball Python, group: snakes, keepingRank: 2, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Python sebae, commonName: African Rock Python, group: snakes, keepingRank: 119, isVenomous: false, imagenetClasses: [61, 62] }
+- { scientificName: Pyxicephalus adspersus, commonName: African Bullfrog, group: frogs, keepingRank: 87, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Pyxicephalus edulis, commonName: Dwarf African Bullfrog, group: frogs, keepingRank: 355, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Pyxis arachnoides, commonName: Spider Tortoise, group: turtles_and_tortoises, keepingRank: 755, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Rana arvalis, commonName: Moor Frog, group: frogs, keepingRank: 1110, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Rana catesbeiana, commonName: American Bullfrog, group: frogs, keepingRank: 58, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Rana pipiens, commonName: Northern Leopard Frog, group: frogs, keepingRank: 136, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Rana sylvatica, commonName: Wood Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Rana temporaria, commonName: European Common Frog, group: frogs, keepingRank: 621, isVenomous: false, imagenetClasses: [30] }
+- { scientificName: Ranitomeya imitator, commonName: Mimic Dart Frog, group: poison_dart_frogs, keepingRank: 173, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Rhabdophis chrysargos, commonName: Specklebelly Keelback, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Rhabdophis nigrocinctus, commonName: Green Keelback, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Rhabdophis siamensis, commonName: Siamese Red-necked Keelback, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Rhacodactylus auriculatus, commonName: Gargoyle Gecko, group: geckos, keepingRank: 26, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Rhacodactylus leachianus, commonName: Leachianus Gecko, group: geckos, keepingRank: 25, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Rhacophorus nigropalmatus, commonName: Wallace's Flying Frog, group: frogs, keepingRank: 751, isVenomous: false, imagenetClasses: [31, 32] }
+- { scientificName: Rhacophorus reinwardtii, commonName: Reinwardt's Flying Frog, group: frogs, keepingRank: 419, isVenomous: false, imagenetClasses: [31, 32] }
+- { scientificName: Rhinella marina, commonName: Cane Toad, group: frogs, keepingRank: 57, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Rhinoclemmys annulata, commonName: Brown Wood Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Rhinoclemmys pulcherrima, commonName: Painted Wood Turtle, group: turtles_and_tortoises, keepingRank: 96, isVenomous: false, imagenetClasses: [33, 34, 35, 36, 37] }
+- { scientificName: Salamandra atra, commonName: Alpine Salamander, group: salamanders, keepingRank: null, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Salamandra salamandra, commonName: Fire Salamander, group: salamanders, keepingRank: 149, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Salvator merianae, commonName: Argentine Black and White Tegu, group: other, keepingRank: 37, isVenomous: false, imagenetClasses: [41, 48] }
+- { scientificName: Sauromalus ater, commonName: Common Chuckwalla, group: iguanas, keepingRank: 306, isVenomous: false, imagenetClasses: [39] }
+- { scientificName: Sceloporus consobrinus, commonName: Southern Prairie Lizard, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Sceloporus magister, commonName: Desert Spiny Lizard, group: iguanas, keepingRank: 400, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Sceloporus occidentalis, commonName: Western Fence Lizard, group: iguanas, keepingRank: 536, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Sceloporus olivaceus, commonName: Texas Spiny Lizard, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Sceloporus tristichus, commonName: Plateau Fence Lizard, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Sceloporus undulatus, commonName: Fence Lizard, group: iguanas, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Shinisaurus crocodilurus, commonName: Chinese Crocodile Lizard, group: other, keepingRank: 389, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Sphenodon punctatus, commonName: Tuatara, group: other, keepingRank: null, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Spilotes pullatus, commonName: Tiger Rat Snake, group: snakes, keepingRank: 89, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Staurotypus salvinii, commonName: Chiapas Giant Musk Turtle, group: turtles_and_tortoises, keepingRank: 572, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Staurotypus triporcatus, commonName: Mexican Giant Musk Turtle, group: turtles_and_tortoises, keepingRank: 559, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Stenodactylus sthenodactylus, commonName: Elegant Sand Gecko, group: geckos, keepingRank: 876, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Sternotherus carinatus, commonName: Razor-backed Musk Turtle, group: turtles_and_tortoises, keepingRank: 235, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Sternotherus minor, commonName: Loggerhead Musk Turtle, group: turtles_and_tortoises, keepingRank: 860, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Sternotherus odoratus, commonName: Common Musk Turtle, group: turtles_and_tortoises, keepingRank: 39, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Sternotherus peltifer, commonName: Stripeneck Musk Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [35] }
+- { scientificName: Stigmochelys pardalis, commonName: Leopard Tortoise, group: turtles_and_tortoises, keepingRank: 44, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Strophurus williamsi, commonName: Eastern Spiny-tailed Gecko, group: geckos, keepingRank: 505, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Tarentola mauritanica, commonName: Moorish Gecko, group: geckos, keepingRank: 86, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Taricha granulosa, commonName: Rough-skinned Newt, group: salamanders, keepingRank: 637, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Telmatobius culeus, commonName: Titicaca Water Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Teratoscincus scincus, commonName: Frog-eyed Gecko, group: geckos, keepingRank: 132, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Terrapene carolina, commonName: Eastern Box Turtle, group: turtles_and_tortoises, keepingRank: 72, isVenomous: false, imagenetClasses: [37] }
+- { scientificName: Terrapene ornata, commonName: Ornate Box Turtle, group: turtles_and_tortoises, keepingRank: 248, isVenomous: false, imagenetClasses: [37] }
+- { scientificName: Terrapene triunguis, commonName: Three-toed Box Turtle, group: turtles_and_tortoises, keepingRank: null, isVenomous: false, imagenetClasses: [37] }
+- { scientificName: Testudo graeca, commonName: Greek Tortoise, group: turtles_and_tortoises, keepingRank: 22, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Testudo hermanni, commonName: Hermann's Tortoise, group: turtles_and_tortoises, keepingRank: 18, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Testudo horsfieldii, commonName: Russian Tortoise, group: turtles_and_tortoises, keepingRank: 12, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Testudo kleinmanni, commonName: Egyptian Tortoise, group: turtles_and_tortoises, keepingRank: 856, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Testudo marginata, commonName: Marginated Tortoise, group: turtles_and_tortoises, keepingRank: 59, isVenomous: false, imagenetClasses: [37, 36] }
+- { scientificName: Thamnophis elegans, commonName: Western Terrestrial Garter Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Thamnophis marcianus, commonName: Chequered Garter Snake, group: snakes, keepingRank: 317, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Thamnophis ordinoides, commonName: Northwestern Garter Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Thamnophis proximus, commonName: Western Ribbon Snake, group: snakes, keepingRank: 588, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Thamnophis radix, commonName: Plains Garter Snake, group: snakes, keepingRank: 820, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Thamnophis rufipunctatus, commonName: Narrowhead Garter Snake, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Thamnophis saurita, commonName: Eastern Ribbon Snake, group: snakes, keepingRank: 428, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Thamnophis sirtalis, commonName: Common Garter Snake, group: snakes, keepingRank: 115, isVenomous: true, imagenetClasses: [57] }
+- { scientificName: Theloderma corticale, commonName: Vietnamese Mossy Frog, group: frogs, keepingRank: 218, isVenomous: false, imagenetClasses: [31, 32] }
+- { scientificName: Tiliqua rugosa, commonName: Shingleback Skink, group: skinks, keepingRank: 281, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Tiliqua scincoides, commonName: Eastern Blue-tongued Skink, group: skinks, keepingRank: 34, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Timon lepidus, commonName: Jewelled Lacerta, group: other, keepingRank: 106, isVenomous: false, imagenetClasses: [46, 41] }
+- { scientificName: Trachemys scripta, commonName: Red-eared Slider, group: turtles_and_tortoises, keepingRank: 8, isVenomous: false, imagenetClasses: [35, 36, 37] }
+- { scientificName: Trachycephalus resinifictrix, commonName: Amazon Milk Frog, group: frogs, keepingRank: 60, isVenomous: false, imagenetClasses: [31] }
+- { scientificName: Tribolonotus gracilis, commonName: Red-eyed Crocodile Skink, group: skinks, keepingRank: 117, isVenomous: false, imagenetClasses: [41, 44] }
+- { scientificName: Trimeresurus albolabris, commonName: White-lipped Tree Viper, group: snakes, keepingRank: 503, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trimeresurus cryptographicus, commonName: Trimeresurus cryptographicus, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trimeresurus hageni, commonName: Indonesian Pit Viper, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trimeresurus lanna, commonName: Trimeresurus lanna, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trimeresurus macrops, commonName: Kramer's Pit Viper, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trimeresurus phuketensis, commonName: Phuket Pitviper, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trimeresurus venustus, commonName: Beautiful Pitviper, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trimeresurus vogeli, commonName: Vogel's Pit Viper, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Trioceros hoehnelii, commonName: Helmeted Chameleon, group: chameleons, keepingRank: 118, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Trioceros jacksonii, commonName: Jackson's Chameleon, group: chameleons, keepingRank: 16, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Trioceros melleri, commonName: Meller's Chameleon, group: chameleons, keepingRank: 163, isVenomous: false, imagenetClasses: [47] }
+- { scientificName: Triturus carnifex, commonName: Italian Crested Newt, group: salamanders, keepingRank: 1025, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Triturus cristatus, commonName: Great Crested Newt, group: salamanders, keepingRank: 452, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Triturus marmoratus, commonName: Marbled Newt, group: salamanders, keepingRank: 431, isVenomous: false, imagenetClasses: [25, 26, 27] }
+- { scientificName: Tropidolaemus wagleri, commonName: Wagler's Palm Viper, group: snakes, keepingRank: 344, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Tympanocryptis pinguicolla, commonName: Victorian Grassland Earless Dragon, group: agamas, keepingRank: null, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Typhlonectes natans, commonName: Rio Cauca Caecilian, group: other, keepingRank: null, isVenomous: false, imagenetClasses: [52] }
+- { scientificName: Uromastyx acanthinura, commonName: North African Uromastyx, group: agamas, keepingRank: 141, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Uromastyx aegyptia, commonName: Egyptian Uromastyx, group: agamas, keepingRank: 95, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Uromastyx dispar, commonName: Mali Uromastyx, group: agamas, keepingRank: 120, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Uromastyx geyri, commonName: Saharan Uromastyx, group: agamas, keepingRank: 83, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Uromastyx ocellata, commonName: Ocellated Uromastyx, group: agamas, keepingRank: 453, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Uromastyx ornata, commonName: Ornate Uromastyx, group: agamas, keepingRank: 97, isVenomous: false, imagenetClasses: [42, 43, 39] }
+- { scientificName: Uroplatus ebenaui, commonName: Spearpoint Leaf-tailed Gecko, group: geckos, keepingRank: 422, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Uroplatus fimbriatus, commonName: Giant Leaf-tailed Gecko, group: geckos, keepingRank: 282, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Uroplatus henkeli, commonName: Henkel's Leaf-tailed Gecko, group: geckos, keepingRank: 446, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Uroplatus lineatus, commonName: Lined Leaf-tailed Gecko, group: geckos, keepingRank: 383, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Uroplatus phantasticus, commonName: Satanic Leaf-tailed Gecko, group: geckos, keepingRank: 159, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Uroplatus sikorae, commonName: Mossy Leaf-tailed Gecko, group: geckos, keepingRank: 139, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Uta stansburiana, commonName: Side-blotched Lizard, group: iguanas, keepingRank: 466, isVenomous: false, imagenetClasses: [38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48] }
+- { scientificName: Varanus exanthematicus, commonName: Savannah Monitor, group: monitors, keepingRank: 17, isVenomous: false, imagenetClasses: [48] }
+- { scientificName: Varanus gouldii, commonName: Sand Monitor, group: monitors, keepingRank: 272, isVenomous: false, imagenetClasses: [48] }
+- { scientificName: Varanus komodoensis, commonName: Komodo Dragon, group: monitors, keepingRank: null, isVenomous: true, imagenetClasses: [48] }
+- { scientificName: Varanus niloticus, commonName: Nile Monitor, group: monitors, keepingRank: 31, isVenomous: false, imagenetClasses: [48] }
+- { scientificName: Varanus salvator, commonName: Asian Water Monitor, group: monitors, keepingRank: 32, isVenomous: false, imagenetClasses: [48] }
+- { scientificName: Vipera berus, commonName: Adder, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Vipera meridionalis, commonName: Vipera meridionalis, group: snakes, keepingRank: null, isVenomous: true, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Xenopeltis unicolor, commonName: Sunbeam Snake, group: snakes, keepingRank: 144, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Xenopus laevis, commonName: African Clawed Frog, group: frogs, keepingRank: 51, isVenomous: false, imagenetClasses: [30, 31, 32] }
+- { scientificName: Zamenis hohenackeri, commonName: Transcaucasian Rat Snake, group: snakes, keepingRank: null, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Zamenis longissimus, commonName: Aesculapian Snake, group: snakes, keepingRank: 475, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Zamenis scalaris, commonName: Ladder Snake, group: snakes, keepingRank: 705, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Zamenis situla, commonName: European Leopard Snake, group: snakes, keepingRank: 533, isVenomous: false, imagenetClasses: [52, 53, 54, 55, 56, 57, 58, 59, 60, 61, 62, 63, 64, 65, 66, 67, 68] }
+- { scientificName: Zhangixalus schlegelii, commonName: Schlegel's Green Tree Frog, group: frogs, keepingRank: null, isVenomous: false, imagenetClasses: [31, 32] }
