@@ -54,6 +54,7 @@ export default defineConfig({
         DATABASE_URL: databaseUrl.href,
         LOG_LEVEL: "warn",
         RATE_LIMIT_PER_MINUTE: "1000000",
+        IDENTIFY_RATE_LIMIT_PER_MINUTE: "1000000",
       },
       timeout: 300_000,
       gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },

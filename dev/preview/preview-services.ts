@@ -1,4 +1,3 @@
-import { devicePhotos } from "@/services/photos";
 import { deviceSystem } from "@/services/system";
 import type { Services } from "@/services/services";
 
@@ -10,6 +9,7 @@ import { PreviewMenu } from "./preview-menu";
 import { createPreviewPhotoStorage } from "./preview-photo-storage";
 import { previewSecureStorage } from "./preview-secure-storage";
 import { previewPrinting } from "./preview-printing";
+import { previewPhotos } from "./preview-photos";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
 /** Browser stand-ins for the device services that have no web implementation. */
@@ -19,7 +19,7 @@ export const previewServices: Partial<Services> = {
   files: previewFiles,
   Menu: PreviewMenu,
   photoStorage: createPreviewPhotoStorage(),
-  photos: { ...devicePhotos, createFormDataFile: async (jpegUri) => (await fetch(jpegUri)).blob() },
+  photos: previewPhotos,
   secureStorage: previewSecureStorage,
   push: previewPush,
   printing: previewPrinting,
