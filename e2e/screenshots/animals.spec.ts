@@ -13,6 +13,9 @@ test("an animal with a history", async ({ page }) => {
   await tapButton(page, "Weight");
   await saveWeight(page, "0");
   await captureScreen(page, "animal-weight-error");
+  await saveWeight(page, "13500");
+  await captureScreen(page, "animal-weight-unusual");
+  await tapButton(page, "Correct it");
   await saveWeight(page, "1350");
   await tapButton(page, "Fed");
   await scrollScreen(page, 480);
@@ -23,6 +26,9 @@ test("an animal with a history", async ({ page }) => {
   await tapButton(page, "Cancel");
   await selectMenuItem(page, "More actions", "Edit");
   await captureScreen(page, "animal-form-edit");
+  await tapButton(page, "Cancel");
+  await enlargeText(page);
+  await captureScreen(page, "animal-large-text");
 });
 
 test("an animal without a history", async ({ page }) => {
@@ -42,8 +48,7 @@ test("an animal without a history", async ({ page }) => {
   await tapButton(page, "Delete the schedule");
   await captureScreen(page, "animal-archived");
   await tapButton(page, "Restore to collection");
-  await enlargeText(page);
-  await captureScreen(page, "animal-unplaced-large-text");
+  await captureScreen(page, "animal-unplaced");
 });
 
 test("a new animal", async ({ page }) => {

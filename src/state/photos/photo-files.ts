@@ -3,6 +3,7 @@ import { difference } from "es-toolkit/array";
 
 import type { PhotoStorage } from "@/services/photo-storage";
 
+import { hasCommittedRestore } from "../backup/restore-archive";
 import type { CollectionStore } from "../database/collection-store";
 import { animals } from "../database/schema";
 
@@ -21,7 +22,10 @@ export function listReferencedPhotoIds(store: CollectionStore): string[] {
  * time, an open form, a restore or a pending undo may still need such a file.
  */
 export async function deleteUnreferencedPhotos(store: CollectionStore, storage: PhotoStorage): Promise<void> {
-  for (const photoId of difference(await storage.listIds(), listReferencedPhotoIds(store))) {
+  const storedIds = await storage.listIds();
+  // The photos of an interrupted restore are stored before their records.
+  if (hasCommittedRestore(store)) return;
+  for (const photoId of difference(storedIds, listReferencedPhotoIds(store))) {
     await storage.deletePhoto(photoId);
   }
 }

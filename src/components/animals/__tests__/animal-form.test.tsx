@@ -19,7 +19,7 @@ async function saveAtlas() {
 }
 
 async function setDate(label: string, date: string) {
-  await pressControl(`Set ${label}`);
+  await pressControl(`${label}: Set date`);
   await typeText(label, date);
 }
 
@@ -42,6 +42,13 @@ it("saves a new animal in the enclosure that the form was opened from", async ()
   await typeText("Morph or locality", " Pastel ");
   await saveAtlas();
   expect(findAtlas()).toMatchObject({ enclosureId: enclosure.id, sex: "male", morph: "Pastel" });
+});
+
+it("opens the new animal from the confirmation", async () => {
+  await openNewAnimalForm();
+  await saveAtlas();
+  await pressControl("View");
+  expect(await screen.findByText("Last fed")).toBeOnTheScreen();
 });
 
 it("requires a name", async () => {

@@ -1,5 +1,5 @@
 import { pressControl, typeText } from "@dev/testing/render-app";
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { logAnimalEvent } from "@/state/care/animal-care";
 import { setSetting } from "@/state/settings";
@@ -21,6 +21,17 @@ describe("weight", () => {
     expect(
       await screen.findByLabelText(/^Weight chart with 2 points, from 48 g on Feb 1, 2027 to 52 g/),
     ).toBeOnTheScreen();
+  });
+
+  it("spaces the chart's points by the time between the weights", async () => {
+    const nyx = createNyx();
+    for (const date of ["2027-02-01", "2027-02-02", "2027-02-11"]) {
+      logAnimalEvent(nyx.store, nyx.id, { kind: "weight", value: 50, date });
+    }
+    await nyx.openPage();
+    await fireEvent(await screen.findByText("Feb 6"), "layout", { nativeEvent: { layout: { width: 310 } } });
+    const points = screen.getByLabelText(/^Weight chart/).queryAll(({ type }) => type === "RNSVGCircle");
+    expect(points.map(({ props }) => Math.round(props.cx))).toEqual([5, 35, 305]);
   });
 
   it.each([

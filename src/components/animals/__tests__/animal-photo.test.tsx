@@ -1,9 +1,11 @@
+import { createFakeAccountRoutes, FAKE_CODE } from "@dev/testing/fake-account-routes";
 import { createMemoryPhotoStorage } from "@dev/testing/memory-photo-storage";
 import { pressControl, renderApp, typeText } from "@dev/testing/render-app";
 import { createTestPermission, createTestPhotos } from "@dev/testing/test-photos";
 import { screen } from "expo-router/testing-library";
 
 import { listAnimals } from "@/state/animals/animal-queries";
+import { updateAnimal } from "@/state/animals/animal-writes";
 
 import { createNyx } from "./animal-test-helpers";
 
@@ -53,6 +55,37 @@ it("brings a removed photo back with Undo", async () => {
   expect(readAnimal().photoId).toBeNull();
   await pressControl("Undo");
   expect(isPhotoShown(readAnimal().photoId)).toBe(true);
+});
+
+it("deletes an unreferenced photo at launch", async () => {
+  const photoStorage = createMemoryPhotoStorage();
+  await photoStorage.importFile("replaced", "file:///replaced.jpg");
+  await createNyx().openPage({ photoStorage });
+  expect(await photoStorage.listIds()).toEqual([]);
+});
+
+it("deletes the photos when the collection is erased from the device", async () => {
+  const { store, id } = createNyx();
+  const photoStorage = createMemoryPhotoStorage();
+  await photoStorage.importFile("portrait", "file:///portrait.jpg");
+  updateAnimal(store, id, { photoId: "portrait" });
+  const { dialogs } = await renderApp("/settings", {
+    store,
+    routes: createFakeAccountRoutes(),
+    services: { photoStorage },
+  });
+  await pressControl("Sign in");
+  await typeText("E-mail", "keeper@example.com");
+  await pressControl("Send code");
+  await typeText("Sign-in code", FAKE_CODE);
+  await screen.findByText("Up to date");
+  expect(await photoStorage.listIds()).toEqual(["portrait"]);
+
+  await pressControl("Sign out");
+  await dialogs.answerDialog("Sign out and erase it");
+  await dialogs.answerDialog("Erase");
+  await screen.findByText("Signed out");
+  expect(await photoStorage.listIds()).toEqual([]);
 });
 
 it("offers Settings when the camera is denied", async () => {

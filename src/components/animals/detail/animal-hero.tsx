@@ -20,7 +20,7 @@ export function AnimalHero({ animal }: { animal: Animal }): ReactElement {
     enabled: false,
   });
   return (
-    <Hero>
+    <Hero isCompact>
       <SpeciesImage species={species} photoUrl={photoUri ?? guide?.photoUrl ?? undefined} />
     </Hero>
   );

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
+import { SPACING } from "@/constants/theme";
 import { listAxisDates, plotWeights } from "@/domain/animals/weight-series";
 import { toCalendarDate } from "@/domain/calendar-date";
 import { useToday } from "@/hooks/collection-data/use-today";
@@ -15,15 +16,24 @@ import type { WeightPoint } from "@/state/care/event-queries";
 import { formatDate, formatShortDate } from "@/utils/format-date";
 
 const PHONE_HEIGHT = 84;
-const TABLET_HEIGHT = 132;
+const TABLET_HEIGHT = 156;
 const POINT_RADIUS = 4;
 /** Keeps the first and last point inside the chart. */
 const EDGE_INSET = POINT_RADIUS + 1;
-/** The lowest weight sits this share of the weight range above the axis. */
-const BASELINE_OFFSET = 0.2;
+/** The weight range takes two of the chart's three sections, so the lowest weight sits on the first rule. */
+const SECTION_COUNT = 3;
+const BASELINE_OFFSET = 0.5;
 /** More markers than this would merge into a thick line. */
 const MAX_MARKER_COUNT = 30;
 const MAX_AXIS_FONT_SCALE = 1.2;
+
+function AxisLabel({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE} style={styles.axisLabel}>
+      {text}
+    </Text>
+  );
+}
 
 function WeightLine({
   weights,
@@ -48,8 +58,10 @@ function WeightLine({
       width={width}
       height={height}
       maxValue={1 + BASELINE_OFFSET}
-      noOfSections={2}
+      noOfSections={SECTION_COUNT}
       initialSpacing={EDGE_INSET + points[0]!.x * plotWidth}
+      // The library closes the filled area at `spacing` times the gap count, so this is the mean gap.
+      spacing={points.length > 1 ? ((points.at(-1)!.x - points[0]!.x) * plotWidth) / (points.length - 1) : 0}
       endSpacing={EDGE_INSET}
       disableScroll
       areaChart
@@ -86,6 +98,8 @@ export function WeightChart({ weights }: { weights: WeightPoint[] }): ReactEleme
   const first = weights[0]!;
   const last = weights.at(-1)!;
   const gramValues = weights.map(({ grams }) => grams);
+  const lowestWeight = formatWeight(Math.min(...gramValues));
+  const highestWeight = formatWeight(Math.max(...gramValues));
   const axisDates = listAxisDates(first.at, last.at);
 
   const summary = t("animals.weight.summary", {
@@ -94,27 +108,35 @@ export function WeightChart({ weights }: { weights: WeightPoint[] }): ReactEleme
     firstDate: formatDate(toCalendarDate(first.at)),
     lastWeight: formatWeight(last.grams),
     lastDate: formatDate(toCalendarDate(last.at)),
-    lowestWeight: formatWeight(Math.min(...gramValues)),
-    highestWeight: formatWeight(Math.max(...gramValues)),
+    lowestWeight,
+    highestWeight,
   });
 
   return (
-    <Column
-      accessible
-      role="img"
-      aria-label={summary}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
-      <View aria-hidden style={{ minHeight: height, pointerEvents: "none" }}>
-        {width > 0 && <WeightLine weights={weights} width={width} height={height} />}
-      </View>
-      <Row style={{ justifyContent: axisDates.length > 1 ? "space-between" : "center" }}>
-        {axisDates.map((date) => (
-          <Text key={date} variant="caption" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
-            {formatShortDate(date, today)}
-          </Text>
-        ))}
-      </Row>
-    </Column>
+    <Row accessible role="img" aria-label={summary} style={styles.chart}>
+      {lowestWeight !== highestWeight && (
+        <View>
+          <View style={{ height: height / (1 + BASELINE_OFFSET) }}>
+            <AxisLabel text={highestWeight} />
+          </View>
+          <AxisLabel text={lowestWeight} />
+        </View>
+      )}
+      <Column isFlexible onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View style={{ minHeight: height }}>
+          {width > 0 && <WeightLine weights={weights} width={width} height={height} />}
+        </View>
+        <Row style={{ justifyContent: axisDates.length > 1 ? "space-between" : "center" }}>
+          {axisDates.map((date) => (
+            <AxisLabel key={date} text={formatShortDate(date, today)} />
+          ))}
+        </Row>
+      </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { alignItems: "flex-start", paddingTop: SPACING.xs, pointerEvents: "none" },
+  axisLabel: { fontSize: 11, textAlign: "right" },
+});

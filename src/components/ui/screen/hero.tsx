@@ -8,12 +8,13 @@ import { useLayout } from "@/hooks/ui/use-layout";
 import { useColors } from "@/hooks/ui/use-theme";
 
 /** A full-width image area that fades into the page, first in the content of a "hero" screen. */
-export function Hero({ children }: PropsWithChildren): ReactElement {
+export function Hero({ isCompact, children }: PropsWithChildren<{ isCompact?: boolean }>): ReactElement {
   const { background } = useColors();
-  const { horizontalMargin } = useLayout();
+  const { horizontalMargin, isTablet } = useLayout();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const height = insets.top + Math.min(window.width * 0.78, window.height * 0.42);
+  const height =
+    insets.top + Math.min(window.width * 0.78, window.height * (isCompact && !isTablet ? 0.27 : 0.42));
   return (
     <View style={{ height, marginHorizontal: -horizontalMargin, marginBottom: -SPACING.lg }}>
       {children}

@@ -35,7 +35,7 @@ export const animals = {
   },
   notFound: {
     title: "Animal not found",
-    message: "It was deleted, or it has not synced to this device yet.",
+    message: "It was deleted, or it has not reached this device.",
   },
   detail: {
     hatched: "Hatched {{date}}",

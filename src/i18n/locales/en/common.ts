@@ -21,7 +21,7 @@ export const common = {
   retry: "Try again",
   save: "Save",
   setDate: "Set date",
-  setField: "Set {{label}}",
+  setField: "{{label}}: Set date",
   undo: "Undo",
   saveFailed: "That could not be saved. What you typed is still here, so you can try again.",
   writeFailed: "That could not be saved, and nothing was changed. Try again.",

@@ -5,6 +5,7 @@ import { createMemoryPhotoStorage } from "@dev/testing/memory-photo-storage";
 import { createPhotoApi } from "@/api/photo-api";
 
 import { createAnimal, deleteAnimal, updateAnimal } from "../../animals/animal-writes";
+import { restoreCommit } from "../../database/schema";
 import { removeAllRecords } from "../../sync/local-collection";
 import { deleteUnreferencedPhotos } from "../photo-files";
 import { syncPhotos } from "../photo-sync";
@@ -88,6 +89,13 @@ describe("sync", () => {
     });
     expect(await storage.listIds()).toEqual([]);
   });
+});
+
+it("keeps the photos of a restore whose records are not applied yet", async () => {
+  const { store, storage } = await createDevice([], ["restored"]);
+  store.database.insert(restoreCommit).values({ revivesDeleted: false }).run();
+  await deleteUnreferencedPhotos(store, storage);
+  expect(await storage.listIds()).toEqual(["restored"]);
 });
 
 it("deletes replaced photos and those of deleted animals, and keeps those of archived ones", async () => {
