@@ -1,4 +1,16 @@
-import * as Notifications from "expo-notifications";
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from "expo-notifications";
 import { Platform } from "react-native";
 
 import { i18n } from "@/i18n";
@@ -24,23 +36,23 @@ export const devicePush: PushService = {
   async register() {
     // Android 13 shows the permission prompt only once a channel exists.
     if (Platform.OS === "android") {
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      await setNotificationChannelAsync(CHANNEL_ID, {
         name: i18n.t("reminders.daily"),
-        importance: Notifications.AndroidImportance.DEFAULT,
+        importance: AndroidImportance.DEFAULT,
       });
     }
-    return (await Notifications.requestPermissionsAsync()).granted;
+    return (await requestPermissionsAsync()).granted;
   },
 
-  isRegistered: async () => (await Notifications.getPermissionsAsync()).granted,
+  isRegistered: async () => (await getPermissionsAsync()).granted,
 
   async scheduleMessages(messages) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
+    await cancelAllScheduledNotificationsAsync();
     for (const { deliverAt, title, body } of messages) {
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         content: { title, body },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date: deliverAt,
           channelId: CHANNEL_ID,
         },
@@ -49,15 +61,15 @@ export const devicePush: PushService = {
   },
 
   onMessage(handler) {
-    function handleResponse({ notification }: Notifications.NotificationResponse): void {
-      Notifications.clearLastNotificationResponse();
+    function handleResponse({ notification }: NotificationResponse): void {
+      clearLastNotificationResponse();
       const { title, body } = notification.request.content;
       handler({ title: title ?? "", body: body ?? "" });
     }
 
-    const launchResponse = Notifications.getLastNotificationResponse();
+    const launchResponse = getLastNotificationResponse();
     if (launchResponse) handleResponse(launchResponse);
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    const subscription = addNotificationResponseReceivedListener(handleResponse);
     return () => subscription.remove();
   },
 };

@@ -19,6 +19,8 @@ import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
 import { listSchedules, pauseSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
 import { formatShortDate } from "@/utils/format-date";
 
+import { SelectedTasks } from "./selected-tasks";
+
 /** From a shed to a winter's brumation. */
 const SUGGESTED_WEEK_COUNTS = [1, 2, 4, 12];
 
@@ -86,6 +88,7 @@ export function PauseForm({ scheduleIds }: { scheduleIds: string[] }): ReactElem
         hint={t("today.pauseForm.hint", { count: selectedIds.length })}
         minimumDate={addCalendarDays(today, 1)}
       />
+      <SelectedTasks scheduleIds={selectedIds} />
     </FormScreen>
   );
 }

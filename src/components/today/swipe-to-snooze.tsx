@@ -29,9 +29,11 @@ export function SwipeToSnooze({
     activeOffsetX: -SWIPE_OFFSET,
     failOffsetY: [-SCROLL_OFFSET, SCROLL_OFFSET],
     onUpdate: (event) => {
+      "worklet";
       offset.set(Math.min(0, event.translationX));
     },
     onDeactivate: (event) => {
+      "worklet";
       if (!event.canceled && event.translationX <= -SNOOZE_DISTANCE) scheduleOnRN(onSnooze);
       offset.set(withTiming(0));
     },

@@ -12,9 +12,6 @@ import type { MenuItem } from "@/services/native-controls";
 import { NoSchedulesState } from "./no-schedules-state";
 import { TaskList } from "./task-list";
 
-/** On a tablet, keeps a task's name and its checkbox within one glance. */
-const LIST_MAX_WIDTH = 720;
-
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<TaskFilter>("all");
@@ -30,7 +27,6 @@ export function TodayScreen(): ReactElement {
     <Screen
       variant="large"
       title={t("common.tabs.today")}
-      maxContentWidth={LIST_MAX_WIDTH}
       actions={
         <>
           {todayTasks.hasSchedules && (
