@@ -16,7 +16,7 @@ import type { WeightPoint } from "@/state/care/event-queries";
 import { formatDate, formatShortDate } from "@/utils/format-date";
 
 const PHONE_HEIGHT = 84;
-const TABLET_HEIGHT = 156;
+const TABLET_HEIGHT = 141;
 const POINT_RADIUS = 4;
 /** Keeps the first and last point inside the chart. */
 const EDGE_INSET = POINT_RADIUS + 1;
