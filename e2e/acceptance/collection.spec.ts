@@ -2,7 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 
 import { API_URL } from "../support/environment";
 import { dragWithTouch, expect, getVisibleText, selectMenuItem, tapButton, test } from "../support/fixtures";
-import { openWithSampleCollection } from "../support/sample-data";
+import { callConsole, openWithSampleCollection } from "../support/sample-data";
 
 const LONG_PRESS_MS = 600;
 const MAX_ITEM_HEIGHT = 100;
@@ -113,4 +113,12 @@ test("dragging an animal moves it within its enclosure", async ({ page }) => {
   await dragFirstHandleDown(page);
 
   await expect(page.getByRole("button", { name: "Move Indigo up" })).toBeDisabled();
+});
+
+test("a collection of 500 animals renders only the racks near the viewport", async ({ page }) => {
+  await page.goto("/collection");
+  await callConsole(page, "generateCollection", { seed: 1, animalCount: 500, eventCount: 0 });
+  await expect(getVisibleText(page, "Tub 1")).toBeVisible();
+
+  expect(await page.getByText(/^Tub \d+$/).count()).toBeLessThan(200);
 });

@@ -124,6 +124,34 @@ test("unplaced animal", async ({ page }) => {
   await captureScreen(page, "collection-unplaced");
 });
 
+test("archived animal", async ({ page }) => {
+  await page.goto("/archive");
+  const { animals } = await callConsole(page, "createTestEnclosure");
+  const changes = {
+    status: "sold",
+    statusChangedOn: "2026-11-02",
+    enclosureId: null,
+    speciesName: "Ball Python",
+  };
+  await callConsole(page, "updateRecord", { type: "animal", id: animals[0].id, changes });
+  await expect(getVisibleText(page, "Nyx")).toBeVisible();
+  await captureScreen(page, "archive");
+});
+
+test("enclosure deleted on another device", async ({ page }) => {
+  await page.goto("/collection");
+  const { enclosure, schedule } = await callConsole(page, "createTestEnclosure");
+  await callConsole(page, "updateRecord", { type: "schedule", id: schedule.id, changes: { deleted: true } });
+  await callConsole(page, "updateRecord", {
+    type: "enclosure",
+    id: enclosure.id,
+    changes: { deleted: true },
+  });
+  await tapButton(page, /^Vivarium/);
+  await expect(getVisibleText(page, "Keep this enclosure")).toBeVisible();
+  await captureScreen(page, "enclosure-deleted-elsewhere");
+});
+
 test("archive and missing enclosure", async ({ page }) => {
   await page.goto("/archive");
   await expect(getVisibleText(page, "The archive is empty")).toBeVisible();

@@ -13,6 +13,8 @@ export type ListRowProps = {
   subtitle?: string;
   isSubtitleItalic?: boolean;
   titleColor?: ColorToken;
+  /** Non-interactive content below the title and subtitle. */
+  detail?: ReactNode;
   leading?: ReactNode;
   /** Non-interactive content at the end. A pressable row without it shows a chevron. */
   trailing?: ReactNode;
@@ -30,6 +32,7 @@ export function ListRow({
   subtitle,
   isSubtitleItalic,
   titleColor,
+  detail,
   leading,
   trailing,
   control,
@@ -51,6 +54,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {detail}
       </Column>
       {hasChevron ? <Icon name="chevronRight" size={18} color="textSecondary" /> : trailing}
     </Row>

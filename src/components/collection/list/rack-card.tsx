@@ -19,10 +19,23 @@ import { formatOccupants } from "../occupant-text";
 import { Tub, TUB_GAP } from "../tub";
 import { CareMarkers, describeCareStatus, hasCareMarkers } from "./care-markers";
 
-/** A rack whose tubs would be narrower than this scrolls sideways instead. */
 const MIN_TUB_WIDTH = 54;
 const NARROW_TUB_WIDTH = 92;
 const CARD_INSET = SPACING.md + 1;
+
+/** The advance of one character of a tub's monospaced name, and the tub's padding and borders around it. */
+const NAME_CHARACTER_WIDTH = 8;
+const NAME_INSETS = 12;
+const MAX_FITTED_NAME_LENGTH = 8;
+
+/** Returns the width that shows the rack's tub names. A rack that has no room for it scrolls sideways. */
+function getMinimumTubWidth({ enclosures }: RackNode): number {
+  const longestNameLength = enclosures.reduce((length, { name }) => Math.max(length, name.length), 0);
+  return Math.max(
+    MIN_TUB_WIDTH,
+    Math.min(longestNameLength, MAX_FITTED_NAME_LENGTH) * NAME_CHARACTER_WIDTH + NAME_INSETS,
+  );
+}
 
 function RackHeader({ rack, careStatuses }: { rack: RackNode; careStatuses: CareStatuses }): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +73,7 @@ export function RackCard({
 }: RackCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const fittedTubWidth = (width - 2 * CARD_INSET + TUB_GAP) / rack.columnCount - TUB_GAP;
-  const tubWidth = Math.max(fittedTubWidth, MIN_TUB_WIDTH * fontScale);
+  const tubWidth = Math.max(fittedTubWidth, getMinimumTubWidth(rack) * fontScale);
   const isNarrow = tubWidth < NARROW_TUB_WIDTH * fontScale;
 
   const grid = (
