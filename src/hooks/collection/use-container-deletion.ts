@@ -6,6 +6,7 @@ import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
 import { useServices } from "@/services/services";
 import {
   deleteContainer,
+  deleteEmptyEnclosures,
   findDeletionBlocker,
   type ContainerType,
   type DeletionBlocker,
@@ -56,6 +57,28 @@ export function useContainerDeletion(): RequestDeletion {
       }
       onDeleted?.();
       return { message: t("collection.deletion.done", { name }), undo: result.undo };
+    });
+  };
+}
+
+/** Returns a function that deletes a rack's empty tubs after one confirmation. */
+export function useEmptyTubDeletion(): (tubIds: readonly string[]) => Promise<void> {
+  const { t } = useTranslation();
+  const store = useCollectionStore();
+  const confirm = useConfirm();
+  const runWrite = useUndoableWrite();
+
+  return async (tubIds) => {
+    const isConfirmed = await confirm({
+      title: t("collection.deletion.tubsTitle", { count: tubIds.length }),
+      message: t("collection.deletion.tubs"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    runWrite(() => {
+      const { deletedCount, undo } = deleteEmptyEnclosures(store, tubIds);
+      return { message: t("collection.deletion.tubsDone", { count: deletedCount }), undo };
     });
   };
 }

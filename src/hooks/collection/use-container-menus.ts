@@ -13,7 +13,7 @@ import {
 import type { MenuItem } from "@/services/native-controls";
 import { closeScreen } from "@/utils/navigation";
 
-import { useContainerDeletion } from "./use-container-deletion";
+import { useContainerDeletion, useEmptyTubDeletion } from "./use-container-deletion";
 import { useScheduleActions } from "./use-schedule-actions";
 
 type ContainerMenus = {
@@ -26,6 +26,7 @@ type ContainerMenus = {
 export function useContainerMenus(careStatuses: CareStatuses): ContainerMenus {
   const { t } = useTranslation();
   const requestDeletion = useContainerDeletion();
+  const requestTubDeletion = useEmptyTubDeletion();
   const { resumeSchedules } = useScheduleActions();
 
   function listPauseActions(enclosures: EnclosureNode[]): MenuItem[] {
@@ -97,7 +98,8 @@ export function useContainerMenus(careStatuses: CareStatuses): ContainerMenus {
     },
     listRackActions(rack) {
       const params = { rackId: rack.id };
-      return [
+      const emptyTubIds = rack.enclosures.filter(({ animals }) => animals.length === 0).map(({ id }) => id);
+      return compact<MenuItem | false>([
         {
           label: t("collection.add.tub"),
           icon: "add",
@@ -109,8 +111,14 @@ export function useContainerMenus(careStatuses: CareStatuses): ContainerMenus {
           icon: "edit",
           onSelect: () => router.push({ pathname: "/forms/rack", params: { id: rack.id } }),
         },
+        emptyTubIds.length > 0 && {
+          label: t("collection.menu.deleteEmptyTubs"),
+          icon: "remove",
+          isDestructive: true,
+          onSelect: () => void requestTubDeletion(emptyTubIds),
+        },
         createDeleteAction("rack", rack),
-      ];
+      ]);
     },
     listEnclosureActions(enclosure) {
       const params = { enclosureId: enclosure.id };

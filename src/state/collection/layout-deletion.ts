@@ -41,3 +41,14 @@ export function deleteContainer(store: CollectionStore, type: ContainerType, id:
   });
   return { status: "deleted", undo };
 }
+
+/** Deletes those of `enclosureIds` that hold no animal, as one operation. */
+export function deleteEmptyEnclosures(
+  store: CollectionStore,
+  enclosureIds: readonly string[],
+): { deletedCount: number; undo: Undo } {
+  const { result, undo } = runUndoable(store, () =>
+    enclosureIds.map((id) => deleteContainer(store, "enclosure", id)),
+  );
+  return { deletedCount: result.filter(({ status }) => status === "deleted").length, undo };
+}

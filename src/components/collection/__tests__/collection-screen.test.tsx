@@ -73,6 +73,16 @@ it("deletes an empty room after a confirmation, and restores it on undo", async 
   expect(await screen.findByText("Attic")).toBeOnTheScreen();
 });
 
+it("deletes only the empty tubs of a rack", async () => {
+  const { dialogs } = await renderSampleCollection();
+
+  await pressControl("Actions for Rack A");
+  await pressControl("Delete empty tubs");
+  await dialogs.answerDialog("Delete");
+
+  expect(await screen.findByText("5 of 5 in use")).toBeOnTheScreen();
+});
+
 it("pauses only the food of a whole rack", async () => {
   const { store } = await renderSampleCollection();
 

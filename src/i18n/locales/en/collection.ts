@@ -33,6 +33,7 @@ export const collection = {
     pause: "Pause care",
     resume: "Resume care",
     reorder: "Reorder",
+    deleteEmptyTubs: "Delete empty tubs",
     rename: "Rename",
     editOrMove: "Edit or move",
   },
@@ -55,6 +56,11 @@ export const collection = {
     rack: "The rack is empty, so nothing else is deleted.",
     enclosure:
       "Its schedules are deleted too, and its printed label stops working. Animals keep their history.",
+    tubsTitle_one: "Delete the empty tub?",
+    tubsTitle_other: "Delete {{count}} empty tubs?",
+    tubs: "Schedules of empty tubs are deleted too, and their printed labels stop working.",
+    tubsDone_one: "Deleted {{count}} tub.",
+    tubsDone_other: "Deleted {{count}} tubs.",
     blockedTitle: "{{name}} is not empty",
     blocked:
       "It still holds {{contents}}. Move or delete what is inside first, so that nothing is lost by accident.",
