@@ -4,7 +4,8 @@ import { useCollectionStore } from "@/hooks/collection-data/use-collection-store
 import { useServices } from "@/services/services";
 import { type Archive, openArchive } from "@/state/backup/open-archive";
 import { previewRestore, type RestorePreview } from "@/state/backup/preview-restore";
-import { hasCommittedRestore, recoverRestore, restoreArchive } from "@/state/backup/restore-archive";
+import { recoverRestore, restoreArchive } from "@/state/backup/restore-archive";
+import { hasCommittedRestore } from "@/state/backup/restore-journal";
 
 import { type OperationFailure, useBackupOperation } from "./use-backup-operation";
 

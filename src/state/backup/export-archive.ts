@@ -1,4 +1,4 @@
-import { and, count, eq, gt, isNotNull } from "drizzle-orm";
+import { count, gt } from "drizzle-orm";
 import { intersection } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 
@@ -8,7 +8,7 @@ import type { PhotoStorage } from "@/services/photo-storage";
 
 import type { CollectionStore } from "../database/collection-store";
 import { RECORD_TABLES, RECORD_TYPES, type RecordRow } from "../database/record-tables";
-import { animals } from "../database/schema";
+import { listReferencedPhotoIds } from "../photos/photo-files";
 import { toSyncRecord } from "../sync/sync-records";
 import {
   BATCH_SIZE,
@@ -65,26 +65,14 @@ async function exportRecords(
   return paths;
 }
 
-/** Returns the ids of the animals' photos that are on this device. */
-async function listPhotoIds({ store, photoStorage }: CollectionStorage): Promise<string[]> {
-  const referencedIds = store.database
-    .select({ photoId: animals.photoId })
-    .from(animals)
-    .where(and(eq(animals.deleted, false), isNotNull(animals.photoId)))
-    .all()
-    .flatMap(({ photoId }) => photoId ?? []);
-  return intersection(await photoStorage.listIds(), referencedIds);
-}
-
 /** Writes every record (tombstones included), the spreadsheets and the photos to `output` as one ZIP archive. */
 export async function exportArchive(
-  storage: CollectionStorage,
+  { store, photoStorage }: CollectionStorage,
   output: OutputFile,
   options: ProgressOptions = {},
 ): Promise<void> {
-  const { store, photoStorage } = storage;
   const exportedAt = store.getNow().toISOString();
-  const photoIds = await listPhotoIds(storage);
+  const photoIds = intersection(await photoStorage.listIds(), listReferencedPhotoIds(store));
   const rowCount = sumBy(
     RECORD_TYPES,
     (type) => countRows(store, type) * (SPREADSHEET_TYPES.includes(type) ? 2 : 1),

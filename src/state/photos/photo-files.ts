@@ -3,7 +3,7 @@ import { difference } from "es-toolkit/array";
 
 import type { PhotoStorage } from "@/services/photo-storage";
 
-import { hasCommittedRestore } from "../backup/restore-archive";
+import { hasCommittedRestore } from "../backup/restore-journal";
 import type { CollectionStore } from "../database/collection-store";
 import { animals } from "../database/schema";
 

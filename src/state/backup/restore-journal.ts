@@ -1,0 +1,92 @@
+import { and, count, eq, sql } from "drizzle-orm";
+
+import type { SyncRecord } from "@/api/generated-types";
+
+import type { CollectionStore } from "../database/collection-store";
+import { RECORD_TABLES } from "../database/record-tables";
+import { getNextUpdatedAt } from "../database/record-writes";
+import { restoreBatches, restoreCommit } from "../database/schema";
+import { mergeRecords } from "../sync/sync-records";
+import { startFullResync } from "../sync/sync-state";
+import { BATCH_SIZE } from "./archive-format";
+import type { AdvanceProgress } from "./progress";
+import { listRecordChanges } from "./record-changes";
+
+// SQLite runs on the JavaScript thread, so one transaction for a large archive would freeze the screen.
+// A restore is atomic through a redo journal instead: it stages every record, commits by inserting one row,
+// and then applies the journal batch by batch. Before that row exists the collection is untouched. Once it
+// exists the journal is applied to its end, at the next launch if necessary.
+
+export function stageBatch(store: CollectionStore, records: SyncRecord[]): void {
+  store.database
+    .insert(restoreBatches)
+    .values({ records: JSON.stringify(records) })
+    .run();
+}
+
+export function countStagedBatches(store: CollectionStore): number {
+  return store.database.select({ batchCount: count() }).from(restoreBatches).get()?.batchCount ?? 0;
+}
+
+export function commitRestore(store: CollectionStore, revivesDeleted: boolean): void {
+  store.database.insert(restoreCommit).values({ revivesDeleted }).run();
+}
+
+export function hasCommittedRestore(store: CollectionStore): boolean {
+  return store.database.select().from(restoreCommit).get() !== undefined;
+}
+
+/** A revival is a new write on the tombstone's fields, so it keeps the edits made before the deletion. */
+function listRevivals(store: CollectionStore, records: SyncRecord[]): SyncRecord[] {
+  return listRecordChanges(store, records).flatMap(({ kind, localRecord }) =>
+    kind === "deletedSince" && localRecord
+      ? { ...localRecord, deleted: false, updatedAt: getNextUpdatedAt(store, localRecord.updatedAt) }
+      : [],
+  );
+}
+
+/** Removes the journal's first batch, and merges it when the restore is committed. Returns false at the end. */
+function consumeBatch(store: CollectionStore): boolean {
+  return store.transact(() => {
+    const commit = store.database.select().from(restoreCommit).get();
+    const batch = store.database.select().from(restoreBatches).orderBy(restoreBatches.id).limit(1).get();
+    if (!batch) return false;
+    if (commit) {
+      const records = JSON.parse(batch.records) as SyncRecord[];
+      mergeRecords(store, records);
+      if (commit.revivesDeleted) mergeRecords(store, listRevivals(store, records));
+    }
+    store.database.delete(restoreBatches).where(eq(restoreBatches.id, batch.id)).run();
+    return true;
+  }, "remote");
+}
+
+/** Does the row updates of `startFullResync` in batches, which leaves that call little to do. */
+async function markRowsDirty(store: CollectionStore, advanceProgress: AdvanceProgress): Promise<void> {
+  for (const table of Object.values(RECORD_TABLES)) {
+    const lastRow = store.database
+      .select({ rowId: sql<number | null>`max(rowid)` })
+      .from(table)
+      .get();
+    for (let rowId = 1; rowId <= (lastRow?.rowId ?? 0); rowId += BATCH_SIZE) {
+      const isInBatch = sql`rowid BETWEEN ${rowId} AND ${rowId + BATCH_SIZE - 1}`;
+      store.database
+        .update(table)
+        .set({ isDirty: true })
+        .where(and(eq(table.isDirty, false), isInBatch))
+        .run();
+      await advanceProgress(0);
+    }
+  }
+}
+
+/** Applies a committed journal and starts a full resync, or discards a journal that has no commit. */
+export async function emptyJournal(store: CollectionStore, advanceProgress: AdvanceProgress): Promise<void> {
+  while (consumeBatch(store)) await advanceProgress();
+  if (!hasCommittedRestore(store)) return;
+  await markRowsDirty(store, advanceProgress);
+  store.transact(() => {
+    startFullResync(store);
+    store.database.delete(restoreCommit).run();
+  });
+}
