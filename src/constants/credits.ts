@@ -68,7 +68,7 @@ export const CREDITS = {
   artwork: [
     {
       name: "game-icons.net",
-      author: "Caro Asercion, DarkZaitzev, Delapouite, Lorc",
+      author: "Delapouite and Lorc",
       licence: "CC BY 3.0",
       url: "https://game-icons.net",
     },

@@ -30,7 +30,7 @@ function CreditSection({
             key={name}
             url={url}
             title={name}
-            subtitle={licence ? `${author} · ${licence}` : author}
+            subtitle={licence ? `${licence} · ${author}` : author}
           />
         ))}
       </RowGroup>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { HabitatScene, type Scene } from "@/components/illustrations/habitat-scene";
 import { RADIUS } from "@/constants/theme";
+import { useLayout } from "@/hooks/ui/use-layout";
 
 import { Card } from "./card";
 import { Column, Row } from "./stack";
@@ -12,12 +13,15 @@ type IntroCardProps = PropsWithChildren<{ scene: Scene; title: string; message: 
 
 /** Opens a screen with an illustration and what the screen is for. Its children follow the text. */
 export function IntroCard({ scene, title, message, children }: IntroCardProps): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
     <Card>
       <Row gap="lg">
-        <View style={styles.illustration}>
-          <HabitatScene {...scene} />
-        </View>
+        {!hasLargeText && (
+          <View style={styles.illustration}>
+            <HabitatScene {...scene} />
+          </View>
+        )}
         <Column gap="xs" isFlexible>
           <Text role="heading" variant="title">
             {title}

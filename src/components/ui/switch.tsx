@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Switch as NativeSwitch } from "react-native";
+import { Switch as NativeSwitch, View } from "react-native";
 
 import { useColors } from "@/hooks/ui/use-theme";
 
@@ -13,13 +13,16 @@ type SwitchProps = {
 export function Switch({ accessibilityLabel, value, onChange, isDisabled }: SwitchProps): ReactElement {
   const colors = useColors();
   return (
-    <NativeSwitch
-      aria-label={accessibilityLabel}
-      value={value}
-      disabled={isDisabled}
-      onValueChange={onChange}
-      trackColor={{ false: colors.textSecondary, true: colors.primary }}
-      thumbColor={colors.surface}
-    />
+    // The wrapper centres the switch in a row: on iOS, the switch aligns itself to the start.
+    <View>
+      <NativeSwitch
+        aria-label={accessibilityLabel}
+        value={value}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.textSecondary, true: colors.primary }}
+        thumbColor={colors.surface}
+      />
+    </View>
   );
 }

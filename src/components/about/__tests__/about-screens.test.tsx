@@ -7,7 +7,7 @@ it("opens the source of a credit", async () => {
   const openUrl = jest.fn();
   await renderApp("/about", { services: { system: { ...deviceSystem, openUrl } } });
 
-  await pressControl(/^game-icons.net, .*Lorc · CC BY 3.0/);
+  await pressControl(/^game-icons.net, CC BY 3.0 · .*Lorc/);
 
   expect(openUrl).toHaveBeenCalledWith("https://game-icons.net");
 });

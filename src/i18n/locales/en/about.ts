@@ -16,7 +16,7 @@ export const about = {
     identification: "Identification model",
     speciesData: "Species data",
   },
-  artworkFootnote: "The animal silhouettes from game-icons.net are recoloured and set in our own scenes.",
+  artworkFootnote: "The silhouettes from game-icons.net are recoloured and set in our own scenes.",
   speciesDataFootnote:
     "Figures were selected and adapted. Each guide lists its own sources and credits its photo.",
   privacy: {

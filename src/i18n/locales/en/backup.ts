@@ -28,7 +28,7 @@ export const backup = {
   },
   restore: {
     title: "Restore a backup",
-    heading: "Bring your records back",
+    heading: "Bring it all back",
     message: "Choose a ZIP file exported from Scute, on this device or another.",
     choose: "Choose backup file",
     checking: "Checking the backup",
