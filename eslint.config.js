@@ -27,7 +27,10 @@ const layerZones = LAYERS.flatMap((directories, index) =>
 
 module.exports = defineConfig([
   { ignores: ["server", "**/dist", "**/.expo", "src/api/generated-types.ts", "src/state/migrations"] },
-  expoConfig,
+  // Expo's TypeScript rules also apply to the commands that Node runs directly.
+  expoConfig.map((config) =>
+    config.files?.includes("**/*.ts") ? { ...config, files: [...config.files, "**/*.mts"] } : config,
+  ),
   { settings: { "import/resolver": { typescript: true } } },
   {
     files: ["src/**/*.{ts,tsx}", "index.tsx"],
