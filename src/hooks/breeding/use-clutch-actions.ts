@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { getNextClutchStage } from "@/domain/breeding/clutch-state";
-import { getStateKey } from "@/domain/breeding/clutch-text";
+import { formatPairing, getStateKey } from "@/domain/breeding/clutch-text";
 import { countRemainingYoung } from "@/domain/breeding/young";
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
 import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
@@ -22,6 +22,7 @@ export function useClutchActions({ clutch, young }: ClutchDetail): ClutchActions
   const confirm = useConfirm();
   const runUndoableWrite = useUndoableWrite();
   const isFailed = clutch.state === "failed";
+  const pairing = formatPairing(clutch);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -34,7 +35,7 @@ export function useClutchActions({ clutch, young }: ClutchDetail): ClutchActions
     runUndoableWrite(() => {
       const undo = deleteClutch(store, clutch.id);
       closeScreen();
-      return { message: t("breeding.toast.deleted"), undo };
+      return { message: t("breeding.toast.deleted", { pairing }), undo };
     });
   }
 
@@ -43,7 +44,7 @@ export function useClutchActions({ clutch, young }: ClutchDetail): ClutchActions
     icon: isFailed ? "undo" : "refused",
     onSelect: () =>
       runUndoableWrite(() => ({
-        message: t(isFailed ? "breeding.toast.reopened" : "breeding.toast.failed"),
+        message: t(isFailed ? "breeding.toast.reopened" : "breeding.toast.failed", { pairing }),
         undo: setClutchFailed(store, clutch.id, !isFailed),
       })),
   };

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { ACCENT_COLORS } from "@/constants/theme";
+import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { Clutch } from "@/domain/records";
 import { openClutchForm } from "@/hooks/breeding/clutch-navigation";
 import { useColors } from "@/hooks/ui/use-theme";
@@ -19,22 +19,27 @@ const EGG_PATH = "M16 1C24 1 31 14 31 25C31 34 24.5 41 16 41S1 34 1 25C1 14 8 1 
 const HATCHED_EGG_PATH =
   "M2 19L7 24L11 17L16 24L21 16L25 23L30 19Q31 22 31 25C31 34 24.5 41 16 41S1 34 1 25Q1 22 2 19Z";
 
+/** Shells keep their colours in both colour schemes. */
+const SHELL_COLORS = {
+  intact: { fill: "#F1E4C0", stroke: "#C9A55C" },
+  hatched: { fill: "#DCE9C4", stroke: "#8FAE63" },
+};
+
 type EggKind = "intact" | "hatched" | "infertile";
 
 function Egg({ kind, width }: { kind: EggKind; width: number }): ReactElement {
   const colors = useColors();
-  const isInfertile = kind === "infertile";
-  const color = kind === "hatched" ? ACCENT_COLORS.supplement : ACCENT_COLORS.food;
+  const paint =
+    kind === "infertile"
+      ? { fill: "none", stroke: colors.textSecondary, strokeDasharray: "3 3" }
+      : SHELL_COLORS[kind];
   return (
     <Svg aria-hidden width={width} height={(width * 42) / 32} viewBox="0 0 32 42">
       <Path
         d={kind === "hatched" ? HATCHED_EGG_PATH : EGG_PATH}
-        fill={isInfertile ? "none" : color}
-        fillOpacity={0.4}
-        stroke={isInfertile ? colors.textSecondary : color}
+        {...paint}
         strokeWidth={1.4}
         strokeLinejoin="round"
-        strokeDasharray={isInfertile ? "3 3" : undefined}
       />
     </Svg>
   );
@@ -49,6 +54,7 @@ export function EggsCard({ clutch }: { clutch: Clutch }): ReactElement | null {
     fertileCount === null
       ? t("breeding.eggs", { count: eggCount })
       : t("breeding.detail.fertileOfEggs", { fertileCount, eggCount });
+  const caption = fertileCount === null && t("breeding.detail.fertileUnknown");
 
   function getEggKind(index: number): EggKind {
     if (index < (hatchlingCount ?? 0)) return "hatched";
@@ -57,7 +63,7 @@ export function EggsCard({ clutch }: { clutch: Clutch }): ReactElement | null {
 
   return (
     <Touchable
-      accessibilityLabel={t("breeding.detail.editEggs", { summary })}
+      accessibilityLabel={t("breeding.detail.editEggs", { summary: joinTextParts([summary, caption]) })}
       onPress={() => openClutchForm(clutch.id, "laid")}
     >
       <Card>
@@ -76,7 +82,7 @@ export function EggsCard({ clutch }: { clutch: Clutch }): ReactElement | null {
             ))}
           </Row>
         )}
-        {fertileCount === null && <Text variant="caption">{t("breeding.detail.fertileUnknown")}</Text>}
+        {caption ? <Text variant="caption">{caption}</Text> : null}
       </Card>
     </Touchable>
   );

@@ -25,16 +25,14 @@ type HeadlineCardProps = PropsWithChildren<{
 function HeadlineCard({ label, headline, date, caption, children }: HeadlineCardProps): ReactElement {
   return (
     <Card>
-      <Column gap="xs">
+      <Column gap="sm">
         <Text variant="label">{label}</Text>
         <Row isSpread wraps>
           <Text variant="display">{headline}</Text>
           {date ? <Text variant="figure">{date}</Text> : null}
         </Row>
-        <Column gap="sm">
-          {children}
-          {caption ? <Text variant="caption">{caption}</Text> : null}
-        </Column>
+        {children}
+        {caption ? <Text variant="caption">{caption}</Text> : null}
       </Column>
     </Card>
   );

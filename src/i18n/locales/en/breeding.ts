@@ -73,9 +73,9 @@ export const breeding = {
   },
   toast: {
     created: "Pairing recorded.",
-    failed: "Marked as failed.",
-    reopened: "Clutch reopened.",
-    deleted: "Clutch deleted.",
+    failed: "Marked {{pairing}} as failed.",
+    reopened: "Reopened {{pairing}}.",
+    deleted: "Deleted {{pairing}}.",
     youngAdded: "Added {{count}} young.",
   },
   form: {
