@@ -8,6 +8,7 @@ import { Card, RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
+import { SceneDisc } from "@/components/ui/scene-disc";
 import { Section } from "@/components/ui/section";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
@@ -17,7 +18,6 @@ import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query
 import { RECORD_TYPES } from "@/state/database/record-tables";
 import { readSyncState } from "@/state/sync/sync-state";
 
-import { ACCOUNT_SCENE, AccountIllustration } from "./account-illustration";
 import { SyncNotices, SyncStatusRow } from "./sync-status-row";
 
 function SignedOutContent({ settings }: { settings: AccountSettings }): ReactElement {
@@ -29,7 +29,7 @@ function SignedOutContent({ settings }: { settings: AccountSettings }): ReactEle
       {hasExpired && <Notice tone="warning" message={t("account.signedOut.expired")} />}
       <Card>
         <Row gap="md">
-          <AccountIllustration scene={ACCOUNT_SCENE} size={64} />
+          <SceneDisc scene={{ habitat: "rainforest", silhouette: "tortoise" }} size={64} />
           <Column isFlexible>
             <Text variant="strong">{t("account.signedOut.title")}</Text>
             <Text variant="caption">{t("account.signedOut.message")}</Text>

@@ -11,7 +11,6 @@ import { emailFormSchema } from "@/domain/sign-in-rules";
 import { useAccount } from "@/hooks/account/use-account";
 import { useAccountRequest } from "@/hooks/account/use-account-request";
 
-import { ACCOUNT_SCENE } from "./account-illustration";
 import { SignInHeading } from "./sign-in-heading";
 
 type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
@@ -31,7 +30,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   return (
     <>
       <SignInHeading
-        scene={ACCOUNT_SCENE}
+        scene={{ habitat: "rainforest", silhouette: "tortoise" }}
         title={t("account.email.title")}
         message={t("account.email.message")}
       />

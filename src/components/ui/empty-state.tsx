@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { HabitatScene, type Scene } from "@/components/illustrations/habitat-scene";
-import { RADIUS, SPACING } from "@/constants/theme";
+import type { Scene } from "@/components/illustrations/habitat-scene";
+import { SPACING } from "@/constants/theme";
 
 import { Button, type ButtonProps } from "./button";
+import { SceneDisc } from "./scene-disc";
 import { Column } from "./stack";
 import { Text } from "./text";
 
@@ -29,9 +30,7 @@ export function EmptyState({
   const size = Math.min(MAX_ILLUSTRATION_SIZE, useWindowDimensions().height * 0.22);
   return (
     <Column gap="xl" style={styles.container}>
-      <View style={[styles.illustration, { width: size, height: size }]}>
-        <HabitatScene {...scene} />
-      </View>
+      <SceneDisc scene={scene} size={size} />
       <Column gap="sm">
         <Text role="heading" variant="title" isCentered>
           {title}
@@ -58,5 +57,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
-  illustration: { alignSelf: "center", borderRadius: RADIUS.pill, overflow: "hidden" },
 });

@@ -1,11 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { HabitatScene, type Scene } from "@/components/illustrations/habitat-scene";
-import { RADIUS } from "@/constants/theme";
+import type { Scene } from "@/components/illustrations/habitat-scene";
 import { useLayout } from "@/hooks/ui/use-layout";
 
 import { Card } from "./card";
+import { SceneDisc } from "./scene-disc";
 import { Column, Row } from "./stack";
 import { Text } from "./text";
 
@@ -17,11 +16,7 @@ export function IntroCard({ scene, title, message, children }: IntroCardProps): 
   return (
     <Card>
       <Row gap="lg">
-        {!hasLargeText && (
-          <View style={styles.illustration}>
-            <HabitatScene {...scene} />
-          </View>
-        )}
+        {!hasLargeText && <SceneDisc scene={scene} size={88} />}
         <Column gap="xs" isFlexible>
           <Text role="heading" variant="title">
             {title}
@@ -33,7 +28,3 @@ export function IntroCard({ scene, title, message, children }: IntroCardProps): 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { width: 88, height: 88, borderRadius: RADIUS.pill, overflow: "hidden" },
-});

@@ -22,7 +22,7 @@ const SEED = Number(process.env.SYNC_PROPERTY_SEED ?? 20270303);
 jest.setTimeout(RUN_COUNT * 20_000);
 
 /** Few ids and few clock values make conflicts and equal timestamps frequent. */
-const ROOM_IDS = [randomUUID(), randomUUID(), randomUUID()];
+const ROOM_IDS: string[] = [randomUUID(), randomUUID(), randomUUID()];
 const CLOCK_TIMES = [
   "2020-01-01T00:00:00",
   "2027-03-03T12:00:00",
@@ -155,6 +155,14 @@ function findLatestVersions(versions: Room[]) {
   return latestVersions;
 }
 
+/** Checked after every step, because a later edit would hide a lost version from the final check. */
+function expectNoLostVersion({ devices, versions }: Scenario) {
+  const latestVersions = findLatestVersions(versions.filter((version) => ROOM_IDS.includes(version.id)));
+  for (const [id, [{ updatedAt }]] of latestVersions) {
+    expect(devices.map(({ store }) => findRow(store, "room", id)?.updatedAt)).toContain(updatedAt);
+  }
+}
+
 function expectConvergence({ devices, versions }: Scenario) {
   const latestVersions = findLatestVersions(versions);
   const rooms = selectRows(devices[0].store, "room");
@@ -181,6 +189,7 @@ it("three devices end at the latest version of every record, whatever fails on t
         await runAction(scenario, devices[step.deviceIndex], step);
         // A signed-out device sent no request, so its fault is unused.
         devices[step.deviceIndex].interceptors.length = 0;
+        expectNoLostVersion(scenario);
       }
       await syncAllDevices(scenario);
       expectConvergence(scenario);
