@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { AxiosError } from "axios";
+
 import { type AccountApi, createAccountApi } from "@/api/account-api";
 import { createApiClient } from "@/api/client";
 import type { SyncRequest, SyncResponse } from "@/api/generated-types";
@@ -84,11 +86,11 @@ export function createTestDevice(server: SyncTestServer, apiOverrides: Partial<A
 
 export const passRequest: SyncInterceptor = (send) => send();
 
-export const dropRequest: SyncInterceptor = () => Promise.reject(new Error("The request was lost."));
+export const dropRequest: SyncInterceptor = () => Promise.reject(new AxiosError("The request was lost."));
 
 export const dropResponse: SyncInterceptor = async (send) => {
   await send();
-  throw new Error("The response was lost.");
+  throw new AxiosError("The response was lost.");
 };
 
 /** Runs `action` after the server has answered and before the client sees the answer. */

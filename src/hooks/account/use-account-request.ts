@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getProblemCode } from "@/api/account-api";
+import { useServices } from "@/services/services";
 
 const EXPLAINED_PROBLEM_CODES = [
   "code_incorrect",
@@ -31,6 +32,7 @@ function classifyRefusal(error: unknown): Refusal {
 
 export function useAccountRequest(): AccountRequest {
   const { t } = useTranslation();
+  const { crashReporter } = useServices();
   const [isRunning, setIsRunning] = useState(false);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
@@ -39,7 +41,10 @@ export function useAccountRequest(): AccountRequest {
       if (isRunning) return;
       setIsRunning(true);
       setRefusal(null);
-      await action().catch((error: unknown) => setRefusal(classifyRefusal(error)));
+      await action().catch((error: unknown) => {
+        if (!isAxiosError(error)) crashReporter.reportError(error);
+        setRefusal(classifyRefusal(error));
+      });
       setIsRunning(false);
     },
     isRunning,

@@ -1,3 +1,5 @@
+import { isAxiosError } from "axios";
+
 import { type AccountApi, getProblemCode } from "@/api/account-api";
 import { getResponseStatus } from "@/api/client";
 import type { SyncResponse } from "@/api/generated-types";
@@ -12,7 +14,7 @@ import { createUploadQueue } from "./upload-queue";
 /** A page is applied in one synchronous transaction, which a tap has to wait for. */
 const PAGE_SIZE = 200;
 
-export type SyncFailure = "unreachable" | "recordLimit" | "photoLimit";
+export type SyncFailure = "unreachable" | "recordLimit" | "photoLimit" | "unexpected";
 
 export type SyncActivity = {
   isSyncing: boolean;
@@ -36,6 +38,7 @@ export type SyncClient = Observable<SyncActivity> & {
 };
 
 function classifyFailure(error: unknown): SyncFailure {
+  if (!isAxiosError(error)) return "unexpected";
   const code = getProblemCode(error);
   if (code === "record_limit_reached") return "recordLimit";
   return code === "photo_quota_reached" ? "photoLimit" : "unreachable";

@@ -20,6 +20,8 @@ export const account = {
     pendingCount_other: "{{formattedCount}} changes waiting",
     offline: "You are offline. Keep working: Scute syncs when you are back.",
     unreachable: "The server cannot be reached. Keep working: Scute tries again by itself.",
+    unexpected:
+      "The sync could not finish on this device. Check that it has free storage; Scute tries again by itself.",
     recordLimit: "Your account is full at 2 million records. New ones stay on this device.",
     photoLimit: "Your account’s 500 MB for photos is full. New photos stay on this device.",
     rejected_one: "{{formattedCount}} record was not accepted by the server. It stays on this device.",

@@ -47,6 +47,7 @@ describe("failures", () => {
       CREATE TEMP TRIGGER fail_second_page BEFORE UPDATE ON sync_state WHEN new.cursor > 200
       BEGIN SELECT raise(FAIL, 'interrupted'); END`);
     await tablet.sync();
+    expect(getStatus(tablet).failure).toBe("unexpected");
     tablet.restart();
     expect(readAllRows(tablet)).toHaveLength(200);
 
