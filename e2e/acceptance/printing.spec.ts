@@ -72,7 +72,8 @@ function getLabelText(pdfPage, qrCode, stock) {
 async function createEnclosures(page, names) {
   await expect(getVisibleText(page, "No enclosures to label")).toBeVisible();
   const enclosures = await page.evaluate(
-    (names) => names.map((enclosureName) => globalThis.scute.createTestEnclosure({ enclosureName }).enclosure),
+    (names) =>
+      names.map((enclosureName) => globalThis.scute.createTestEnclosure({ enclosureName }).enclosure),
     names,
   );
   return new Map(enclosures.map(({ labelCode, name }) => [`herp:enc:${labelCode}`, name]));

@@ -66,6 +66,27 @@ test("link to an unknown label", async ({ page }) => {
   await captureScreen(page, "label-link-unknown");
 });
 
+test("label code of two enclosures", async ({ page }) => {
+  await page.goto("/collection");
+  for (const [enclosureName, animalName] of [
+    ["Desert vivarium", "Mango"],
+    ["Tall terrarium", "Pico"],
+  ]) {
+    const { enclosure } = await callConsole(page, "createTestEnclosure", {
+      enclosureName,
+      animalNames: [animalName],
+    });
+    await callConsole(page, "updateRecord", {
+      type: "enclosure",
+      id: enclosure.id,
+      changes: { labelCode: "7K3MQ9XW2D" },
+    });
+  }
+  await page.goto("/label/7K3MQ9XW2D");
+  await expect(getVisibleText(page, "Which enclosure?")).toBeVisible();
+  await captureScreen(page, "label-choice");
+});
+
 test("sitter's checklist", async ({ page }) => {
   await openWithSampleCollection(page, "/today");
   await tapButton(page, "Sitter's checklist");

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -8,13 +9,12 @@ import { Screen } from "@/components/ui/screen/screen";
 import { ScreenList } from "@/components/ui/screen/screen-list";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Row } from "@/components/ui/stack";
-import { RADIUS, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import type { LabelListRow } from "@/domain/labels/label-list";
 import { useLabelExport } from "@/hooks/labels/use-label-export";
 import { useLabelSelection } from "@/hooks/labels/use-label-selection";
 import { useLabelSheet } from "@/hooks/labels/use-label-sheet";
 import { useLayout } from "@/hooks/ui/use-layout";
-import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { LabelImage } from "./label-image";
 import { GroupRow, LabelRow } from "./label-rows";
@@ -44,7 +44,6 @@ function EmptyLabelsScreen(): ReactElement {
 
 export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isTablet, contentWidth } = useLayout(MAXIMUM_CONTENT_WIDTH);
   const { rows, enclosureIds, selectedIds, selectedLabels, toggleEnclosures, showAllEnclosures } =
     useLabelSelection(enclosureId);
@@ -89,7 +88,7 @@ export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactEl
         />
       }
       footer={
-        <Row style={styles.footer}>
+        <Row>
           <Button
             variant="secondary"
             icon="image"
@@ -131,14 +130,7 @@ export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactEl
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  footer: {
-    padding: SPACING.sm,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   headerButton: { paddingHorizontal: SPACING.sm },
   footerButton: { flex: 1, paddingHorizontal: SPACING.md },
-}));
+});

@@ -11,13 +11,16 @@ import { getLabelLayout, LABEL_LINE_HEIGHT, type LabelLine } from "./label-layou
 import { createLabelPayload } from "./label-payload";
 import { paginateLabels, type LabelStock } from "./label-stock";
 
+/** `.label::after` is a cutting guide for plain paper. On label stock it falls in the gap between columns. */
 function createStyles(stock: LabelStock): string {
   const topMarginMm = (PAPER_DIMENSIONS[stock.paperSize].heightMm - stock.rowCount * stock.heightMm) / 2;
   return `
     .page { padding-top: ${topMarginMm}mm; }
     .sheet { display: grid; justify-content: center; column-gap: ${stock.columnGapMm}mm;
       grid-template-columns: repeat(${stock.columnCount}, ${stock.widthMm}mm); grid-auto-rows: ${stock.heightMm}mm; }
-    .label { display: flex; align-items: center; overflow: hidden; color: ${PRINT_COLORS.ink}; }
+    .label { position: relative; display: flex; align-items: center; color: ${PRINT_COLORS.ink}; }
+    .label::after { content: ""; position: absolute; top: 1mm; bottom: 1mm; right: ${-stock.columnGapMm / 2}mm;
+      border-right: 0.2mm solid ${PRINT_COLORS.rule}; }
     .text { flex: 1; min-width: 0; }
     .text p { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; line-height: ${LABEL_LINE_HEIGHT}; }
     .title { font-family: ${FONT_FAMILIES.title}, Georgia, serif; }
