@@ -15,6 +15,6 @@ text:
     eggs unturned on barely damp vermiculite, at 26 to 28 °C unless noted below.
   health: >-
     Check for mites around the eyes, retained skin on the tail tip and blisters from wet bedding. Wheezing,
-    swollen gums, crusted facial scales, repeated regurgitation or a female straining without laying needs a
-    reptile vet promptly. Quarantine new snakes for three months, and have wild-caught ones tested for worms
-    and protozoa. Provide a humid hide, and control every heater with a thermostat.
+    swollen gums, crusted facial scales, repeated regurgitation or a female straining without producing eggs
+    or young needs a reptile vet promptly. Quarantine new snakes for three months, and have wild-caught ones
+    tested for worms and protozoa. Provide a humid hide, and control every heater with a thermostat.

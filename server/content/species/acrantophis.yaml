@@ -18,17 +18,18 @@ species:
       day: [25, 30]
       night: [22, 24]
       baskingMax: 33
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 25 to 30 °C by day, 22 to 24 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [45, 65]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [180, 90, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -42,6 +43,9 @@ species:
       - >-
         CITES Appendix I: buy only captive-bred animals with the certificates and marking that your country
         requires.
+      - >-
+        A large, strong constrictor: have a second adult present for handling, and never put it around your
+        neck.
     notes:
       diet: "A shy ambush feeder: offer food at night, beside the leaf litter in which it hides."
       breeding: >-

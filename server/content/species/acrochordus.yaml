@@ -23,9 +23,6 @@ species:
     enclosure:
       sizeCm: [100, 50, 50]
       type: aquaterrarium
-      derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
-      derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
       indexMax: 0.7
@@ -63,9 +60,6 @@ species:
     enclosure:
       sizeCm: [180, 75, 60]
       type: aquaterrarium
-      derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
-      derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
       indexMax: 0.7

@@ -29,7 +29,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: -4.75
@@ -69,7 +70,8 @@ species:
     uvb:
       zone: 1
       indexMax: 0.7
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: -7.75

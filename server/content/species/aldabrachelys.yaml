@@ -20,8 +20,8 @@ species:
       night: [22, 25]
       baskingMax: 36
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 22 to 28 °C by day. Figures here that differ or are
+        added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
@@ -39,6 +39,9 @@ species:
     cautions:
       - >-
         Males can exceed 200 kg and outlive their keepers; this species needs a heated building and a paddock.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: >-
         Maturity takes 20-30 years. Females lay 9-25 eggs, which hatch in about 100-130 days at 29 °C.

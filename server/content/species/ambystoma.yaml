@@ -129,6 +129,7 @@ species:
         Fully aquatic: it needs a cycled, filtered aquarium, and water temperature matters far more than room
         humidity.
       - Keeping is banned or needs a permit in some places, including California and New Jersey.
+      - Water above 24 °C can kill, so plan summer cooling before you buy.
     text:
       diet: >-
         Earthworms are the best staple, with soft sinking axolotl pellets as a second food. Feed adults two or

@@ -29,7 +29,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: -6.25
@@ -70,7 +71,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: -9.18
@@ -109,7 +111,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: -3.25

@@ -13,7 +13,6 @@ species:
     adultLengthCm: 50
     lifespanYears: [5, 10]
     reproductiveMode: eggs
-    incubationDays: 80
     temperature:
       day: [26, 31]
       night: [22, 25]
@@ -41,8 +40,9 @@ species:
       breeding: >-
         Keep a single pair in a large enclosure, since males fight. Heavier spraying after six to eight drier
         weeks prompts mating, and no cold period is needed. Females dig a burrow and lay 3-8 eggs, often
-        several times a season, so provide 25 cm of damp sand and soil. Incubation at 28-30 °C usually takes
-        two to three months, sometimes longer. Rear hatchlings away from adults.
+        several times a season, so provide 25 cm of damp sand and soil. Incubation at 28-30 °C is reported to
+        take from about two and a half to five months, so do not discard slow eggs. Rear hatchlings away from
+        adults.
       health: >-
         Most are imported and carry worms or protozoa, so have droppings tested and watch for hollow flanks
         and prominent hips. Without a really hot basking area they stay buried and starve. They bolt into

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [350, 200, 100]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -36,5 +38,8 @@ species:
       label: West Java, Indonesia
     cautions:
       - Can exceed 25 kg, needs a heated pond and has a long reach and a severe bite.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay three or four clutches of 5-30 eggs.

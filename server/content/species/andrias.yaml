@@ -19,7 +19,7 @@ species:
       day: [12, 20]
       night: [10, 18]
       baskingMax: null
-      water: [10, 18]
+      water: [10, 20]
     humidity:
       percent: [60, 90]
     enclosure:

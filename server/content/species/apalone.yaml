@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [300, 170, 100]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -37,6 +39,9 @@ species:
       source: gard_1_1
     cautions:
       - Females can exceed 60 cm and 15 kg, need a pond and have a long reach and a severe bite.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: After a mild winter at 15-18 °C, females lay up to five clutches of 10-30 eggs.
   - id: apalone-spinifera
@@ -63,7 +68,9 @@ species:
     enclosure:
       sizeCm: [240, 130, 80]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -76,6 +83,9 @@ species:
     cautions:
       - Bites hard when restrained; keep fingers away from the head.
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Males are about half the size of females. Clutches of 9-30 eggs follow two or three months at 5-10 °C

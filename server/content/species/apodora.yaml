@@ -4,7 +4,7 @@ species:
   - id: apodora-papuana
     scientificName: Apodora papuana
     commonName: Papuan Python
-    aliases: [Papuan Olive Python, Liasis papuanus]
+    aliases: [Papuan Olive Python, Liasis papuanus, Liasis papuana]
     keepingRank: 763
     taxonUrl: https://reptile-database.reptarium.cz/Apodora/papuana
     habitat: rainforest
@@ -25,7 +25,8 @@ species:
       sizeCm: [360, 150, 150]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1

@@ -25,7 +25,8 @@ species:
       sizeCm: [240, 90, 90]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -37,6 +38,9 @@ species:
       source: gard_1_1
     cautions:
       - "Eats other snakes, including its own kind: always house it alone."
+      - >-
+        A large, strong constrictor: have a second adult present for handling, and never put it around your
+        neck.
     notes:
       diet: >-
         A reptile eater that is prone to fatty liver disease: use modest, lean rats and quail. Hatchlings can
@@ -66,7 +70,8 @@ species:
       sizeCm: [180, 75, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2

@@ -20,15 +20,17 @@ species:
       night: [20, 24]
       baskingMax: 38
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 28 to 35 °C by day and a hot spot of up to 40 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 75]
     enclosure:
       sizeCm: [300, 200, 60]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -42,6 +44,9 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: >-
         Females lay several clutches of 3-8 eggs. These often need four to six weeks at 18-20 °C before they

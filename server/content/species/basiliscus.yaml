@@ -52,8 +52,10 @@ species:
       day: [27, 30]
       night: [23, 24]
       baskingMax: 35
-      water: [25, 25]
-      published: austria_annex_3
+      water: [24, 26]
+      derived: >-
+        Day, night and basking are those of Austria's 2004 regulation; the water range is set around its 25 °C.
+      derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]
       published: austria_annex_3

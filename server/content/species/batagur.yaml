@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [400, 200, 120]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -39,6 +41,9 @@ species:
       - >-
         Females reach 20 kg or more and need a heated indoor pond. International trade in wild animals is
         barred.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Breeding males turn white-headed with a red stripe. Females lay 10-20 eggs in sand at least 50 cm

@@ -38,7 +38,8 @@ species:
       sizeCm: [210, 75, 150]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -79,7 +80,8 @@ species:
       sizeCm: [200, 75, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -120,7 +122,8 @@ species:
       sizeCm: [160, 60, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -162,7 +165,8 @@ species:
       sizeCm: [180, 60, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -203,7 +207,8 @@ species:
       sizeCm: [160, 60, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1

@@ -35,5 +35,10 @@ species:
         rocks. Mating is most likely as days lengthen after a cool winter. About three to five months later
         she bears 5-15 live young, and may have further litters from stored sperm. Move the babies to small
         planted cages, mist often and feed fruit flies daily.
+      health: >-
+        It needs cool nights, bright light and moving air, and declines in a warm, closed tank. Sunken eyes
+        and orange urates indicate dehydration, while bent limbs or a weak grip point to metabolic bone
+        disease, especially in pregnant females. Keep each alone and handle rarely. See a reptile vet within a
+        day for daytime sleeping, gaping with mucus, falls or straining without giving birth.
     notes:
       diet: Flies are a favourite; this active species takes small prey daily.

@@ -46,6 +46,10 @@ species:
       lon: 49.25
       label: Northern Madagascar
       source: gard_1_1
+    cautions:
+      - >-
+        Usually wild-caught, and dies within hours in heat or dry air: for experienced keepers with a cool
+        room.
     notes:
       breeding: Lays about two to five eggs.
   - id: brookesia-stumpffi
@@ -79,6 +83,10 @@ species:
       lon: 48.25
       label: North-western Madagascar
       source: gard_1_1
+    cautions:
+      - >-
+        Usually wild-caught, and dies within hours in heat or dry air: for experienced keepers with a cool
+        room.
     notes:
       breeding: Lays two to five eggs, which hatch in about 45-70 days.
   - id: brookesia-superciliaris
@@ -112,8 +120,13 @@ species:
       lon: 48.25
       label: Eastern Madagascar
       source: gard_1_1
+    cautions:
+      - >-
+        Usually wild-caught, and dies within hours in heat or dry air: for experienced keepers with a cool
+        room.
     notes:
       breeding: Lays two to five eggs, which hatch in about 60-75 days.
+      health: "This upland species needs it cooler still: keep the air below 26 °C."
   - id: brookesia-therezieni
     scientificName: Brookesia therezieni
     commonName: Perinet Leaf Chameleon
@@ -144,8 +157,13 @@ species:
       lon: 48.75
       label: Eastern Madagascar
       source: gard_1_1
+    cautions:
+      - >-
+        Usually wild-caught, and dies within hours in heat or dry air: for experienced keepers with a cool
+        room.
     notes:
       breeding: Lays about two to five eggs.
+      health: "This upland species needs it cooler still: keep the air below 26 °C."
   - id: brookesia-thieli
     scientificName: Brookesia thieli
     commonName: Domergue's Leaf Chameleon
@@ -177,5 +195,10 @@ species:
       lon: 48.25
       label: Eastern Madagascar
       source: gard_1_1
+    cautions:
+      - >-
+        Usually wild-caught, and dies within hours in heat or dry air: for experienced keepers with a cool
+        room.
     notes:
       breeding: Lays two to four eggs, which take three months or more.
+      health: "This upland species needs it cooler still: keep the air below 26 °C."

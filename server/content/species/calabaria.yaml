@@ -4,7 +4,7 @@ species:
   - id: calabaria-reinhardtii
     scientificName: Calabaria reinhardtii
     commonName: Calabar Burrowing Boa
-    aliases: [Calabar Python, African Burrowing Python, Charina reinhardtii]
+    aliases: [Calabar Python, African Burrowing Python, Charina reinhardtii, Calabar Ground Python]
     keepingRank: 252
     taxonUrl: https://reptile-database.reptarium.cz/Calabaria/reinhardtii
     habitat: rainforest
@@ -25,7 +25,8 @@ species:
       sizeCm: [90, 45, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -35,7 +36,7 @@ species:
       lon: 14.75
       label: Northern Republic of the Congo
       source: gard_1_1
-    notes:
+    text:
       diet: >-
         A nest raider that ignores adult rodents. Leave two to four thawed rat pups or fuzzy mice in a hide
         overnight every 10 to 14 days. It crushes them against the walls and may not take food from tongs.

@@ -37,6 +37,7 @@ species:
   - id: calumma-parsonii
     scientificName: Calumma parsonii
     commonName: Parson's Chameleon
+    aliases: [Chamaeleo parsonii]
     keepingRank: 237
     taxonUrl: https://reptile-database.reptarium.cz/Calumma/parsonii
     habitat: rainforest

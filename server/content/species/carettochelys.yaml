@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [350, 180, 120]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -39,5 +41,8 @@ species:
       - >-
         Reaches 20 kg and needs several thousand litres of heated water; many offered for sale come from
         smuggled eggs.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: A clutch holds about 7-25 eggs.

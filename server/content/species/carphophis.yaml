@@ -37,7 +37,8 @@ species:
       sizeCm: [45, 30, 30]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -50,4 +51,4 @@ species:
     cautions:
       - "Mostly wild-caught and often short-lived in captivity: for experienced keepers only."
     notes:
-      breeding: Clutches of 2 to 4 are the most usual, and the hatchlings measure under 10 cm.
+      breeding: The hatchlings measure under 10 cm.

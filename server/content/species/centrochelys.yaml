@@ -20,8 +20,8 @@ species:
       night: [21, 25]
       baskingMax: 40
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 28 to 35 °C by day and a hot spot of up to 40 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [40, 60]
@@ -40,6 +40,10 @@ species:
       - >-
         Reaches 40-90 kg, digs long burrows and breaks fences; an adult needs a heated building and a grazing
         paddock.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
+      - Import into the USA is banned because of the risk of heartwater ticks.
     text:
       diet: >-
         Grass and grass hay should make up at least three quarters of the diet and be available all day. Add

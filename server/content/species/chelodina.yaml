@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [150, 75, 70]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -34,13 +36,17 @@ species:
       lon: 146.75
       label: Northern New South Wales, Australia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: After two or three months at 12-15 °C, females lay up to three clutches of 6-16 eggs.
       health: It releases a foul-smelling fluid when frightened, which is not illness.
   - id: chelodina-oblonga
     scientificName: Chelodina oblonga
     commonName: Oblong Turtle
-    aliases: [Southwestern Snake-necked Turtle, Chelodina colliei]
+    aliases: [Southwestern Snake-necked Turtle, Chelodina colliei, Oblong Snake-necked Turtle]
     keepingRank: 245
     taxonUrl: https://reptile-database.reptarium.cz/Chelodina/oblonga
     habitat: wetland
@@ -60,7 +66,9 @@ species:
     enclosure:
       sizeCm: [180, 85, 75]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -73,6 +81,9 @@ species:
       - >-
         The tropical northern snake-necked turtle was long sold under this scientific name and needs water at
         26-28 °C; confirm which you have.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         After a winter at 13-16 °C, females lay 3-15 eggs, which take six months or more at about 26-28 °C.
@@ -98,7 +109,9 @@ species:
     enclosure:
       sizeCm: [160, 85, 70]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -108,6 +121,10 @@ species:
       lon: 141.75
       label: Lake Murray area, Papua New Guinea
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches hold about 9-20 eggs. It is seldom bred and must not be cooled.
       health: >-
@@ -134,7 +151,9 @@ species:
     enclosure:
       sizeCm: [130, 65, 60]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -144,6 +163,10 @@ species:
       lon: 139.25
       label: Merauke region, South Papua, Indonesia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay several clutches of 6-15 eggs without any cold period.
       diet: Its broad head is built for crushing snails, so offer them weekly.
@@ -169,7 +192,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 55]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -179,6 +204,10 @@ species:
       lon: 119.75
       label: Pilbara, Western Australia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Females lay about 5-8 small eggs. Wild animals breed after rains refill their desert pools.

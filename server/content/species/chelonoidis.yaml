@@ -20,15 +20,17 @@ species:
       night: [22, 25]
       baskingMax: 33
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 25 to 30 °C by day and a hot spot of up to 45 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]
     enclosure:
       sizeCm: [270, 135, 60]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 2
@@ -40,6 +42,10 @@ species:
       lon: -53.75
       label: Pará, Brazil
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     text:
       diet: >-
         Feed daily, with about two thirds leaves and flowers such as dandelion, hibiscus, mulberry and endive.
@@ -75,8 +81,8 @@ species:
       night: [16, 20]
       baskingMax: 40
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 22 to 35 °C by day, 16 to 20 °C at night and a hot
+        spot of up to 45 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [40, 60]
@@ -84,7 +90,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -94,6 +102,10 @@ species:
       lon: -63.75
       label: Córdoba Province, Argentina
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: >-
         Females lay 1-6 eggs after a dry winter rest. Incubation lasts from four months to over a year, and a
@@ -120,15 +132,17 @@ species:
       night: [22, 25]
       baskingMax: 32
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 25 to 30 °C by day and a hot spot of up to 45 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [75, 90]
     enclosure:
       sizeCm: [360, 200, 70]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 2
@@ -138,7 +152,11 @@ species:
       lon: -60.25
       label: Amazonas, Brazil
       source: gard_1_1
-    cautions: [Some individuals exceed 60 cm and 25 kg.]
+    cautions:
+      - Some individuals exceed 60 cm and 25 kg.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     text:
       diet: >-
         Give a daily mix of roughly 60% leaves and flowers, such as mulberry, hibiscus, dandelion and chicory,
@@ -174,8 +192,8 @@ species:
       night: [20, 24]
       baskingMax: 35
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 22 to 28 °C by day. Figures here that differ or are
+        added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
@@ -195,6 +213,9 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: >-
         Pair only animals from the same island form. Females mature at 20-25 years and lay 2-16 eggs, which

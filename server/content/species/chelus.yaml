@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [220, 130, 60]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 1
@@ -37,6 +39,9 @@ species:
       source: gard_1_1
     cautions:
       - Grows to over 40 cm and 10 kg and needs a very large, shallow tank.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         The mata mata sucks in whole fish and cannot chew. Feed youngsters every day or two and adults twice a

@@ -21,15 +21,17 @@ species:
       baskingMax: 32
       water: [20, 25]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For the subspecies serpentina, Austria's 2004 regulation gives water at 22 to 28 °C and a hot spot of
+        up to 45 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 75]
     enclosure:
       sizeCm: [250, 130, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -43,6 +45,9 @@ species:
       - Strikes very fast and can reach far back over its shell; a bite can cause severe injury.
       - >-
         Can exceed 15 kg. Private keeping is banned or licensed in Germany and several other countries.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed hatchlings every day or two and adults once or twice a week, always with long tongs. Rotate whole

@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -34,6 +36,10 @@ species:
       lon: 19.75
       label: Northern Cape, South Africa
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: >-
         Females lay a single egg up to six times a year, hatching in 90-200 days. Males overturn each other

@@ -19,7 +19,9 @@ species:
       night: [21, 24]
       baskingMax: 42
       derived: >-
-        Day and night are close to the Austrian legal figures; basking is raised to current practice.
+        For this species, Austria's 2004 regulation gives 27 to 30 °C by day, 20 to 24 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice,
+        including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [55, 75]

@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [100, 50, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -56,15 +58,17 @@ species:
       baskingMax: 35
       water: [21, 25]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For the subspecies bellii, Austria's 2004 regulation gives water at 22 to 28 °C and a hot spot of up
+        to 40 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
     enclosure:
       sizeCm: [120, 60, 60]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -76,6 +80,10 @@ species:
       lon: -96.25
       label: Missouri River valley, Iowa, United States
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed in the water, daily for hatchlings and three times a week for adults, giving about as much as

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [90, 50, 40]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -37,6 +39,9 @@ species:
       source: gard_1_1
     cautions:
       - Has a long reach and sharply cusped jaws; keep it alone and feed with tongs.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Wild adults spend the dry season buried. Females lay 2-6 eggs, which take three to seven months.

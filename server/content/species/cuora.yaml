@@ -4,7 +4,7 @@ species:
   - id: cuora-amboinensis
     scientificName: Cuora amboinensis
     commonName: Southeast Asian Box Turtle
-    aliases: [Amboina Box Turtle, Malayan Box Turtle, Asian Box Turtle]
+    aliases: [Amboina Box Turtle, Malayan Box Turtle, Asian Box Turtle, Cuora couro]
     keepingRank: 79
     taxonUrl: https://reptile-database.reptarium.cz/Cuora/amboinensis
     habitat: wetland
@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [140, 70, 55]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -34,6 +36,10 @@ species:
       lat: -4
       lon: 120.1
       label: Sulawesi, Indonesia
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed youngsters daily and adults three times a week, mostly in the water. Give about half plant food,
@@ -51,6 +57,10 @@ species:
         land. Kept dry or cool, it develops sore eyes, kidney damage and pneumonia. Imports often have shell
         ulcers, flukes and worms, so arrange a faecal test. See a vet for reddened or pitted shell, ear lumps,
         bubbles at the nose, neck wounds or a week without food.
+    notes:
+      breeding: >-
+        The name now covers several species, and most imports belong to Cuora couro, so pair animals of the
+        same origin.
   - id: cuora-flavomarginata
     scientificName: Cuora flavomarginata
     commonName: Chinese Box Turtle
@@ -70,8 +80,8 @@ species:
       night: [18, 22]
       baskingMax: 33
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 25 to 30 °C in summer and a hot spot of up to 35 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [65, 85]
@@ -86,6 +96,10 @@ species:
       lon: 115.75
       label: Northern Jiangxi, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed adults every two or three days and youngsters daily. Earthworms, slugs, snails, woodlice, roaches
@@ -122,8 +136,8 @@ species:
       night: [18, 22]
       baskingMax: 29
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 20 to 30 °C in summer and a hot spot of up to 35 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [75, 95]
@@ -142,6 +156,9 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         After two or three months at 12-16 °C, females lay 1-3 eggs. Incubate at only 25-27 °C, as heat kills
@@ -180,6 +197,10 @@ species:
       lon: 100.75
       label: Xishuangbanna, Yunnan, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches of 1-5 eggs follow two months at 13-17 °C. Males are very aggressive.
       diet: Give about two thirds snails and worms, and one third fruit and leaves, on land.
@@ -207,7 +228,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -217,6 +240,10 @@ species:
       lon: 107.25
       label: Southern Shaanxi, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: After three months at 5-10 °C, females lay one or two clutches of 2-6 eggs.
       diet: It is almost wholly carnivorous and feeds in water.
@@ -241,15 +268,17 @@ species:
       baskingMax: 33
       water: [22, 26]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 25 to 32 °C in summer and a hot spot of up to 40 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [65, 85]
     enclosure:
       sizeCm: [150, 70, 55]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -261,6 +290,9 @@ species:
       source: gard_1_1
     cautions:
       - Critically endangered and a target for theft; insist on proof of legal captive breeding.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay 2-6 eggs after two or three months at 12-15 °C. Males can badly injure them.
       diet: Give mainly worms, snails, shrimps and fish, with a little fruit.

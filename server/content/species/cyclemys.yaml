@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [140, 70, 50]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -33,6 +35,10 @@ species:
       lat: -6.8
       lon: 107
       label: West Java, Indonesia
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay several clutches of 2-4 eggs, without any cold period.
       diet: Give about half plants, including figs, and half animal food.

@@ -23,7 +23,9 @@ species:
     enclosure:
       sizeCm: [160, 90, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 1
@@ -35,6 +37,9 @@ species:
       source: gard_1_1
     cautions:
       - Bites hard when restrained; keep fingers away from the head.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: It is rarely bred; clutches hold about 3-7 eggs.
       diet: Snails are its main natural food.

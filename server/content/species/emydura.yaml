@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 80]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -34,6 +36,10 @@ species:
       lon: 145.25
       label: South-west Queensland, Australia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Southern forms mate after a winter at 12-15 °C. Females lay two or three clutches of 10-25 eggs.
@@ -61,7 +67,9 @@ species:
     enclosure:
       sizeCm: [150, 70, 70]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -70,6 +78,10 @@ species:
       lat: -8.3
       lon: 142
       label: Western Province, Papua New Guinea
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed hatchlings daily and adults three times a week, always in the water, with a portion about the

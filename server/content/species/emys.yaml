@@ -14,22 +14,23 @@ species:
     lifespanYears: [40, 70]
     reproductiveMode: eggs
     incubationDays: 70
-    citesAppendix: III
     temperature:
       day: [22, 27]
       night: [15, 20]
       baskingMax: 38
       water: [20, 25]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives water at 20 to 28 °C and a hot spot of up to 45 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
     enclosure:
       sizeCm: [150, 60, 60]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -41,6 +42,10 @@ species:
       source: gard_1_1
     cautions:
       - Protected in parts of its native range; check local law and buy only captive-bred animals.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
+      - Only the population of Ukraine is listed by CITES, in Appendix III.
     text:
       diet: >-
         This turtle is mainly carnivorous and swallows only under water. Feed adults two or three times a week

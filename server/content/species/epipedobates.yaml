@@ -27,12 +27,13 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: -4.25
       lon: -80.25
-      label: Piura, Peru
+      label: Loja, Ecuador
       source: iucn_amphibians_2017
     cautions:
       - Wild-caught frogs carry potent skin toxins; captive-bred ones do not.
@@ -68,7 +69,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: -1.75

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [260, 130, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -38,6 +40,9 @@ species:
     cautions:
       - >-
         Critically endangered, large and aggressive to other turtles; it needs a heated pond to itself.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Females lay up to three clutches of 10-25 eggs as the rains begin, often in alternate years.

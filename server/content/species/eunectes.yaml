@@ -19,17 +19,22 @@ species:
       night: [24, 26]
       baskingMax: 34
       water: [26, 28]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C and a hot spot of up to 35 °C. Figures
+        here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 60 to 90%. The narrower range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [450, 220, 180]
       type: paludarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -80,17 +85,22 @@ species:
       night: [22, 25]
       baskingMax: 34
       water: [25, 27]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C and a hot spot of up to 35 °C. Figures
+        here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 60 to 90%. The narrower range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [300, 150, 150]
       type: paludarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2

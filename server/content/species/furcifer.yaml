@@ -37,7 +37,7 @@ species:
   - id: furcifer-lateralis
     scientificName: Furcifer lateralis
     commonName: Carpet Chameleon
-    aliases: [Jewel Chameleon, White-lined Chameleon]
+    aliases: [Jewel Chameleon, White-lined Chameleon, Chamaeleo lateralis]
     keepingRank: 75
     taxonUrl: https://reptile-database.reptarium.cz/Furcifer/lateralis
     habitat: mountain
@@ -53,7 +53,8 @@ species:
       night: [15, 20]
       baskingMax: 32
       derived: >-
-        Based on the Austrian legal figures, with cooler days and nights for this highland species.
+        For this species, Austria's 2004 regulation gives 22 to 30 °C by day, 20 to 22 °C at night and a hot
+        spot of up to 33 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
@@ -88,7 +89,7 @@ species:
   - id: furcifer-oustaleti
     scientificName: Furcifer oustaleti
     commonName: Oustalet's Chameleon
-    aliases: [Malagasy Giant Chameleon]
+    aliases: [Malagasy Giant Chameleon, Chamaeleo oustaleti]
     keepingRank: 130
     taxonUrl: https://reptile-database.reptarium.cz/Furcifer/oustaleti
     habitat: savanna

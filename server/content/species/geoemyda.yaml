@@ -20,8 +20,8 @@ species:
       night: [16, 20]
       baskingMax: 27
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 20 to 28 °C in summer. Figures here that differ or
+        are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [75, 90]
@@ -34,8 +34,12 @@ species:
     range:
       lat: 22.25
       lon: 106.75
-      label: Cao Bằng highlands, Vietnam
+      label: South-western Guangxi, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         After two or three months at 10-15 °C, females lay up to three clutches of 1-2 eggs. Incubate at 23-27

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [300, 150, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -37,6 +39,9 @@ species:
       source: gard_1_1
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay about 4-8 large eggs in the dry season; never cool this species.
       diet: "It is almost wholly herbivorous: give water plants and leaves daily."
@@ -70,6 +75,10 @@ species:
       lon: 93.75
       label: Rakhine State, Myanmar
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay about 3-8 eggs after a drier, cooler rest spent buried in leaves.
       diet: Give mostly leaves, shoots, fruit and mushrooms, with worms weekly.
@@ -98,7 +107,9 @@ species:
     enclosure:
       sizeCm: [300, 150, 80]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -110,6 +121,9 @@ species:
       source: gard_1_1
     cautions:
       - Reaches about 10 kg and needs a heated pond with a large land area.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay 3-8 large eggs, and males can inflict deep neck wounds.
       diet: Make three quarters of the diet leaves, water plants and some fruit.
@@ -144,6 +158,10 @@ species:
       lon: 114.25
       label: Central Borneo, Indonesia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Showers prompt mating. Females lay one or two large eggs up to three times a year.
       diet: Give mainly leaves, mushrooms and fruit such as fig and papaya, with worms once a week.

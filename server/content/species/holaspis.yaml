@@ -29,7 +29,7 @@ species:
     range:
       lat: 2.25
       lon: 18.25
-      label: Équateur, DR Congo
+      label: Équateur, Democratic Republic of the Congo
       source: gard_1_1
     notes:
       breeding: Females lay two eggs at a time under bark or moss. Never hibernate it.

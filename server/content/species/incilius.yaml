@@ -73,7 +73,7 @@ species:
       source: iucn_amphibians_2017
     cautions:
       - >-
-        Its skin toxin can kill a dog and is dangerous if swallowed: wear gloves and keep it away from
-        children and pets.
+        Glands behind the eyes release a toxin that can harm pets and irritates eyes: wash your hands after
+        contact.
     notes:
       breeding: Summer rain triggers several thousand eggs; tadpoles transform in three to four weeks.

@@ -38,7 +38,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 60]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 2
@@ -48,6 +50,10 @@ species:
       lon: 97.25
       label: Kayah State, Myanmar
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     text:
       diet: >-
         Offer food in the early morning or at dusk, daily for youngsters and five times a week for adults.
@@ -87,7 +93,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 2
@@ -97,5 +105,9 @@ species:
       lon: 120.75
       label: Central Sulawesi, Indonesia
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: Females lay one or two large eggs several times a year, hatching in about 100-140 days.

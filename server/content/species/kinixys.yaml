@@ -35,15 +35,17 @@ species:
       night: [20, 24]
       baskingMax: 35
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 25 to 30 °C in summer and a hot spot of up to 45 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
     enclosure:
       sizeCm: [180, 90, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 2
@@ -55,6 +57,9 @@ species:
       source: gard_1_1
     cautions:
       - Import into the USA is banned because of the risk of heartwater ticks.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: Clutches of 2-5 eggs are laid about six weeks apart in the wet season.
   - id: kinixys-erosa
@@ -80,7 +85,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 1
@@ -90,6 +97,10 @@ species:
       lon: 13.75
       label: Sangha, Republic of the Congo
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: Females cover 2-4 eggs with leaves on the surface.
       health: It overheats easily and needs dim light and a large, shallow pool.
@@ -116,7 +127,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 1
@@ -130,6 +143,9 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: Females lay 2-4 eggs once or twice a year.
       health: It shuns bright light and becomes stressed when the whole enclosure exceeds 30 °C.
@@ -156,7 +172,9 @@ species:
     enclosure:
       sizeCm: [150, 80, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -164,8 +182,12 @@ species:
     range:
       lat: -12.25
       lon: 28.75
-      label: Haut-Katanga, DR Congo
+      label: Haut-Katanga, Democratic Republic of the Congo
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: Females lay 2-4 eggs, which may need several weeks at 18-20 °C before they develop.
       health: >-

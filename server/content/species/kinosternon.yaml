@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [80, 45, 40]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -35,6 +37,10 @@ species:
       lon: -81.25
       label: Coastal South Carolina, United States
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Females lay several clutches of 1-5 eggs. Autumn eggs may need a month at about 20 °C to start
@@ -64,7 +70,9 @@ species:
     enclosure:
       sizeCm: [100, 50, 45]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -74,6 +82,10 @@ species:
       lon: -83.75
       label: Caribbean lowlands, Costa Rica
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay 1-3 eggs several times a year, often under leaves. Never hibernate it.
   - id: kinosternon-scorpioides
@@ -100,7 +112,9 @@ species:
     enclosure:
       sizeCm: [110, 55, 45]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -110,6 +124,10 @@ species:
       lon: -63.25
       label: Northern Amazonas, Brazil
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches of 1-6 eggs take four to six months or longer. Never hibernate it.
   - id: kinosternon-subrubrum
@@ -132,15 +150,17 @@ species:
       baskingMax: 32
       water: [22, 26]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 20 to 28 °C in summer and a hot spot of up to 40 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [55, 75]
     enclosure:
       sizeCm: [90, 45, 40]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -150,6 +170,10 @@ species:
       lon: -88.25
       label: Eastern Mississippi, United States
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Offer a head-sized meal in shallow water three times a week, and daily to hatchlings. Rotate sinking

@@ -40,7 +40,8 @@ species:
       sizeCm: [150, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -71,17 +72,18 @@ species:
       day: [24, 28]
       night: [20, 23]
       baskingMax: 32
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 28 °C by day, 20 to 26 °C at night and a hot
+        spot of up to 32 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [30, 50]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [100, 50, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -119,7 +121,8 @@ species:
       sizeCm: [90, 45, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -150,17 +153,18 @@ species:
       day: [23, 28]
       night: [18, 22]
       baskingMax: 32
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 28 °C by day, 18 to 22 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [35, 55]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [120, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -172,6 +176,9 @@ species:
       source: gard_1_1
     cautions:
       - "Eats other snakes, including its own kind: always house it alone."
+      - >-
+        The EU lists the common kingsnake, Lampropeltis getula in its broad sense, as invasive and bans its
+        sale, breeding and new keeping: check the rules before buying or pairing.
     text:
       diet: >-
         Hatchlings take a thawed pinky mouse every 5 to 7 days, and adults one large mouse every 10 to 14
@@ -206,17 +213,18 @@ species:
       day: [24, 28]
       night: [18, 22]
       baskingMax: 31
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 28 °C by day, 18 to 22 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [45, 65]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [120, 60, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -254,7 +262,8 @@ species:
       sizeCm: [60, 40, 40]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -274,7 +283,7 @@ species:
   - id: lampropeltis-getula
     scientificName: Lampropeltis getula
     commonName: Eastern Kingsnake
-    aliases: [Common Kingsnake, Chain Kingsnake, Florida Kingsnake, Brooks' Kingsnake]
+    aliases: [Common Kingsnake, Chain Kingsnake, Florida Kingsnake, Brooks' Kingsnake, Lampropeltis getulus]
     keepingRank: 11
     taxonUrl: https://reptile-database.reptarium.cz/Lampropeltis/getula
     habitat: temperate_forest
@@ -288,17 +297,23 @@ species:
       day: [24, 28]
       night: [18, 22]
       baskingMax: 32
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the subspecies getula, Austria's 2004 regulation gives 24 to 28 °C by day, 18 to 22 °C at night
+        and a hot spot of up to 35 °C. Figures here that differ or are added are estimates of current
+        practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the subspecies getula, Austria's 2004 regulation gives 60 to 90%. The drier range here is an
+        estimate of current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [150, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -310,6 +325,9 @@ species:
       source: gard_1_1
     cautions:
       - "Eats other snakes, including its own kind: always house it alone."
+      - >-
+        The EU lists the common kingsnake, Lampropeltis getula in its broad sense, as invasive and bans its
+        sale, breeding and new keeping: check the rules before buying or pairing.
     text:
       diet: >-
         Wild adults eat snakes, rodents and turtle eggs. In captivity, give hatchlings a thawed pinky mouse
@@ -350,7 +368,8 @@ species:
       sizeCm: [120, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -362,12 +381,22 @@ species:
       source: gard_1_1
     cautions:
       - "Eats other snakes, including its own kind: always house it alone."
+      - >-
+        The EU lists the common kingsnake, Lampropeltis getula in its broad sense, as invasive and bans its
+        sale, breeding and new keeping: check the rules before buying or pairing.
     notes:
       breeding: Lays 6 to 16 eggs; the small hatchlings may need scented pinkies.
   - id: lampropeltis-mexicana
     scientificName: Lampropeltis mexicana
     commonName: Mexican Kingsnake
-    aliases: [San Luis Potosi Kingsnake, Mex Mex, Variable Kingsnake, Thayer's Kingsnake]
+    aliases:
+      [
+        San Luis Potosi Kingsnake,
+        Mex Mex,
+        Variable Kingsnake,
+        Thayer's Kingsnake,
+        Lampropeltis mexicana thayeri
+      ]
     keepingRank: 150
     taxonUrl: https://reptile-database.reptarium.cz/Lampropeltis/mexicana
     habitat: mountain
@@ -381,17 +410,22 @@ species:
       day: [22, 27]
       night: [18, 22]
       baskingMax: 31
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 28 °C by day, 20 to 26 °C at night and a hot
+        spot of up to 32 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [40, 60]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 50 to 70%. The drier range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [90, 45, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -442,7 +476,8 @@ species:
       sizeCm: [180, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -483,17 +518,19 @@ species:
       day: [23, 28]
       night: [20, 23]
       baskingMax: 31
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the Sinaloan milk snake, Austria's 2004 regulation gives 22 to 28 °C by day, 18 to 24 °C at night
+        and a hot spot of up to 35 °C. Figures here that differ or are added are estimates of current
+        practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [45, 65]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [120, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -524,17 +561,22 @@ species:
       day: [21, 27]
       night: [17, 21]
       baskingMax: 30
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 28 °C by day, 18 to 24 °C at night and a hot
+        spot of up to 32 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [40, 60]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 50 to 70%. The drier range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [100, 50, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -573,7 +615,8 @@ species:
       sizeCm: [90, 45, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -610,7 +653,8 @@ species:
       sizeCm: [120, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -622,6 +666,9 @@ species:
       source: gard_1_1
     cautions:
       - "Eats other snakes, including its own kind: always house it alone."
+      - >-
+        The EU lists the common kingsnake, Lampropeltis getula in its broad sense, as invasive and bans its
+        sale, breeding and new keeping: check the rules before buying or pairing.
     notes:
       breeding: Lays 5 to 12 eggs.
   - id: lampropeltis-triangulum
@@ -647,7 +694,8 @@ species:
       sizeCm: [100, 50, 50]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -699,7 +747,8 @@ species:
       sizeCm: [90, 45, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2

@@ -4,7 +4,7 @@ species:
   - id: laudakia-stellio
     scientificName: Laudakia stellio
     commonName: Starred Agama
-    aliases: [Painted Dragon, Hardun, Roughtail Rock Agama, Stellagama stellio]
+    aliases: [Painted Dragon, Hardun, Roughtail Rock Agama, Stellagama stellio, Clown Agama, Agama stellio]
     keepingRank: 274
     taxonUrl: https://reptile-database.reptarium.cz/Laudakia/stellio
     habitat: savanna

@@ -25,7 +25,8 @@ species:
       sizeCm: [200, 90, 90]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -37,6 +38,9 @@ species:
       source: gard_1_1
     cautions:
       - "Often defensive and quick to bite: use a hook and keep handling brief."
+      - >-
+        A large, strong constrictor: have a second adult present for handling, and never put it around your
+        neck.
     notes:
       breeding: Lays 8 to 18 eggs after a mild dry season.
       health: Provide a tub to swim in and a fully dry basking area to prevent skin blisters.
@@ -58,17 +62,19 @@ species:
       day: [26, 31]
       night: [23, 25]
       baskingMax: 34
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the subspecies savuensis, Austria's 2004 regulation gives 28 to 32 °C by day, 25 to 27 °C at night
+        and a hot spot of up to 36 °C. Figures here that differ or are added are estimates of current
+        practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [55, 75]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [210, 90, 90]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -80,6 +86,9 @@ species:
       source: iucn_reptiles_v6_3
     cautions:
       - "Often defensive and quick to bite: use a hook and keep handling brief."
+      - >-
+        A large, strong constrictor: have a second adult present for handling, and never put it around your
+        neck.
     text:
       diet: >-
         Give hatchlings a thawed fuzzy or small mouse weekly, and adults a medium rat or quail every 2 to 3
@@ -119,7 +128,8 @@ species:
       sizeCm: [330, 120, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -131,8 +141,8 @@ species:
       source: gard_1_1
     cautions:
       - >-
-        A large, strong constrictor: have a second adult present for handling, and never put it around your
-        neck.
+        A giant constrictor that can kill a person: lock the enclosure, keep children and pets away, and never
+        handle or feed it alone.
       - "Eats other snakes, including its own kind: always house it alone."
     notes:
       diet: Adults take large rats, quail or small rabbits every 3 to 4 weeks.

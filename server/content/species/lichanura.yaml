@@ -4,7 +4,7 @@ species:
   - id: lichanura-trivirgata
     scientificName: Lichanura trivirgata
     commonName: Rosy Boa
-    aliases: [Charina trivirgata, Three-lined Boa]
+    aliases: [Charina trivirgata, Three-lined Boa, Coastal Rosy Boa, Mexican Rosy Boa]
     keepingRank: 318
     taxonUrl: https://reptile-database.reptarium.cz/Lichanura/trivirgata
     habitat: desert
@@ -24,7 +24,8 @@ species:
       sizeCm: [90, 45, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -34,7 +35,7 @@ species:
       lon: -115.25
       label: Northern Baja California, Mexico
       source: gard_1_1
-    notes:
+    text:
       diet: >-
         Feed small thawed mice on tongs in the evening. Newborns take a pinky every 7 days and adults one
         mouse every two weeks. Keep meals slightly narrower than the body, because large ones are often

@@ -34,14 +34,27 @@ species:
       source: iucn_amphibians_2017
     cautions:
       - Threatened in Australia, where keeping needs a licence.
+    text:
+      health: >-
+        This pond frog is very susceptible to chytrid fungus, so quarantine and test newcomers and provide a
+        warm, dry basking perch above the water. Filter the pool and change a third of it weekly. Weak legs or
+        a soft jaw suggest calcium deficiency. See an exotics vet promptly for heavy shedding with lethargy,
+        red belly skin, sores, a raw snout or swelling.
     notes:
       diet: It feeds by day too and eats smaller frogs, so house by size.
       breeding: A winter at 12–15 °C and spring warmth trigger a floating mat of 2,000–10,000 eggs.
-      health: Very susceptible to chytrid fungus. It needs a warm, dry basking perch above the water.
   - id: litoria-caerulea
     scientificName: Litoria caerulea
     commonName: White's Tree Frog
-    aliases: [Dumpy Frog, Dumpy Tree Frog, Australian Green Tree Frog, Ranoidea caerulea, Pelodryas caerulea]
+    aliases:
+      [
+        Dumpy Frog,
+        Dumpy Tree Frog,
+        Australian Green Tree Frog,
+        Ranoidea caerulea,
+        Pelodryas caerulea,
+        Hyla caerulea
+      ]
     keepingRank: 10
     taxonUrl: https://amphibiaweb.org/species/1348
     habitat: savanna

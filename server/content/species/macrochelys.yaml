@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [350, 200, 100]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 1
@@ -38,5 +40,8 @@ species:
     cautions:
       - Males can exceed 70 kg, and a bite can sever fingers.
       - Private keeping is banned or licensed in Germany, several US states and other places.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Maturity takes 11-17 years, and clutches hold 10-50 eggs.

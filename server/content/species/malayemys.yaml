@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -37,6 +39,9 @@ species:
       source: gard_1_1
     cautions:
       - Imports rarely survive; for specialists only.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay 3-6 eggs in the dry season; incubation is slow and variable.
       diet: >-

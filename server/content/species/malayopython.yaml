@@ -4,7 +4,7 @@ species:
   - id: malayopython-reticulatus
     scientificName: Malayopython reticulatus
     commonName: Reticulated Python
-    aliases: [Retic, Python reticulatus, Broghammerus reticulatus]
+    aliases: [Retic, Python reticulatus, Broghammerus reticulatus, Super Dwarf Retic]
     keepingRank: 14
     taxonUrl: https://reptile-database.reptarium.cz/Malayopython/reticulatus
     habitat: rainforest
@@ -19,17 +19,22 @@ species:
       day: [26, 30]
       night: [24, 26]
       baskingMax: 33
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C and a hot spot of up to 35 °C. Figures
+        here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 60 to 90%. The narrower range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [480, 200, 200]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -89,7 +94,8 @@ species:
       sizeCm: [210, 90, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -101,6 +107,9 @@ species:
       source: gard_1_1
     cautions:
       - "Often defensive and quick to bite: use a hook and keep handling brief."
+      - >-
+        A large, strong constrictor: have a second adult present for handling, and never put it around your
+        neck.
     notes:
       breeding: Rarely bred; lays 4 to 8 large eggs and needs privacy.
       health: Very nervous, spraying musk and urine when held. Plenty of cover prevents snout injuries.

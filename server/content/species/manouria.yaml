@@ -19,7 +19,14 @@ species:
   - id: manouria-emys
     scientificName: Manouria emys
     commonName: Asian Forest Tortoise
-    aliases: [Burmese Mountain Tortoise, Burmese Brown Tortoise, Burmese Black Tortoise, Brown Tortoise]
+    aliases:
+      [
+        Burmese Mountain Tortoise,
+        Burmese Brown Tortoise,
+        Burmese Black Tortoise,
+        Brown Tortoise,
+        Manouria emys phayrei
+      ]
     keepingRank: 212
     taxonUrl: https://reptile-database.reptarium.cz/Manouria/emys
     habitat: rainforest
@@ -39,7 +46,9 @@ species:
     enclosure:
       sizeCm: [450, 300, 80]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 2
@@ -51,6 +60,9 @@ species:
       source: gard_1_1
     cautions:
       - Reaches 20-35 kg and needs a humid room or greenhouse.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: A clutch holds 20-50 eggs.
   - id: manouria-impressa
@@ -75,7 +87,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 60]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 1
@@ -87,6 +101,9 @@ species:
       source: gard_1_1
     cautions:
       - Wild-caught animals rarely survive; for specialists with captive-bred stock only.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: A clutch holds about 10-20 eggs.
       diet: >-

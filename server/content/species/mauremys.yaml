@@ -39,7 +39,9 @@ species:
     enclosure:
       sizeCm: [140, 70, 55]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -52,6 +54,9 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Two months at 18-21 °C is enough; never hibernate it. Females lay several clutches of 2-6 eggs.
@@ -78,7 +83,9 @@ species:
     enclosure:
       sizeCm: [150, 70, 60]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -88,6 +95,10 @@ species:
       lon: 45.25
       label: Kurdistan Region, Iraq
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay two or three clutches of 4-8 eggs after two or three months at 6-10 °C.
   - id: mauremys-japonica
@@ -113,7 +124,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 55]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -123,6 +136,10 @@ species:
       lon: 135.25
       label: Kansai, Japan
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay up to three clutches of 4-10 eggs after three months at 5-8 °C.
       health: It is unusually prone to skin sores in warm or stale water, and needs a good land area.
@@ -150,7 +167,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -160,6 +179,10 @@ species:
       lon: 112.75
       label: Southern Hunan, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches of 1-5 eggs follow two months at 10-15 °C, or about 18 °C for Vietnamese stock.
   - id: mauremys-nigricans
@@ -186,7 +209,9 @@ species:
     enclosure:
       sizeCm: [140, 75, 55]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -196,6 +221,10 @@ species:
       lon: 109.75
       label: Guangxi, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay two or three clutches of 3-9 eggs after two or three months at 10-14 °C.
   - id: mauremys-reevesii
@@ -218,15 +247,17 @@ species:
       baskingMax: 34
       water: [22, 26]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives water at 22 to 28 °C and a hot spot of up to 40 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [55, 75]
     enclosure:
       sizeCm: [120, 60, 55]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -236,6 +267,10 @@ species:
       lon: 113.25
       label: Hubei, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed hatchlings daily and adults every two or three days, in the water, with a portion about the size
@@ -276,7 +311,9 @@ species:
     enclosure:
       sizeCm: [150, 75, 70]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -286,6 +323,10 @@ species:
       lon: 112.75
       label: Guangdong, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Youngsters and males eat more animal food, while adult females are largely vegetarian. Feed hatchlings

@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -34,6 +36,10 @@ species:
       lon: -65.25
       label: Amazonas, Brazil
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay 2-4 eggs, which take five to seven months to hatch.
       diet: Feed at dusk, and offer a little soft fruit occasionally.

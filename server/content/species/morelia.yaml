@@ -25,7 +25,8 @@ species:
       sizeCm: [210, 90, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -35,6 +36,10 @@ species:
       lon: 132.25
       label: Central Northern Territory, Australia
       source: gard_1_1
+    cautions:
+      - >-
+        A large, strong constrictor: have a second adult present for handling, and never put it around your
+        neck.
     notes:
       breeding: >-
         Needs a colder winter than most pythons, with nights near 14 to 16 °C and daytime basking. It mates in
@@ -63,7 +68,8 @@ species:
       sizeCm: [180, 60, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -82,7 +88,15 @@ species:
   - id: morelia-spilota
     scientificName: Morelia spilota
     commonName: Carpet Python
-    aliases: [Diamond Python, Jungle Carpet Python, Coastal Carpet Python, Irian Jaya Carpet Python]
+    aliases:
+      [
+        Diamond Python,
+        Jungle Carpet Python,
+        Coastal Carpet Python,
+        Irian Jaya Carpet Python,
+        Darwin Carpet Python,
+        Inland Carpet Python
+      ]
     keepingRank: 5
     taxonUrl: https://reptile-database.reptarium.cz/Morelia/spilota
     habitat: savanna
@@ -97,17 +111,22 @@ species:
       day: [24, 30]
       night: [20, 24]
       baskingMax: 34
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 26 to 32 °C by day, 20 to 24 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 60 to 90%. The drier range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [200, 75, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -116,6 +135,10 @@ species:
       lat: -27.2
       lon: 152.6
       label: South-east Queensland, Australia
+    cautions:
+      - >-
+        A large, strong constrictor: have a second adult present for handling, and never put it around your
+        neck.
     text:
       diet: >-
         Give hatchlings a thawed fuzzy mouse weekly and introduce rats early, because some become fixed on
@@ -136,7 +159,7 @@ species:
   - id: morelia-viridis
     scientificName: Morelia viridis
     commonName: Green Tree Python
-    aliases: [Chondro, GTP, Chondropython viridis]
+    aliases: [Chondro, GTP, Chondropython viridis, Biak Green Tree Python]
     keepingRank: 6
     taxonUrl: https://reptile-database.reptarium.cz/Morelia/viridis
     habitat: rainforest
@@ -151,12 +174,8 @@ species:
       day: [26, 29]
       night: [23, 25]
       baskingMax: 31
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [120, 60, 90]
       type: terrarium

@@ -23,9 +23,6 @@ species:
     enclosure:
       sizeCm: [90, 45, 45]
       type: aquaterrarium
-      derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
-      derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
       indexMax: 1

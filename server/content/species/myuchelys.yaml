@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [160, 75, 70]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -36,6 +38,9 @@ species:
       source: gard_1_1
     cautions:
       - Bites hard when restrained; keep fingers away from the head.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay up to three clutches of 9-20 eggs after a mild winter at about 18 °C.
       health: It often bullies tank mates and is best kept alone.

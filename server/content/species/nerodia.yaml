@@ -39,7 +39,8 @@ species:
       sizeCm: [120, 60, 60]
       type: paludarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -77,7 +78,8 @@ species:
       sizeCm: [120, 60, 60]
       type: paludarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -114,7 +116,8 @@ species:
       sizeCm: [120, 60, 60]
       type: paludarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -150,7 +153,8 @@ species:
       sizeCm: [150, 60, 90]
       type: paludarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2

@@ -23,7 +23,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 55]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -33,6 +35,10 @@ species:
       lon: 113.25
       label: Sarawak, Malaysia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: It is almost never bred; the few recorded clutches held about three large eggs.
       diet: Give mainly water plants, leaves and fruit, with some snails.

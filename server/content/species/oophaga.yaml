@@ -35,7 +35,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 5.75
@@ -76,7 +77,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 3.6
@@ -117,7 +119,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 11.25

@@ -18,16 +18,22 @@ species:
       day: [20, 25]
       night: [18, 20]
       baskingMax: 27
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the subspecies coxi, Austria's 2004 regulation gives 20 to 25 °C by day, 18 to 20 °C at night and
+        a hot spot of up to 30 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]
-      published: austria_annex_3
+      derived: >-
+        Austria's 2004 regulation gives this range for the Thai subspecies, coxi; it is extended here to the
+        whole species.
+      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [90, 45, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1

@@ -4,7 +4,15 @@ species:
   - id: pantherophis-alleghaniensis
     scientificName: Pantherophis alleghaniensis
     commonName: Eastern Rat Snake
-    aliases: [Yellow Rat Snake, Everglades Rat Snake, Grey Rat Snake, Elaphe obsoleta quadrivittata]
+    aliases:
+      [
+        Yellow Rat Snake,
+        Everglades Rat Snake,
+        Grey Rat Snake,
+        Elaphe obsoleta quadrivittata,
+        Gray Rat Snake,
+        Elaphe obsoleta spiloides
+      ]
     keepingRank: 214
     taxonUrl: https://reptile-database.reptarium.cz/Pantherophis/alleghaniensis
     habitat: temperate_forest
@@ -18,17 +26,22 @@ species:
       day: [23, 28]
       night: [19, 23]
       baskingMax: 32
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the grey rat snake, Austria's 2004 regulation gives 22 to 28 °C by day, 20 to 24 °C at night and a
+        hot spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the grey rat snake, Austria's 2004 regulation gives 60 to 90%. The drier range here is an estimate
+        of current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [180, 60, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -56,7 +69,9 @@ species:
       day: [24, 29]
       night: [20, 23]
       baskingMax: 32
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 25 to 29 °C by day, 20 to 25 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [35, 55]
@@ -64,7 +79,8 @@ species:
       sizeCm: [150, 60, 75]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -100,7 +116,8 @@ species:
       sizeCm: [120, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -116,7 +133,7 @@ species:
   - id: pantherophis-guttatus
     scientificName: Pantherophis guttatus
     commonName: Corn Snake
-    aliases: [Red Rat Snake, Cornsnake, Elaphe guttata]
+    aliases: [Red Rat Snake, Cornsnake, Elaphe guttata, Okeetee Corn Snake]
     keepingRank: 4
     taxonUrl: https://reptile-database.reptarium.cz/Pantherophis/guttatus
     habitat: temperate_forest
@@ -143,8 +160,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Listed in Ferguson zone 1; the index is chosen within that zone
-      derivedFrom: animal_scene_2022
+      derived: The RSPCA gives a basking UV index of 1, which falls in zone 1.
+      derivedFrom: rspca_corn_snake
     range:
       lat: 32.75
       lon: -84.75
@@ -184,17 +201,18 @@ species:
       day: [22, 28]
       night: [18, 22]
       baskingMax: 32
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 22 to 28 °C by day, 18 to 22 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [45, 65]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [180, 60, 120]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -240,13 +258,16 @@ species:
       published: austria_annex_3
     humidity:
       percent: [50, 70]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 60 to 90%. The drier range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [150, 60, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2

@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [500, 300, 120]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -36,5 +38,8 @@ species:
       source: gard_1_1
     cautions:
       - Reaches 1 m, strikes with great force and needs a zoo-scale heated pool.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Wild females lay 22-45 eggs in the dry season; captive breeding is almost unknown.

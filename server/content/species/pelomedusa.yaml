@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 55]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -33,6 +35,10 @@ species:
       lat: -21
       lon: 17
       label: Central Namibia
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Clutches hold about 10-20 eggs. This name covers several similar species, so pair animals of the same

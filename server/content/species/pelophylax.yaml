@@ -14,7 +14,6 @@ species:
     lifespanYears: [6, 12]
     reproductiveMode: eggs
     incubationDays: 7
-    citesAppendix: II
     temperature:
       day: [20, 26]
       night: [14, 19]
@@ -52,7 +51,6 @@ species:
     lifespanYears: [6, 12]
     reproductiveMode: eggs
     incubationDays: 6
-    citesAppendix: II
     temperature:
       day: [21, 27]
       night: [15, 20]

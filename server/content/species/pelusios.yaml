@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [140, 70, 60]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -34,6 +36,10 @@ species:
       lon: 1.75
       label: Southern Benin
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay two or more clutches of 6-18 eggs a year.
   - id: pelusios-gabonensis
@@ -58,7 +64,9 @@ species:
     enclosure:
       sizeCm: [150, 85, 60]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -66,8 +74,12 @@ species:
     range:
       lat: -1.75
       lon: 20.75
-      label: Tshuapa, DR Congo
+      label: Tshuapa, Democratic Republic of the Congo
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: It is rarely bred; clutches hold about 6-12 eggs.
       health: This forest species needs shade and soft, slightly acidic water, and imports are delicate.
@@ -94,7 +106,9 @@ species:
     enclosure:
       sizeCm: [80, 45, 40]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -104,6 +118,10 @@ species:
       lon: 22.75
       label: Eastern Angola
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches are small, at about 3-6 eggs.
       health: Keep the water 10-15 cm deep and provide soil to dig into.
@@ -130,7 +148,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 70]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -142,6 +162,9 @@ species:
       source: gard_1_1
     cautions:
       - Bites hard when restrained; keep fingers away from the head.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches hold roughly 6-15 eggs.
   - id: pelusios-subniger
@@ -167,7 +190,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -177,6 +202,10 @@ species:
       lon: 31.25
       label: Eastern Zambia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Females lay 3-12 eggs. Wild animals spend the dry season buried, so provide a soil land area.

@@ -353,10 +353,13 @@ species:
     incubationDays: 55
     citesAppendix: II
     temperature:
-      day: [27, 32]
+      day: [24, 29]
       night: [20, 22]
-      baskingMax: 35
-      published: austria_annex_3
+      baskingMax: 34
+      derived: >-
+        For this species, Austria's 2004 regulation gives 27 to 32 °C by day, 20 to 22 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
+      derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
       published: austria_annex_3

@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 80]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -36,6 +38,9 @@ species:
       source: gard_1_1
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Females lay 10-20 eggs. Incubation takes four months or much longer, as development can pause.
@@ -62,7 +67,9 @@ species:
     enclosure:
       sizeCm: [220, 110, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -74,6 +81,9 @@ species:
       source: gard_1_1
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Two months at 14-17 °C prompts breeding. Clutches hold 9-25 eggs, which may pause in development.
@@ -100,7 +110,9 @@ species:
     enclosure:
       sizeCm: [200, 90, 80]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -111,6 +123,9 @@ species:
       label: Cotingo River, Roraima, Brazil
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Breeding is little recorded; expect about 10-18 eggs and a long incubation, as in Geoffroy's

@@ -29,7 +29,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 4.75
@@ -70,7 +71,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 4.25
@@ -113,7 +115,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 9.75
@@ -122,8 +125,8 @@ species:
       source: iucn_amphibians_2017
     cautions:
       - >-
-        Wild frogs carry batrachotoxin, which can kill, and stay toxic for years: keep only captive-bred
-        animals, which lack it.
+        Wild frogs carry batrachotoxin, in far smaller amounts than their Colombian relatives: keep only
+        captive-bred animals, which lack it.
     notes:
       breeding: Lays 8–20 eggs in leaf litter or a film canister; tadpoles transform in about two months.
   - id: phyllobates-terribilis
@@ -154,7 +157,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 2.75
@@ -212,7 +216,8 @@ species:
     uvb:
       zone: 1
       indexMax: 1
-      derived: Dart frogs as a family are placed in Ferguson zone 1
+      derived: >-
+        Dart frogs as a family are placed in Ferguson zone 1; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 9.25
@@ -221,7 +226,7 @@ species:
       source: iucn_amphibians_2017
     cautions:
       - >-
-        Wild frogs carry batrachotoxin, which can kill, and stay toxic for years: keep only captive-bred
-        animals, which lack it.
+        Wild frogs carry batrachotoxin, in far smaller amounts than their Colombian relatives: keep only
+        captive-bred animals, which lack it.
     notes:
       breeding: Groups breed readily, laying 7–21 eggs every week or two; give females a drier rest.

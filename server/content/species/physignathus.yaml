@@ -20,7 +20,10 @@ species:
       night: [21, 24]
       baskingMax: 35
       water: [24, 26]
-      derived: Based on the Austrian legal figures, with a slightly cooler shade and milder night.
+      derived: >-
+        For this species, Austria's 2004 regulation gives 27 to 30 °C by day, 20 to 22 °C at night, water at
+        25 °C and a hot spot of up to 35 °C. Figures here that differ or are added are estimates of current
+        practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]

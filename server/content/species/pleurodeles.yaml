@@ -4,7 +4,7 @@ species:
   - id: pleurodeles-waltl
     scientificName: Pleurodeles waltl
     commonName: Spanish Ribbed Newt
-    aliases: [Iberian Ribbed Newt, Sharp-ribbed Newt, Gallipato]
+    aliases: [Iberian Ribbed Newt, Sharp-ribbed Newt, Gallipato, Spanish Newt]
     keepingRank: 289
     taxonUrl: https://amphibiaweb.org/species/4278
     habitat: wetland

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 80]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -35,6 +37,10 @@ species:
       lon: -63.25
       label: Rio Negro, Amazonas, Brazil
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: A clutch holds 5-14 eggs.
       health: >-
@@ -64,7 +70,9 @@ species:
     enclosure:
       sizeCm: [280, 140, 100]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -76,5 +84,8 @@ species:
       source: gard_1_1
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay one or two clutches of 15-30 eggs.

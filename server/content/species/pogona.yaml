@@ -33,7 +33,9 @@ species:
       day: [23, 30]
       night: [16, 21]
       baskingMax: 40
-      derived: Lowered from the Austrian legal figures to suit its cooler eastern range.
+      derived: >-
+        For this species, Austria's 2004 regulation gives 25 to 33 °C by day, 18 to 22 °C at night and a hot
+        spot of up to 45 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [40, 60]
@@ -137,7 +139,7 @@ species:
   - id: pogona-vitticeps
     scientificName: Pogona vitticeps
     commonName: Bearded Dragon
-    aliases: [Beardie, Central Bearded Dragon, Inland Bearded Dragon]
+    aliases: [Beardie, Central Bearded Dragon, Inland Bearded Dragon, Amphibolurus vitticeps]
     keepingRank: 1
     taxonUrl: https://reptile-database.reptarium.cz/Pogona/vitticeps
     habitat: desert
@@ -164,8 +166,9 @@ species:
     uvb:
       zone: 4
       indexMax: 5
-      derived: This species is placed in Ferguson zone 4; the index is chosen to suit that zone.
-      derivedFrom: animal_scene_2022
+      derived: >-
+        The index is the top of the RSPCA's basking range of 3 to 5; the zone is that of a midday sun basker.
+      derivedFrom: rspca_bearded_dragon
     range:
       lat: -27.25
       lon: 139.75

@@ -4,7 +4,7 @@ species:
   - id: polychrus-marmoratus
     scientificName: Polychrus marmoratus
     commonName: Common Monkey Lizard
-    aliases: [Many-coloured Bush Anole, Monkey Anole]
+    aliases: [Many-coloured Bush Anole, Monkey Anole, Many-colored Bush Anole]
     keepingRank: 299
     taxonUrl: https://reptile-database.reptarium.cz/Polychrus/marmoratus
     habitat: rainforest

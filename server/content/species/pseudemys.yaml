@@ -38,7 +38,9 @@ species:
     enclosure:
       sizeCm: [220, 100, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -50,6 +52,9 @@ species:
       source: gard_1_1
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches of 12-20 eggs follow two months at 8-12 °C.
   - id: pseudemys-nelsoni
@@ -75,7 +80,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -87,6 +94,9 @@ species:
       source: gard_1_1
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: A mild winter at 15-18 °C is enough. Females lay three or more clutches of about 14 eggs.
   - id: pseudemys-peninsularis
@@ -112,7 +122,9 @@ species:
     enclosure:
       sizeCm: [220, 110, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -124,6 +136,9 @@ species:
       source: gard_1_1
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         It nests from autumn to spring without hibernating, laying 10-20 eggs, a few of them in side pockets.
@@ -150,7 +165,9 @@ species:
     enclosure:
       sizeCm: [220, 100, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -163,5 +180,8 @@ species:
     cautions:
       - Adults outgrow ordinary aquariums and need a heated, filtered pond.
       - Protected in parts of its native range; check local law and buy only captive-bred animals.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches of 8-20 eggs follow three months at 5-8 °C.

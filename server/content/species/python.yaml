@@ -25,7 +25,8 @@ species:
       sizeCm: [150, 75, 75]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -56,17 +57,22 @@ species:
       day: [26, 30]
       night: [23, 26]
       baskingMax: 34
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C by day, 20 to 24 °C at night and a hot
+        spot of up to 35 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 60 to 90%. The narrower range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [400, 180, 180]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -121,7 +127,8 @@ species:
       sizeCm: [180, 90, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -162,7 +169,8 @@ species:
       sizeCm: [180, 90, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -216,7 +224,8 @@ species:
       sizeCm: [150, 75, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -265,7 +274,10 @@ species:
       day: [26, 31]
       night: [22, 25]
       baskingMax: 35
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the subspecies pimbura, Austria's 2004 regulation gives 29 to 31 °C by day, 23 to 25 °C at night
+        and a hot spot of up to 35 °C. Figures here that differ or are added are estimates of current
+        practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
@@ -273,7 +285,8 @@ species:
       sizeCm: [330, 150, 150]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -383,7 +396,9 @@ species:
       day: [26, 31]
       night: [22, 25]
       baskingMax: 35
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C and a hot spot of up to 35 °C. Figures
+        here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
@@ -392,7 +407,8 @@ species:
       sizeCm: [400, 180, 180]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2

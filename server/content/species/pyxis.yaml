@@ -39,7 +39,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 40]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -53,8 +55,11 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
-      breeding: Each clutch is one egg. Keep the three subspecies apart.
+      breeding: Keep the three subspecies apart.
   - id: pyxis-planicauda
     scientificName: Pyxis planicauda
     commonName: Flat-tailed Tortoise
@@ -78,7 +83,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 40]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 2
@@ -92,6 +99,9 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: Females lay one egg at a time, up to three a year.
       diet: Add edible mushrooms and a little soft fruit weekly.

@@ -31,6 +31,10 @@ species:
       lon: 14.75
       label: Northern Republic of the Congo
       source: gard_1_1
+    cautions:
+      - >-
+        Usually wild-caught, and dies within hours in heat or dry air: for experienced keepers with a cool
+        room.
     text:
       diet: >-
         Offer fruit flies, hatchling crickets, springtails and tiny woodlice every day or two, and daily to

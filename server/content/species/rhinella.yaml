@@ -33,8 +33,8 @@ species:
       source: iucn_amphibians_2017
     cautions:
       - >-
-        Its skin toxin can kill a dog or cat and is dangerous if swallowed: wear gloves and keep it away from
-        children and pets.
+        Glands behind the eyes release a toxin that can harm pets and irritates eyes: wash your hands after
+        contact.
     notes:
       diet: An ant eater that prefers many small insects, offered by day.
       breeding: Heavy rain triggers 200–1,500 eggs in shallow pools.

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 70]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -35,6 +37,10 @@ species:
       lon: -84.25
       label: Caribbean lowlands, Nicaragua
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay up to four clutches of about three eggs, with no cold period.
       diet: Adults eat mostly leaves, grasses and fruit, on land and in water.
@@ -57,8 +63,8 @@ species:
       night: [21, 24]
       baskingMax: 34
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 22 to 30 °C and a hot spot of up to 40 °C. Figures
+        here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [65, 85]
@@ -73,6 +79,10 @@ species:
       lon: -95.75
       label: Oaxaca, Mexico
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed youngsters daily and adults every other day, ideally just after spraying. About two thirds of the
@@ -113,7 +123,9 @@ species:
     enclosure:
       sizeCm: [150, 75, 55]
       type: paludarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -123,6 +135,10 @@ species:
       lon: -56.75
       label: Sipaliwini, Suriname
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay one or two very large eggs several times a year.
       diet: Give about half plants and half animal food, on land or in water.

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [100, 50, 45]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 1
@@ -35,6 +37,10 @@ species:
       lon: 116.25
       label: Eastern Guangdong hills, China
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay 1-4 eggs after two or three months at 10-14 °C. Incubate at 25-27 °C.
       health: >-

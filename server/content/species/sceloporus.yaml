@@ -61,12 +61,17 @@ species:
       lon: -88.75
       label: Western Honduras highlands
       source: gard_1_1
-    notes:
+    text:
       breeding: >-
-        This species bears live young, usually 4-10 once a year, so no nest or incubator is needed.
+        Keep one male with one or two females. Give about two drier months some 3 °C cooler, then spray more
+        often to start courtship. This species bears live young, usually 4-10 once a year, so no nest or
+        incubator is needed. A pregnant female needs a reliable basking place and extra calcium. Move the
+        newborns to airy, planted tubs and start them on fruit flies and tiny crickets.
       health: >-
-        It comes from cloud forest and dies in desert conditions; give cool nights, daily misting and good
-        ventilation.
+        It comes from cloud forest and dies in desert conditions: give cool nights, daily misting and good
+        ventilation, with bright light and UVB to prevent soft bones. Most are wild-caught, so look for red
+        mites in the neck folds and have droppings tested. See a reptile vet for prominent hips, closed eyes,
+        tremors, snout wounds or a female that strains without giving birth.
   - id: sceloporus-occidentalis
     scientificName: Sceloporus occidentalis
     commonName: Western Fence Lizard

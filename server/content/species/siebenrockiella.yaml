@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 1
@@ -35,6 +37,10 @@ species:
       lon: 102.75
       label: Western Cambodia
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay three or four clutches of 1-2 eggs; temperature does not set the sex.
       diet: It is mainly carnivorous and feeds on the bottom at dusk.

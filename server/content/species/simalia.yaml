@@ -19,17 +19,22 @@ species:
       day: [26, 30]
       night: [23, 25]
       baskingMax: 33
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C and a hot spot of up to 35 °C. Figures
+        here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 60 to 90%. The narrower range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [360, 150, 200]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1
@@ -85,7 +90,8 @@ species:
       sizeCm: [270, 120, 150]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
@@ -129,7 +135,8 @@ species:
       sizeCm: [270, 120, 150]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 1

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [130, 70, 55]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -37,6 +39,9 @@ species:
       source: gard_1_1
     cautions:
       - Bites hard when restrained; keep fingers away from the head.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay several clutches of 4-10 eggs. Temperature does not set the sex.
   - id: staurotypus-triporcatus
@@ -63,7 +68,9 @@ species:
     enclosure:
       sizeCm: [200, 110, 70]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -75,6 +82,9 @@ species:
       source: gard_1_1
     cautions:
       - Reaches up to 10 kg and has a crushing bite that can cause serious injury.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Females lay several clutches of 6-15 eggs and need 25 cm of soil. Temperature does not set the sex.

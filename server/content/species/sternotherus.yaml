@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [100, 45, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -35,6 +37,10 @@ species:
       lon: -94.75
       label: North-east Texas, United States
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: After two months at 10-14 °C, females lay two or three clutches of 2-5 eggs.
       health: It basks more than other musk turtles and is intolerant of tank mates.
@@ -62,7 +68,9 @@ species:
     enclosure:
       sizeCm: [90, 45, 50]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -72,6 +80,10 @@ species:
       lon: -85.25
       label: Western Georgia, United States
       source: gard_1_1
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Females lay up to four clutches of 1-4 eggs after two months at 12-15 °C.
       diet: Adults develop massive jaws and need snails every week.
@@ -96,15 +108,17 @@ species:
       baskingMax: 32
       water: [22, 25]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 20 to 28 °C in summer and a hot spot of up to 40 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
     enclosure:
       sizeCm: [80, 40, 45]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 2
@@ -116,6 +130,9 @@ species:
       source: gard_1_1
     cautions:
       - Its long neck lets it nip fingers held well back on the shell.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Feed hatchlings daily and adults three times a week, in the evening, with a portion about the size of

@@ -34,8 +34,8 @@ species:
       night: [17, 21]
       baskingMax: 32
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 22 to 30 °C in summer and a hot spot of up to 35 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
@@ -53,6 +53,9 @@ species:
       source: gard_1_1
     cautions:
       - Protected in parts of its native range; check local law and buy only captive-bred animals.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     text:
       diet: >-
         Give about half animal food, such as earthworms, slugs, snails, woodlice and roaches, and half plants,
@@ -101,6 +104,10 @@ species:
       lat: 23
       lon: -99.1
       label: Tamaulipas, Mexico
+    cautions:
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Give a mild, drier winter at 15-20 °C rather than cold hibernation. Clutches hold 2-6 eggs.
@@ -123,8 +130,8 @@ species:
       night: [17, 21]
       baskingMax: 35
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 22 to 30 °C in summer and a hot spot of up to 35 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [40, 80]
@@ -142,6 +149,9 @@ species:
       source: gard_1_1
     cautions:
       - Protected in parts of its native range; check local law and buy only captive-bred animals.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: >-
         Hibernate healthy adults for three to four months at 5-8 °C. Females lay one or two clutches of 2-6

@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -38,6 +40,9 @@ species:
     cautions:
       - >-
         Sale in the EU and UK needs an Annex A certificate, and usually a microchip or photo record.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     text:
       diet: >-
         Feed a varied, fibrous mix of weeds daily, such as plantain, sow thistle, dandelion, mallow, sedum and
@@ -55,10 +60,14 @@ species:
         hibernating a warm-climate form can kill it. Weigh monthly and check droppings for worms yearly. Nasal
         bubbles, mouth plaques, a soft shell, gritty urates or refusal to eat after winter all need a reptile
         vet.
+    notes:
+      health: >-
+        The humidity figure is for adults. Youngsters need 60-80%, from a humid hide and daily spraying, with
+        warmth and a dry place to bask.
   - id: testudo-hermanni
     scientificName: Testudo hermanni
     commonName: Hermann's Tortoise
-    aliases: [Eastern Hermann's Tortoise, Western Hermann's Tortoise, Testudo boettgeri]
+    aliases: [Eastern Hermann's Tortoise, Western Hermann's Tortoise, Testudo boettgeri, Dalmatian Tortoise]
     keepingRank: 18
     taxonUrl: https://reptile-database.reptarium.cz/Testudo/hermanni
     habitat: savanna
@@ -79,7 +88,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        The floor meets the German rule for this species: at least eight shell lengths long and four wide. The
+        height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -92,6 +103,9 @@ species:
     cautions:
       - >-
         Sale in the EU and UK needs an Annex A certificate, and usually a microchip or photo record.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     text:
       diet: >-
         Offer a shell-sized pile of mixed weeds each morning: plantain, dandelion, sow thistle, hawkbit,
@@ -109,6 +123,10 @@ species:
         soft. Use an open-topped pen with damp soil under the hide, and a secure garden pen in summer. Never
         hibernate an ill or underweight tortoise, and wake one that loses over 1% of its weight a month. See a
         vet for a runny nose, yellow mouth plaques, straining or not eating a week after waking.
+    notes:
+      health: >-
+        The humidity figure is for adults. Youngsters need 60-80%, from a humid hide and daily spraying, with
+        warmth and a dry place to bask.
   - id: testudo-horsfieldii
     scientificName: Testudo horsfieldii
     commonName: Russian Tortoise
@@ -133,7 +151,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 50]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -143,6 +163,10 @@ species:
       lon: 68.25
       label: Jizzakh Region, Uzbekistan
       source: gard_1_1
+    cautions:
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     text:
       diet: >-
         Wild animals feed for only a few months a year, so pets overeat easily. Give a shell-sized portion of
@@ -161,6 +185,10 @@ species:
         quarantine them and have droppings tested. Overfeeding brings bulging legs, fatty liver and a lumpy
         shell. See a vet for nasal discharge, mouth plaques, an overgrown beak, straining or steady weight
         loss.
+    notes:
+      health: >-
+        The humidity figure is for adults. Youngsters need 60-80%, from a humid hide and daily spraying, with
+        warmth and a dry place to bask.
   - id: testudo-kleinmanni
     scientificName: Testudo kleinmanni
     commonName: Egyptian Tortoise
@@ -180,8 +208,8 @@ species:
       night: [17, 22]
       baskingMax: 36
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For this species, Austria's 2004 regulation gives 25 to 35 °C by day and a hot spot of up to 45 °C.
+        Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [40, 60]
@@ -189,7 +217,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 40]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -203,13 +233,17 @@ species:
       - >-
         Listed in CITES Appendix I: buy only captive-bred animals with legal papers, and check whether you
         must register them.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     notes:
       breeding: >-
         It breeds from autumn to spring and rests in summer heat. Females lay 1-3 eggs a clutch, hatching in
         80-120 days at 30-32 °C.
       health: >-
         Never hibernate it. Keep the ground dry, with a light morning mist; cold, damp bedding causes
-        pneumonia.
+        pneumonia. The humidity figure is for adults. Youngsters need 60-80%, best given as a warm, humid
+        hide.
   - id: testudo-marginata
     scientificName: Testudo marginata
     commonName: Marginated Tortoise
@@ -234,7 +268,9 @@ species:
     enclosure:
       sizeCm: [270, 135, 60]
       type: terrarium
-      derived: At least eight shell lengths long and four wide, the German rule for Hermann's tortoise
+      derived: >-
+        Extended from the German rule for Hermann's tortoise, which does not cover this species: a floor at
+        least eight shell lengths long and four wide. The height is an estimate.
       derivedFrom: bmel_quote_tortoise
     uvb:
       zone: 3
@@ -247,6 +283,9 @@ species:
     cautions:
       - >-
         Sale in the EU and UK needs an Annex A certificate, and usually a microchip or photo record.
+      - >-
+        Tortoises often carry Salmonella: wash your hands after contact, and keep the animal away from
+        kitchens and children under five.
     text:
       diet: >-
         Let this large grazer browse a planted pen whenever the weather allows. Otherwise give a daily
@@ -264,3 +303,7 @@ species:
         rot. Give adults a large, drained garden pen with a heated shelter. Youngsters need a damp hide, UVB
         and calcium to grow a smooth, hard shell. Check the flared rear edge for cracks and the tail for
         wounds and maggots. See a vet for wheezing, mouth plaques, straining or not feeding after hibernation.
+    notes:
+      health: >-
+        The humidity figure is for adults. Youngsters need 60-80%, from a humid hide and daily spraying, with
+        warmth and a dry place to bask.

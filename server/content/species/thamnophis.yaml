@@ -39,12 +39,13 @@ species:
       sizeCm: [90, 45, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
       indexMax: 2.5
-      derived: Garter snakes are listed in Ferguson zone 2
+      derived: Garter snakes are listed in Ferguson zone 2; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 27.25
@@ -80,12 +81,13 @@ species:
       sizeCm: [90, 45, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
       indexMax: 2.5
-      derived: Garter snakes are listed in Ferguson zone 2
+      derived: Garter snakes are listed in Ferguson zone 2; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 30.75
@@ -119,18 +121,23 @@ species:
       sizeCm: [100, 50, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
       indexMax: 2.5
-      derived: Garter snakes are listed in Ferguson zone 2
+      derived: Garter snakes are listed in Ferguson zone 2; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 34.25
       lon: -96.25
       label: Southern Oklahoma, United States
       source: gard_1_1
+    cautions:
+      - >-
+        Its saliva is mildly venomous: a prolonged bite can cause swelling, so feed with tongs and get medical
+        advice if you react.
     notes:
       diet: Prefers small whole fish such as guppies, twice a week, and usually ignores worms.
       breeding: Bears 8 to 20 young.
@@ -155,12 +162,13 @@ species:
       sizeCm: [90, 45, 45]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
       indexMax: 2.5
-      derived: Garter snakes are listed in Ferguson zone 2
+      derived: Garter snakes are listed in Ferguson zone 2; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 45.25
@@ -195,18 +203,23 @@ species:
       sizeCm: [90, 45, 60]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
       indexMax: 2.5
-      derived: Garter snakes are listed in Ferguson zone 2
+      derived: Garter snakes are listed in Ferguson zone 2; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 39.25
       lon: -82.25
       label: Southern Ohio, United States
       source: gard_1_1
+    cautions:
+      - >-
+        Its saliva is mildly venomous: a prolonged bite can cause swelling, so feed with tongs and get medical
+        advice if you react.
     notes:
       diet: Takes small whole fish twice a week, but seldom worms or unscented mice.
       breeding: Bears 5 to 15 young.
@@ -226,22 +239,24 @@ species:
       day: [22, 28]
       night: [18, 22]
       baskingMax: 32
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For the subspecies sirtalis, Austria's 2004 regulation gives 24 to 30 °C by day, 18 to 24 °C at night
+        and a hot spot of up to 38 °C. Figures here that differ or are added are estimates of current
+        practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [45, 65]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [100, 50, 50]
       type: terrarium
       derived: >-
-        The RSPCA corn snake rule: at least the snake’s length, and a third of it in width and height
+        Extended from the RSPCA's rule for corn snakes, which does not cover this species: the snake's length,
+        by a third of it in width and height. Any extra space is an estimate.
       derivedFrom: rspca_corn_snake
     uvb:
       zone: 2
       indexMax: 2.5
-      derived: Garter snakes are listed in Ferguson zone 2
+      derived: Garter snakes are listed in Ferguson zone 2; the index is chosen to suit that zone.
       derivedFrom: animal_scene_2022
     range:
       lat: 44.25

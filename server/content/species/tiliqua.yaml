@@ -20,7 +20,13 @@ species:
   - id: tiliqua-gigas
     scientificName: Tiliqua gigas
     commonName: Indonesian Blue-tongued Skink
-    aliases: [Merauke Blue-tongued Skink, Halmahera Blue-tongued Skink, Kei Island Blue-tongued Skink]
+    aliases:
+      [
+        Merauke Blue-tongued Skink,
+        Halmahera Blue-tongued Skink,
+        Kei Island Blue-tongued Skink,
+        Irian Jaya Blue-tongued Skink
+      ]
     keepingRank: 103
     taxonUrl: https://reptile-database.reptarium.cz/Tiliqua/gigas
     habitat: rainforest
@@ -215,7 +221,6 @@ species:
     adultLengthCm: 52
     lifespanYears: [15, 25]
     reproductiveMode: live
-    citesAppendix: III
     temperature:
       day: [24, 30]
       night: [18, 22]
@@ -233,6 +238,10 @@ species:
       lon: 144.75
       label: Central Queensland, Australia
       source: gard_1_1
+    cautions:
+      - >-
+        Australia has listed the eastern and northern subspecies in CITES Appendix III, so moving one across a
+        border needs documents.
     text:
       diet: >-
         Give adults about half vegetables, such as spring greens, dandelion, squash and green beans, and half

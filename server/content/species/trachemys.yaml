@@ -24,7 +24,9 @@ species:
     enclosure:
       sizeCm: [160, 75, 75]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -60,7 +62,9 @@ species:
     enclosure:
       sizeCm: [240, 110, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -87,7 +91,9 @@ species:
         Cumberland Slider,
         Red-eared Terrapin,
         Trachemys scripta elegans,
-        Pseudemys scripta
+        Pseudemys scripta,
+        RES,
+        Chrysemys scripta
       ]
     keepingRank: 8
     taxonUrl: https://reptile-database.reptarium.cz/Trachemys/scripta
@@ -104,15 +110,17 @@ species:
       baskingMax: 35
       water: [22, 26]
       derived: >-
-        Adapted from Austria's 2004 keeping rules for this species, with gaps filled and figures adjusted to
-        current practice
+        For the subspecies elegans, Austria's 2004 regulation gives 22 to 30 °C in summer and a hot spot of up
+        to 40 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
     enclosure:
       sizeCm: [180, 80, 80]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -166,7 +174,9 @@ species:
     enclosure:
       sizeCm: [240, 110, 90]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3

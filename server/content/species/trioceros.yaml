@@ -228,7 +228,8 @@ species:
       night: [10, 15]
       baskingMax: 29
       derived: >-
-        Based on the Austrian legal figures, with slightly cooler days and the coldest nights left out.
+        For this species, Austria's 2004 regulation gives 20 to 25 °C by day, 5 to 15 °C at night and a hot
+        spot of up to 30 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
@@ -294,7 +295,7 @@ species:
       lon: 37.5
       label: Mount Kenya foothills, Kenya
     cautions:
-      - Needs cool nights and can die if kept above 29 °C.
+      - Needs cool nights and can die in air above 29 °C.
     text:
       diet: >-
         Offer small crickets, flies, roaches, silkworms and occasional captive-bred snails. Feed juveniles
@@ -347,7 +348,7 @@ species:
   - id: trioceros-melleri
     scientificName: Trioceros melleri
     commonName: Meller's Chameleon
-    aliases: [Giant One-horned Chameleon]
+    aliases: [Giant One-horned Chameleon, Chamaeleo melleri]
     keepingRank: 163
     taxonUrl: https://reptile-database.reptarium.cz/Trioceros/melleri
     habitat: savanna
@@ -382,7 +383,7 @@ species:
   - id: trioceros-montium
     scientificName: Trioceros montium
     commonName: Cameroon Sailfin Chameleon
-    aliases: [Mountain Chameleon, Cameroon Two-horned Chameleon]
+    aliases: [Mountain Chameleon, Cameroon Two-horned Chameleon, Chamaeleo montium]
     keepingRank: 192
     taxonUrl: https://reptile-database.reptarium.cz/Trioceros/montium
     habitat: mountain
@@ -462,7 +463,8 @@ species:
       night: [12, 16]
       baskingMax: 28
       derived: >-
-        Based on the Austrian legal figures, with a cooler basking site and a slightly milder night.
+        For this species, Austria's 2004 regulation gives 20 to 25 °C by day, 10 to 15 °C at night and a hot
+        spot of up to 33 °C. Figures here that differ or are added are estimates of current practice.
       derivedFrom: austria_annex_3
     humidity:
       percent: [75, 90]

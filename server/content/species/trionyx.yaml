@@ -25,7 +25,9 @@ species:
     enclosure:
       sizeCm: [450, 270, 120]
       type: aquaterrarium
-      derived: At least five shell lengths long and three wide, a rule for aquatic turtles
+      derived: >-
+        The floor meets a vet's general rule for aquatic turtles: at least five shell lengths long and three
+        wide. The height is an estimate, and lower than that rule asks.
       derivedFrom: west_toowoomba_vet
     uvb:
       zone: 3
@@ -37,5 +39,8 @@ species:
       source: gard_1_1
     cautions:
       - Can exceed 40 kg, needs a zoo-scale heated pool and has a severe bite.
+      - >-
+        Turtles often carry Salmonella: wash your hands after contact, and keep the animal and its water away
+        from kitchens and children under five.
     notes:
       breeding: Clutches hold 25-60 eggs or more and need 50 cm of sand.

@@ -20,7 +20,7 @@ species:
   - id: uromastyx-acanthinura
     scientificName: Uromastyx acanthinura
     commonName: North African Uromastyx
-    aliases: [North African Spiny-tailed Lizard, Bell's Dabb Lizard, North African Mastigure]
+    aliases: [North African Spiny-tailed Lizard, Bell's Dabb Lizard, North African Mastigure, Moroccan Uromastyx]
     keepingRank: 141
     taxonUrl: https://reptile-database.reptarium.cz/Uromastyx/acanthinura
     habitat: desert
@@ -35,7 +35,10 @@ species:
       day: [27, 35]
       night: [18, 22]
       baskingMax: 50
-      derived: Based on the Austrian legal figures, with basking raised to current practice.
+      derived: >-
+        For this species, Austria's 2004 regulation gives 25 to 35 °C by day, 18 to 22 °C at night and a hot
+        spot of up to 45 °C. Figures here that differ or are added are estimates of current practice,
+        including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [20, 35]
@@ -295,7 +298,7 @@ species:
   - id: uromastyx-ornata
     scientificName: Uromastyx ornata
     commonName: Ornate Uromastyx
-    aliases: [Ornate Mastigure, Ornate Spiny-tailed Lizard, Uromastyx philbyi]
+    aliases: [Ornate Mastigure, Ornate Spiny-tailed Lizard, Uromastyx philbyi, Uromastyx ocellata ornata]
     keepingRank: 97
     taxonUrl: https://reptile-database.reptarium.cz/Uromastyx/ornata
     habitat: desert

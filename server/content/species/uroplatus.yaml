@@ -12,10 +12,10 @@ text:
     usually infertile. Incubate at 21-24 °C on a dry surface in humid air, since greater warmth produces weak
     young. Rear hatchlings separately.
   health: >-
-    Heat and dehydration kill leaf-tailed geckos quickly: keep the air below 28 °C, humid at night and well
-    ventilated. Sunken eyes and curled tail edges are warning signs. Imports need a faecal test, and all
-    should be handled as little as possible. See a reptile vet promptly for those signs, resting on the floor,
-    tremors or skin sores.
+    Heat and dehydration kill leaf-tailed geckos quickly: keep the air below 28 °C, or 26 °C for the small
+    leaf-mimicking species, humid at night and well ventilated. Sunken eyes and curled tail edges are warning
+    signs. Imports need a faecal test, and all should be handled as little as possible. See a reptile vet
+    promptly for those signs, resting on the floor, tremors or skin sores.
 species:
   - id: uroplatus-ebenaui
     scientificName: Uroplatus ebenaui

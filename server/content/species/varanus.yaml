@@ -40,7 +40,9 @@ species:
     enclosure:
       sizeCm: [150, 75, 120]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -90,7 +92,9 @@ species:
     enclosure:
       sizeCm: [300, 150, 150]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -144,7 +148,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -180,7 +186,9 @@ species:
     enclosure:
       sizeCm: [270, 135, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -219,7 +227,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 2
       indexMax: 3
@@ -254,7 +264,10 @@ species:
       day: [27, 34]
       night: [23, 26]
       baskingMax: 55
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 28 to 30 °C by day, 23 to 26 °C at night and a hot
+        spot of up to 40 °C. Figures here that differ or are added are estimates of current practice,
+        including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [50, 70]
@@ -262,7 +275,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 120]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -271,6 +286,9 @@ species:
       lon: 12.25
       label: North-eastern Nigeria
       source: gard_1_1
+    cautions:
+      - >-
+        Sold as a small hatchling, it reaches about a metre and has a crushing bite: feed with tongs.
     text:
       diet: >-
         This is an invertebrate specialist. Feed gut-loaded roaches, locusts, crickets, earthworms and farmed
@@ -312,7 +330,9 @@ species:
     enclosure:
       sizeCm: [90, 60, 90]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -347,7 +367,9 @@ species:
     enclosure:
       sizeCm: [150, 75, 150]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -377,16 +399,18 @@ species:
       day: [26, 35]
       night: [20, 24]
       baskingMax: 60
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C and a hot spot of up to 35 °C. Figures
+        here that differ or are added are estimates of current practice, including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [30, 55]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
-      derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [300, 150, 120]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 4
       indexMax: 6
@@ -420,7 +444,10 @@ species:
       night: [23, 25]
       baskingMax: 48
       water: [26, 28]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 25 to 28 °C by day, 23 to 25 °C at night and a hot
+        spot of up to 32 °C. Figures here that differ or are added are estimates of current practice,
+        including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]
@@ -428,7 +455,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 180]
       type: paludarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -482,7 +511,9 @@ species:
     enclosure:
       sizeCm: [220, 110, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 2
       indexMax: 3
@@ -522,7 +553,9 @@ species:
     enclosure:
       sizeCm: [90, 50, 60]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -557,7 +590,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -593,7 +628,9 @@ species:
     enclosure:
       sizeCm: [200, 100, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -633,7 +670,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 180]
       type: paludarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -673,7 +712,9 @@ species:
     enclosure:
       sizeCm: [240, 120, 150]
       type: paludarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -709,7 +750,10 @@ species:
       night: [23, 25]
       baskingMax: 52
       water: [25, 28]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 26 to 28 °C by day, 23 to 25 °C at night, water at
+        26 °C and a hot spot of up to 35 °C. Figures here that differ or are added are estimates of current
+        practice, including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
@@ -717,7 +761,9 @@ species:
     enclosure:
       sizeCm: [360, 180, 200]
       type: paludarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -772,7 +818,9 @@ species:
     enclosure:
       sizeCm: [300, 150, 150]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 4
       indexMax: 6
@@ -807,7 +855,10 @@ species:
       day: [27, 31]
       night: [23, 25]
       baskingMax: 45
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 25 to 28 °C by day, 23 to 25 °C at night and a hot
+        spot of up to 32 °C. Figures here that differ or are added are estimates of current practice,
+        including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]
@@ -815,7 +866,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -864,7 +917,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -900,7 +955,9 @@ species:
     enclosure:
       sizeCm: [250, 125, 200]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 2
       indexMax: 3
@@ -940,7 +997,9 @@ species:
     enclosure:
       sizeCm: [480, 240, 300]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -991,7 +1050,9 @@ species:
       night: [24, 26]
       baskingMax: 50
       water: [26, 29]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 24 to 30 °C and a hot spot of up to 35 °C. Figures
+        here that differ or are added are estimates of current practice, including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [70, 90]
@@ -999,7 +1060,9 @@ species:
     enclosure:
       sizeCm: [400, 200, 200]
       type: paludarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -1054,7 +1117,9 @@ species:
     enclosure:
       sizeCm: [120, 60, 120]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -1089,7 +1154,9 @@ species:
     enclosure:
       sizeCm: [180, 90, 180]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 2
       indexMax: 3
@@ -1125,7 +1192,9 @@ species:
     enclosure:
       sizeCm: [100, 50, 60]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -1155,16 +1224,23 @@ species:
       day: [26, 31]
       night: [23, 25]
       baskingMax: 50
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 25 to 28 °C by day, 23 to 25 °C at night and a hot
+        spot of up to 32 °C. Figures here that differ or are added are estimates of current practice,
+        including the hotter basking surface.
       derivedFrom: austria_annex_3
     humidity:
       percent: [60, 80]
-      derived: Adjusted from the Austrian legal minimum of 2004 for this species
+      derived: >-
+        For this species, Austria's 2004 regulation gives 70 to 90%. The drier range here is an estimate of
+        current practice.
       derivedFrom: austria_annex_3
     enclosure:
       sizeCm: [120, 60, 120]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 4
@@ -1213,7 +1289,9 @@ species:
     enclosure:
       sizeCm: [150, 75, 150]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
@@ -1248,7 +1326,9 @@ species:
     enclosure:
       sizeCm: [360, 180, 240]
       type: terrarium
-      derived: At least twice as long as the adult and as wide as its total length
+      derived: >-
+        A rule of thumb with no published source: at least twice as long as the adult, tail included, and as
+        wide as the adult is long.
     uvb:
       zone: 3
       indexMax: 5
