@@ -51,6 +51,9 @@ export function AboutGuidesScreen(): ReactElement {
             </Card>
           ))}
         </Section>
+        <Section variant="title" title={t("guides.about.hygieneTitle")}>
+          <Text>{t("guides.about.hygiene")}</Text>
+        </Section>
         <Section variant="title" title={t("guides.about.lawTitle")}>
           <Text>{t("guides.about.law")}</Text>
         </Section>

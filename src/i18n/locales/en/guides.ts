@@ -161,6 +161,9 @@ export const guides = {
       estimate:
         "The model wrote it from general husbandry knowledge and the wild climate. No source gives it.",
     },
+    hygieneTitle: "Wash your hands",
+    hygiene:
+      "Any reptile or amphibian can carry Salmonella while looking healthy. Wash your hands after touching an animal or its enclosure. Young children, older people and anyone with a weak immune system are most at risk.",
     lawTitle: "Check your local law",
     law: "A guide does not mean that a species is legal or suitable to keep where you live. CITES listings and local rules change.",
   },
