@@ -7,7 +7,7 @@ const MARKUP_NAME = '<img src=x> & "Bob"';
 const LONG_NAME = "Grandmother's extraordinarily well planted rainforest display by the west window";
 const TOLERANCE_MM = 0.5;
 
-/** In millimetres: the first label's corner, the distance between columns, and the label's size. */
+/** In millimeters: the first label's corner, the distance between columns, and the label's size. */
 const STOCKS = [
   {
     paper: "A4",
@@ -55,7 +55,7 @@ const STOCKS = [
   },
 ];
 
-/** Returns the text inside the die-cut label that holds `qrCode`, and checks that the code is centred on it. */
+/** Returns the text inside the die-cut label that holds `qrCode`, and checks that the code is centered on it. */
 function getLabelText(pdfPage, qrCode, stock) {
   const left = stock.left + Math.floor((qrCode.xMm - stock.left) / stock.pitch) * stock.pitch;
   const top = stock.top + Math.floor((qrCode.yMm - stock.top) / stock.height) * stock.height;

@@ -89,7 +89,7 @@ test("privacy and about", async ({ page }) => {
   await captureScreen(page, "about-credits");
   await tapButton(page, /^Licences/);
   await tapButton(page, /^@hookform\/resolvers/);
-  await captureScreen(page, "licences");
+  await captureScreen(page, "licenses");
 });
 
 test("database that fails to open", async ({ page }) => {

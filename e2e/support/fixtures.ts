@@ -43,7 +43,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 type Point = { x: number; y: number };
 const TOUCH_STEP_COUNT = 12;
 
-/** Drags one finger by `offset` from the centre of `locator`, and holds it still for `holdMs` at both ends. */
+/** Drags one finger by `offset` from the center of `locator`, and holds it still for `holdMs` at both ends. */
 export async function dragWithTouch(locator: Locator, offset: Point, holdMs = 0): Promise<void> {
   const page = locator.page();
   const box = (await locator.boundingBox())!;

@@ -8,7 +8,7 @@ import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 const MM_PER_POINT = 25.4 / 72;
 const PIXELS_PER_MM = 8;
 
-/** Millimetres from the top left corner of the page. */
+/** Millimeters from the top left corner of the page. */
 type Position = { xMm: number; yMm: number };
 export type PdfQrCode = Position & { payload: string; sizeMm: number };
 export type PdfPage = {

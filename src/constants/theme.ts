@@ -40,7 +40,7 @@ const DARK_COLORS: Colors = {
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
-/** Disc colours for each kind of care. They are the same in both colour schemes. */
+/** Disc colors for each kind of care. They are the same in both color schemes. */
 export const ACCENT_COLORS = {
   food: "#E9B066",
   water: "#8CC5CE",
@@ -59,9 +59,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { control: 12, card: 18, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
-export const TABLET_MIN_WIDTH = 700;
-export const FORM_MAX_WIDTH = 560;
-export const CONTENT_MAX_WIDTH = 1100;
+export const MIN_TABLET_WIDTH = 700;
+export const MAX_FORM_WIDTH = 560;
+export const MAX_CONTENT_WIDTH = 1100;
 
 export const FONT_FAMILIES = {
   display: "Solway_800ExtraBold",

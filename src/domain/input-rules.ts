@@ -3,14 +3,14 @@ import { z } from "zod";
 
 import { i18n } from "@/i18n";
 
-import { getDisplayWeight, MAXIMUM_WEIGHT_GRAMS } from "./care/weights";
+import { getDisplayWeight, MAX_WEIGHT_GRAMS } from "./care/weights";
 import { cleanText } from "./clean-text";
 import { type DecimalSeparator, parseDecimal } from "./decimal-input";
 import { type CalendarDate, SCHEDULE_KINDS } from "./records";
 import {
-  convertFromCentimetres,
+  convertFromCentimeters,
   convertFromGrams,
-  convertToCentimetres,
+  convertToCentimeters,
   convertToGrams,
   type LengthUnit,
   type WeightUnit,
@@ -18,23 +18,19 @@ import {
 
 // Each rule parses the text of a form field into its stored value.
 
-export const MAXIMUM_NAME_LENGTH = 80;
-export const MAXIMUM_NOTE_LENGTH = 5000;
-export const MAXIMUM_INTERVAL_DAYS = 365;
-export const MAXIMUM_DIMENSION_CM = 1000;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 5000;
+export const MAX_INTERVAL_DAYS = 365;
+export const MAX_DIMENSION_CM = 1000;
 
-export function createTextRule(maximumLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(cleanText)
-    .trim()
-    .max(maximumLength, i18n.t("validation.tooLong", { maximumLength }));
+export function createTextRule(maxLength: number): z.ZodString {
+  return z.string().overwrite(cleanText).trim().max(maxLength, i18n.t("validation.tooLong", { maxLength }));
 }
 
-export const nameRule = createTextRule(MAXIMUM_NAME_LENGTH).min(1, i18n.t("validation.nameRequired"));
+export const nameRule = createTextRule(MAX_NAME_LENGTH).min(1, i18n.t("validation.nameRequired"));
 /** Parses blank text to null. */
-export const optionalNameRule = createTextRule(MAXIMUM_NAME_LENGTH).transform((text) => text || null);
-export const noteRule = createTextRule(MAXIMUM_NOTE_LENGTH).min(1, i18n.t("validation.noteRequired"));
+export const optionalNameRule = createTextRule(MAX_NAME_LENGTH).transform((text) => text || null);
+export const noteRule = createTextRule(MAX_NOTE_LENGTH).min(1, i18n.t("validation.noteRequired"));
 export const dateRule = z.iso.date(i18n.t("validation.dateRequired"));
 
 export function createPastDateRule(today: CalendarDate): z.ZodType<CalendarDate, CalendarDate> {
@@ -90,32 +86,32 @@ export function createWeightRule(
   decimalSeparator: DecimalSeparator,
   currentGrams: number | null = null,
 ): z.ZodType<number, string> {
-  const maximum = Math.floor(convertFromGrams(MAXIMUM_WEIGHT_GRAMS, unit));
+  const maximum = Math.floor(convertFromGrams(MAX_WEIGHT_GRAMS, unit));
   return createMeasurementRule({
     decimalSeparator,
     convert: (weight) =>
       currentGrams !== null && weight === getDisplayWeight(currentGrams, unit)
         ? currentGrams
         : round(convertToGrams(weight, unit), 3),
-    isInRange: (grams) => grams > 0 && grams < MAXIMUM_WEIGHT_GRAMS,
+    isInRange: (grams) => grams > 0 && grams < MAX_WEIGHT_GRAMS,
     message: i18n.t("validation.weightRange", { maximum, unit }),
   });
 }
 
-/** Parses to centimetres. `currentCm`, displayed with one decimal, parses back to `currentCm`. */
+/** Parses to centimeters. `currentCm`, displayed with one decimal, parses back to `currentCm`. */
 export function createDimensionRule(
   unit: LengthUnit,
   decimalSeparator: DecimalSeparator,
   currentCm: number | null = null,
 ): z.ZodType<number, string> {
-  const maximum = round(convertFromCentimetres(MAXIMUM_DIMENSION_CM, unit), 1);
+  const maximum = round(convertFromCentimeters(MAX_DIMENSION_CM, unit), 1);
   return createMeasurementRule({
     decimalSeparator,
     convert: (length) =>
-      currentCm !== null && length === round(convertFromCentimetres(currentCm, unit), 1)
+      currentCm !== null && length === round(convertFromCentimeters(currentCm, unit), 1)
         ? currentCm
-        : round(convertToCentimetres(length, unit), 2),
-    isInRange: (centimetres) => centimetres > 0 && centimetres <= MAXIMUM_DIMENSION_CM,
+        : round(convertToCentimeters(length, unit), 2),
+    isInRange: (centimeters) => centimeters > 0 && centimeters <= MAX_DIMENSION_CM,
     message: i18n.t("validation.dimensionRange", { maximum, unit }),
   });
 }
@@ -123,6 +119,6 @@ export function createDimensionRule(
 export const scheduleFormRule = z.object({
   kind: z.enum(SCHEDULE_KINDS),
   itemName: optionalNameRule,
-  intervalDays: createIntegerRule(1, MAXIMUM_INTERVAL_DAYS),
+  intervalDays: createIntegerRule(1, MAX_INTERVAL_DAYS),
   nextDue: dateRule,
 });

@@ -4,7 +4,7 @@ export type WeightUnit = "g" | "oz";
 
 export type Units = { temperature: TemperatureUnit; length: LengthUnit; weight: WeightUnit };
 
-const CENTIMETRES_PER_INCH = 2.54;
+const CENTIMETERS_PER_INCH = 2.54;
 const GRAMS_PER_OUNCE = 28.349523125;
 
 export function convertToCelsius(value: number, unit: TemperatureUnit): number {
@@ -15,12 +15,12 @@ export function convertFromCelsius(celsius: number, unit: TemperatureUnit): numb
   return unit === "celsius" ? celsius : (celsius * 9) / 5 + 32;
 }
 
-export function convertToCentimetres(value: number, unit: LengthUnit): number {
-  return unit === "cm" ? value : value * CENTIMETRES_PER_INCH;
+export function convertToCentimeters(value: number, unit: LengthUnit): number {
+  return unit === "cm" ? value : value * CENTIMETERS_PER_INCH;
 }
 
-export function convertFromCentimetres(centimetres: number, unit: LengthUnit): number {
-  return unit === "cm" ? centimetres : centimetres / CENTIMETRES_PER_INCH;
+export function convertFromCentimeters(centimeters: number, unit: LengthUnit): number {
+  return unit === "cm" ? centimeters : centimeters / CENTIMETERS_PER_INCH;
 }
 
 export function convertToGrams(value: number, unit: WeightUnit): number {
@@ -32,8 +32,8 @@ export function convertFromGrams(grams: number, unit: WeightUnit): number {
 }
 
 /** Converts a minimum length and rounds it up to one decimal, so that the result still meets the minimum. */
-export function convertMinimumFromCentimetres(centimetres: number, unit: LengthUnit): number {
-  const tenths = convertFromCentimetres(centimetres, unit) * 10;
+export function convertMinimumFromCentimeters(centimeters: number, unit: LengthUnit): number {
+  const tenths = convertFromCentimeters(centimeters, unit) * 10;
   // toFixed removes floating-point error, which would otherwise round an exact 36 in up to 36.1 in.
   return Math.ceil(Number(tenths.toFixed(6))) / 10;
 }

@@ -5,7 +5,7 @@ import type { ColorScheme } from "@/constants/theme";
 export type SystemService = {
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
-  /** Applies the colour scheme to native controls such as alerts, menus and the keyboard. */
+  /** Applies the color scheme to native controls such as alerts, menus and the keyboard. */
   setColorScheme(scheme: ColorScheme | "system"): void;
 };
 

@@ -18,7 +18,7 @@ export interface DownloadCounts {
 }
 
 /** This many failures in a row indicate a lost connection or a block, so the run stops. */
-const MAXIMUM_CONSECUTIVE_FAILURE_COUNT = 5;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
 
 /** Downloads the credited photos that `assetDirectory` lacks, so a second run resumes the first. */
 export async function downloadPhotos(options: DownloadPhotosOptions): Promise<DownloadCounts> {
@@ -50,7 +50,7 @@ export async function downloadPhotos(options: DownloadPhotosOptions): Promise<Do
     } catch (error) {
       counts.failed++;
       reportProgress(`${prefix}: failed, ${(error as Error).message}`);
-      if (++consecutiveFailureCount === MAXIMUM_CONSECUTIVE_FAILURE_COUNT) {
+      if (++consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) {
         reportProgress(`Stopped after ${consecutiveFailureCount} consecutive failures.`);
         break;
       }

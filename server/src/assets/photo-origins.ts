@@ -20,7 +20,7 @@ export interface OriginClient {
 
 export type OriginPhoto = { image: Buffer } | { skipReason: string };
 
-/** Licences that allow commercial use and resizing, as either origin names them: "CC BY-SA 4.0", "cc-by". */
+/** Licenses that allow commercial use and resizing, as either origin names them: "CC BY-SA 4.0", "cc-by". */
 const OPEN_LICENSE_PATTERN = /^(cc0|pd|public domain|cc[ -]by(-sa)?)( |$)/i;
 /** Wikimedia serves only a fixed set of thumbnail widths; this is one of them. */
 const COMMONS_THUMBNAIL_WIDTH_PX = 1280;
@@ -62,7 +62,7 @@ async function fetchCommonsFile(client: OriginClient, encodedTitle: string): Pro
   const imageInfo = commonsResponseSchema.parse(body).query.pages[0]?.imageinfo?.[0];
   if (!imageInfo) return { skipReason: "the file no longer exists" };
   const license = imageInfo.extmetadata.LicenseShortName?.value ?? "not stated";
-  if (!OPEN_LICENSE_PATTERN.test(license)) return { skipReason: `the licence is now "${license}"` };
+  if (!OPEN_LICENSE_PATTERN.test(license)) return { skipReason: `the license is now "${license}"` };
   return { image: await readBody(await client.fetchUrl(imageInfo.thumburl)) };
 }
 
@@ -74,11 +74,11 @@ async function fetchObservationPhoto(client: OriginClient, observationId: string
   const [observation] = observationsResponseSchema.parse(body).results;
   if (!observation) return { skipReason: "the observation no longer exists" };
   const photo = observation.photos.find(({ license_code }) => OPEN_LICENSE_PATTERN.test(license_code ?? ""));
-  if (!photo) return { skipReason: "the observation has no photo under an open licence" };
+  if (!photo) return { skipReason: "the observation has no photo under an open license" };
   return { image: await readBody(await client.fetchUrl(photo.url.replace("/square.", "/large."))) };
 }
 
-/** The API has no lookup by photo id. The open data bucket drops a photo whose licence is withdrawn. */
+/** The API has no lookup by photo id. The open data bucket drops a photo whose license is withdrawn. */
 async function fetchOpenDataPhoto(client: OriginClient, photoId: string): Promise<OriginPhoto> {
   for (const extension of INATURALIST_EXTENSIONS) {
     const response = await client.fetchUrl(

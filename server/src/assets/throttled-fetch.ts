@@ -7,7 +7,7 @@ export type FetchUrl = (url: string) => Promise<Response>;
 /** Wikimedia and iNaturalist both ask clients to identify themselves. */
 const USER_AGENT = `ScuteAssetDownloader/${packageJson.version} (photos for reptile care guides)`;
 const REQUEST_TIMEOUT_MS = 60_000;
-const MAXIMUM_ATTEMPT_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
 const DEFAULT_RETRY_DELAY_MS = 10_000;
 const RETRYABLE_STATUSES = [429, 503];
 
@@ -29,7 +29,7 @@ export function createThrottledFetch(intervalMs: number): FetchUrl {
         nextRequestTime,
         Date.now() + (getRetryDelayMs(response) ?? DEFAULT_RETRY_DELAY_MS),
       );
-      if (attemptCount === MAXIMUM_ATTEMPT_COUNT) return response;
+      if (attemptCount === MAX_ATTEMPT_COUNT) return response;
       await response.body?.cancel();
     }
   };

@@ -113,7 +113,7 @@ export const sourcesFileSchema = z.record(
   z.strictObject({
     title: textSchema,
     url: webUrlSchema,
-    licence: textSchema,
+    license: textSchema,
     access: z.enum(["data", "opening_only", "second_hand", "link_only"]),
   }),
 );

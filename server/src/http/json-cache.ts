@@ -15,7 +15,7 @@ interface EncodedBody {
   etag: string;
 }
 
-const MAXIMUM_CACHE_BYTES = 128_000_000;
+const MAX_CACHE_BYTES = 128_000_000;
 const compressWithGzip = promisify(gzip);
 
 async function encodeBody(body: unknown): Promise<EncodedBody> {
@@ -28,7 +28,7 @@ async function encodeBody(body: unknown): Promise<EncodedBody> {
 /** Serializes and compresses each body once. Concurrent misses share one `buildBody` call. */
 export function createJsonCache(): SendCachedJson {
   const bodies = new LRUCache<string, EncodedBody, BuildBody>({
-    maxSize: MAXIMUM_CACHE_BYTES,
+    maxSize: MAX_CACHE_BYTES,
     sizeCalculation: ({ plain, gzipped }) => plain.length * 2 + gzipped.length,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleBody, { context: buildBody }) => encodeBody(await buildBody()),

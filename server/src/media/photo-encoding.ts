@@ -17,7 +17,7 @@ export async function encodeFullPhoto(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Crops the centre, where photographers put the animal. Sharp's attention strategy prefers bright scenery. */
+/** Crops the center, where photographers put the animal. Sharp's attention strategy prefers bright scenery. */
 export function encodeThumbnail(image: Buffer): Promise<Buffer> {
   return sharp(image)
     .autoOrient()

@@ -53,7 +53,7 @@ function createKeyedSchema<Key extends string, Value extends z.ZodType>(
 
 const celsiusSchema = z.number().meta({ description: "°C" });
 const percentSchema = z.number().meta({ description: "% relative humidity" });
-const centimetresSchema = z.number().meta({ description: "cm" });
+const centimetersSchema = z.number().meta({ description: "cm" });
 
 const provenanceSchema = z
   .object({
@@ -99,9 +99,9 @@ export const speciesSummarySchema = z
     habitat: habitatSchema,
     activityPeriod: activityPeriodSchema,
     lifestyle: lifestyleSchema,
-    minEnclosureL: centimetresSchema,
-    minEnclosureW: centimetresSchema,
-    minEnclosureH: centimetresSchema,
+    minEnclosureL: centimetersSchema,
+    minEnclosureW: centimetersSchema,
+    minEnclosureH: centimetersSchema,
     enclosureType: enclosureTypeSchema,
     tempDayMin: celsiusSchema,
     tempDayMax: celsiusSchema,
@@ -119,7 +119,7 @@ export const speciesSummarySchema = z
 
 export const speciesSchema = speciesSummarySchema
   .extend({
-    adultLengthCm: centimetresSchema,
+    adultLengthCm: centimetersSchema,
     lengthMeasure: z.enum(["total", "shell", "snout_vent"]).meta({ id: "LengthMeasure" }),
     lifespanYearsMin: z.number().nullable(),
     lifespanYearsMax: z.number().nullable(),

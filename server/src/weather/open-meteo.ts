@@ -14,8 +14,8 @@ interface OpenMeteoOptions {
 }
 
 /** The free API answers 429 above 5 concurrent requests from one IP address, which instances may share. */
-const MAXIMUM_CONCURRENT_REQUESTS = 2;
-const MAXIMUM_CACHED_POINTS = 10_000;
+const MAX_CONCURRENT_REQUESTS = 2;
+const MAX_CACHED_POINTS = 10_000;
 
 /** The provider may send null for any value. Without a temperature there is nothing to show. */
 const forecastSchema = z.object({
@@ -43,7 +43,7 @@ function parseForecast(body: unknown): WeatherObservation {
 /** Fetches on demand, caches each point, merges identical requests and honours Retry-After. */
 export function createOpenMeteoProvider(options: OpenMeteoOptions): WeatherProvider {
   const { baseUrl, apiKey, timeoutMs = 5000, cacheTtlMs = 30 * 60_000 } = options;
-  const limitConcurrency = pLimit(MAXIMUM_CONCURRENT_REQUESTS);
+  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUESTS);
   let retryTime = 0;
 
   async function fetchObservation(
@@ -69,7 +69,7 @@ export function createOpenMeteoProvider(options: OpenMeteoOptions): WeatherProvi
   }
 
   const observations = new LRUCache<string, WeatherObservation, Coordinates>({
-    max: MAXIMUM_CACHED_POINTS,
+    max: MAX_CACHED_POINTS,
     ttl: cacheTtlMs,
     // The timeout starts before the request is queued, so that it bounds the caller's whole wait.
     fetchMethod: (_key, _staleObservation, { context: coordinates }) =>

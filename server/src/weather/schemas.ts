@@ -32,11 +32,11 @@ export const weatherSchema = z
   })
   .meta({ id: "Weather" });
 
-function createCoordinateSchema(maximumDegrees: number): z.ZodType<number, string> {
+function createCoordinateSchema(maxDegrees: number): z.ZodType<number, string> {
   return z
     .string()
     .regex(/^-?\d+(\.\d+)?$/, "Expected decimal degrees")
-    .pipe(z.coerce.number<string>().min(-maximumDegrees).max(maximumDegrees));
+    .pipe(z.coerce.number<string>().min(-maxDegrees).max(maxDegrees));
 }
 
 export const weatherQuerySchema = z.object({

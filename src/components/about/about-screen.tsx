@@ -25,12 +25,12 @@ function CreditSection({
   return (
     <Section title={t(`about.credits.${group}`)} footnote={footnote}>
       <RowGroup>
-        {credits.map(({ name, author, licence, url }) => (
+        {credits.map(({ name, author, license, url }) => (
           <ExternalLinkRow
             key={name}
             url={url}
             title={name}
-            subtitle={licence ? `${licence} · ${author}` : author}
+            subtitle={license ? `${license} · ${author}` : author}
           />
         ))}
       </RowGroup>
@@ -58,10 +58,10 @@ export function AboutScreen(): ReactElement {
                 subtitle={t("about.guides.text")}
               />
               <NavigationRow
-                href="/licences"
+                href="/licenses"
                 icon="document"
-                title={t("about.licences.title")}
-                subtitle={t("about.licences.text")}
+                title={t("about.licenses.title")}
+                subtitle={t("about.licenses.text")}
               />
             </RowGroup>
             <CreditSection group="artwork" footnote={t("about.artworkFootnote")} />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormScrollView } from "@/components/ui/form/form-screen";
 import { Screen } from "@/components/ui/screen/screen";
-import { FORM_MAX_WIDTH } from "@/constants/theme";
+import { MAX_FORM_WIDTH } from "@/constants/theme";
 import { useAccount, useSessionState } from "@/hooks/account/use-account";
 import { closeScreen } from "@/utils/navigation";
 
@@ -39,7 +39,7 @@ export function SignInScreen(): ReactElement {
   );
 
   return (
-    <Screen variant="sheet" title={t("account.signIn")} maxContentWidth={FORM_MAX_WIDTH}>
+    <Screen variant="sheet" title={t("account.signIn")} maxContentWidth={MAX_FORM_WIDTH}>
       <FormScrollView>
         <SignInStep />
       </FormScrollView>

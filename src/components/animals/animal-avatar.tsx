@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { SpeciesThumbnail } from "@/components/guides/species-image";
 import type { Animal } from "@/domain/records";
-import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { usePhotoUri } from "@/hooks/photos/use-photo-uri";
 
 type AnimalAvatarProps = { animal: Pick<Animal, "speciesId" | "photoId">; size?: number; isRound?: boolean };

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { IconDisc } from "@/components/ui/icon";
 import type { CareEventKind, ScheduleKind } from "@/domain/records";
 
-/** The coloured symbol of a kind of care. */
+/** The colored symbol of a kind of care. */
 export function CareDisc({
   kind,
   size,

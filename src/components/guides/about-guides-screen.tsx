@@ -9,7 +9,7 @@ import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Section } from "@/components/ui/section";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { FORM_MAX_WIDTH } from "@/constants/theme";
+import { MAX_FORM_WIDTH } from "@/constants/theme";
 import { useRemoteData } from "@/hooks/guides/use-remote-data";
 import { useServices } from "@/services/services";
 import { createStatisticsQuery } from "@/state/guides/guide-queries";
@@ -24,7 +24,7 @@ export function AboutGuidesScreen(): ReactElement {
   const { apiClient } = useServices();
   const { data: statistics } = useRemoteData(createStatisticsQuery(apiClient));
   return (
-    <Screen title={t("guides.about.title")} maxContentWidth={FORM_MAX_WIDTH}>
+    <Screen title={t("guides.about.title")} maxContentWidth={MAX_FORM_WIDTH}>
       <ScreenScrollView>
         <Notice tone="warning" message={t("guides.about.warning")} />
         <Text>{t("guides.about.introduction")}</Text>

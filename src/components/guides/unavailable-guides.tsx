@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { RemoteStatus } from "@/hooks/guides/use-remote-data";
 
-type UnavailableGuidesProps = { subject: "catalogue" | "guide"; status: RemoteStatus; retry: () => void };
+type UnavailableGuidesProps = { subject: "catalog" | "guide"; status: RemoteStatus; retry: () => void };
 
 /** Explains why guide content that is not cached could not be loaded. */
 export function UnavailableGuides({ subject, status, retry }: UnavailableGuidesProps): ReactElement {

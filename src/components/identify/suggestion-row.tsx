@@ -11,7 +11,7 @@ import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { openGuide } from "@/utils/navigation";
 

@@ -22,7 +22,7 @@ import {
 /** One SVG path per depth, from the horizon forward. `highlights` lies on the far and middle layers. */
 export type Backdrop = { far: string; middle: string; highlights?: string; near: string };
 
-/** Plants stand at these distances from the centre, which leaves the animal clear. */
+/** Plants stand at these distances from the center, which leaves the animal clear. */
 const PLANT_OFFSETS = [134, 196, 310, 440, 620];
 
 function getBetween(random: SeededRandom, minimum: number, maximum: number): number {
@@ -185,7 +185,7 @@ function drawAcrossSky(
   random: SeededRandom,
   step: number,
   maximumY: number,
-  drawShape: (centre: Point) => string,
+  drawShape: (center: Point) => string,
 ): string {
   return range(-SCENE_EXTENT * 0.7, SCENE_EXTENT * 0.7, step)
     .map((x) => drawShape([x + random.getInteger(step), getBetween(random, 14, maximumY)]))
@@ -195,13 +195,13 @@ function drawAcrossSky(
 /** Clouds by day, streaks at dusk and stars at night, as one SVG path. */
 export const SKY_BUILDERS: Record<ActivityPeriod, (random: SeededRandom) => string> = {
   diurnal: (random) =>
-    drawAcrossSky(random, 140, 110, (centre) => drawCloud(centre, getBetween(random, 30, 52))),
+    drawAcrossSky(random, 140, 110, (center) => drawCloud(center, getBetween(random, 30, 52))),
   crepuscular: (random) =>
-    drawAcrossSky(random, 80, 150, (centre) => drawEllipse(centre, getBetween(random, 36, 80), 3)),
+    drawAcrossSky(random, 80, 150, (center) => drawEllipse(center, getBetween(random, 36, 80), 3)),
   nocturnal: (random) =>
-    drawAcrossSky(random, 26, 150, (centre) =>
+    drawAcrossSky(random, 26, 150, (center) =>
       random.getInteger(3) === 0
-        ? drawStar(centre, getBetween(random, 5, 8))
-        : drawEllipse(centre, getBetween(random, 10, 18) / 10),
+        ? drawStar(center, getBetween(random, 5, 8))
+        : drawEllipse(center, getBetween(random, 10, 18) / 10),
     ),
 };

@@ -29,8 +29,8 @@ type Composition = {
 /** Paths are built once per variant and shared, so that a long list builds few of them. */
 const VARIANT_COUNT = 12;
 const ANIMAL_SCALE = 0.395;
-const ANIMAL_CENTRE_Y = 140;
-const MAXIMUM_ROTATION = 24;
+const ANIMAL_CENTER_Y = 140;
+const MAX_ROTATION = 24;
 
 /** Animals that are drawn from above have no upright position, so they can be rotated. */
 const TOP_VIEW_SILHOUETTES: readonly SilhouetteName[] = [
@@ -50,7 +50,7 @@ const TOP_VIEW_SILHOUETTES: readonly SilhouetteName[] = [
 ];
 
 /** Standing animals are lowered until their feet meet the horizon. */
-const STANDING_CENTRE_Y: Partial<Record<SilhouetteName, number>> = {
+const STANDING_CENTER_Y: Partial<Record<SilhouetteName, number>> = {
   tortoise: 180,
   frog: 164,
   monitor: 162,
@@ -59,11 +59,11 @@ const STANDING_CENTRE_Y: Partial<Record<SilhouetteName, number>> = {
   coiledSnake: 150,
 };
 
-/** The moon is large and centred, because the dark animal needs it as a background. */
-const DISCS: Record<ActivityPeriod, Disc & { maximumShift: number }> = {
-  diurnal: { cx: 0, cy: 128, r: 102, maximumShift: 26 },
-  crepuscular: { cx: 0, cy: 196, r: 104, maximumShift: 44 },
-  nocturnal: { cx: 0, cy: 138, r: 118, maximumShift: 4 },
+/** The moon is large and centered, because the dark animal needs it as a background. */
+const DISCS: Record<ActivityPeriod, Disc & { maxShift: number }> = {
+  diurnal: { cx: 0, cy: 128, r: 102, maxShift: 26 },
+  crepuscular: { cx: 0, cy: 196, r: 104, maxShift: 44 },
+  nocturnal: { cx: 0, cy: 138, r: 118, maxShift: 4 },
 };
 
 const getBackdrops = memoize((variant: number) =>
@@ -76,17 +76,17 @@ const getSkyPaths = memoize((variant: number) =>
 export function composeScene({ habitat, silhouette, activityPeriod = "diurnal", seed }: Scene): Composition {
   const random = createSeededRandom(hashText(seed ?? habitat + silhouette));
   const getVariation = (limit: number): number => random.getInteger(2 * limit + 1) - limit;
-  const { maximumShift, ...disc } = DISCS[activityPeriod];
+  const { maxShift, ...disc } = DISCS[activityPeriod];
   const direction = random.getInteger(2) === 0 ? 1 : -1;
-  const rotation = TOP_VIEW_SILHOUETTES.includes(silhouette) ? getVariation(MAXIMUM_ROTATION) : 0;
-  const centreY = STANDING_CENTRE_Y[silhouette] ?? ANIMAL_CENTRE_Y;
+  const rotation = TOP_VIEW_SILHOUETTES.includes(silhouette) ? getVariation(MAX_ROTATION) : 0;
+  const centerY = STANDING_CENTER_Y[silhouette] ?? ANIMAL_CENTER_Y;
   const offset = -SILHOUETTE_SIZE / 2;
 
   return {
     palette: createPalette(habitat, activityPeriod, random.getInteger(ACCENT_COUNT)),
     backdrop: getBackdrops(random.getInteger(VARIANT_COUNT))(habitat),
     skyPath: getSkyPaths(random.getInteger(VARIANT_COUNT))(activityPeriod),
-    disc: { ...disc, cx: disc.cx + getVariation(maximumShift) },
-    animalTransform: `translate(0 ${centreY}) scale(${direction * ANIMAL_SCALE} ${ANIMAL_SCALE}) rotate(${rotation}) translate(${offset} ${offset})`,
+    disc: { ...disc, cx: disc.cx + getVariation(maxShift) },
+    animalTransform: `translate(0 ${centerY}) scale(${direction * ANIMAL_SCALE} ${ANIMAL_SCALE}) rotate(${rotation}) translate(${offset} ${offset})`,
   };
 }

@@ -45,14 +45,14 @@ const HABITAT_COLORS: Record<Habitat, HabitatColors> = {
 
 export const ACCENT_COUNT = 4;
 
-/** Each period has `ACCENT_COUNT` horizon colours, which also tint the disc and the distant land. */
+/** Each period has `ACCENT_COUNT` horizon colors, which also tint the disc and the distant land. */
 const PERIOD_COLORS: Record<ActivityPeriod, { accents: string[]; disc: string; skyShare: number }> = {
   diurnal: { accents: ["#FBEFC0", "#FCDDBC", "#E6F2CC", "#DCF0E6"], disc: "#FFFCEA", skyShare: 0 },
   crepuscular: { accents: ["#FBC57C", "#F8AE8C", "#F9D98C", "#F5B3A8"], disc: "#FFF0C4", skyShare: 0.2 },
   nocturnal: { accents: ["#86AFC4", "#A395CC", "#7FA6D6", "#CF9FA6"], disc: "#FBF6DC", skyShare: 0.5 },
 };
 
-/** Mixes two `#RRGGBB` colours; a `share` of 1 returns `otherColor`. */
+/** Mixes two `#RRGGBB` colors; a `share` of 1 returns `otherColor`. */
 function mixColors(color: string, otherColor: string, share: number): string {
   const channels = [1, 3, 5].map((offset) => {
     const readChannel = (hex: string): number => parseInt(hex.slice(offset, offset + 2), 16);

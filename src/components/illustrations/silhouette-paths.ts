@@ -2,7 +2,7 @@ import { GAME_ICON_PATHS } from "./game-icon-paths";
 
 export const SILHOUETTE_SIZE = 512;
 
-/** SVG paths for the even-odd fill rule, each centred on a square of `SILHOUETTE_SIZE`. */
+/** SVG paths for the even-odd fill rule, each centered on a square of `SILHOUETTE_SIZE`. */
 export const SILHOUETTE_PATHS = {
   ...GAME_ICON_PATHS,
   agama:

@@ -17,7 +17,7 @@ const LINE_STYLES: Partial<Record<LabelLine["role"], TextStyle>> = {
 
 type LabelFaceProps = { label: LabelContent; stock: LabelStock; pointsPerMm: number };
 
-/** Draws a label to scale as it prints: black on white, whatever the colour scheme and text size. */
+/** Draws a label to scale as it prints: black on white, whatever the color scheme and text size. */
 export function LabelFace({ label, stock, pointsPerMm }: LabelFaceProps): ReactElement {
   const { qrSizeMm, paddingMm, lines } = getLabelLayout(label, stock);
   const padding = paddingMm * pointsPerMm;
@@ -25,11 +25,11 @@ export function LabelFace({ label, stock, pointsPerMm }: LabelFaceProps): ReactE
   return (
     <View style={[styles.label, size, { paddingHorizontal: padding, gap: padding }]}>
       <View style={styles.lines}>
-        {lines.map(({ role, text, fontSizeMm, maximumLineCount, marginTopMm }) => (
+        {lines.map(({ role, text, fontSizeMm, maxLineCount, marginTopMm }) => (
           <Text
             key={role}
             allowFontScaling={false}
-            numberOfLines={maximumLineCount}
+            numberOfLines={maxLineCount}
             style={[
               LINE_STYLES[role],
               {

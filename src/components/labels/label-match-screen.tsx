@@ -8,7 +8,7 @@ import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Text } from "@/components/ui/text";
-import { FORM_MAX_WIDTH } from "@/constants/theme";
+import { MAX_FORM_WIDTH } from "@/constants/theme";
 import { formatNameList, formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
 import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { LAYOUT_TYPES } from "@/state/collection/layout-queries";
@@ -26,7 +26,7 @@ export function LabelMatchScreen({ labelCode }: { labelCode: string }): ReactEle
   }
   if (matches.length === 1) return <Redirect href={`/enclosures/${matches[0]!.enclosure.id}`} />;
   return (
-    <Screen title={t("labels.scan.choose.title")} maxContentWidth={FORM_MAX_WIDTH}>
+    <Screen title={t("labels.scan.choose.title")} maxContentWidth={MAX_FORM_WIDTH}>
       <ScreenScrollView>
         <Text color="textSecondary">{t("labels.scan.choose.message")}</Text>
         <RowGroup>

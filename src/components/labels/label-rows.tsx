@@ -15,7 +15,7 @@ import { LabelFace } from "./label-face";
 
 const MARK_SIZE = 24;
 const BORDER_WIDTH = 1;
-const MAXIMUM_PREVIEW_WIDTH = 400;
+const MAX_PREVIEW_WIDTH = 400;
 
 function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
   return (
@@ -63,7 +63,7 @@ type LabelRowProps = {
 
 export function LabelRow({ label, stock, width, isSelected, onToggle }: LabelRowProps): ReactElement {
   const styles = useStyles();
-  const previewWidth = Math.min(MAXIMUM_PREVIEW_WIDTH, width - MARK_SIZE - SPACING.md - 2 * BORDER_WIDTH);
+  const previewWidth = Math.min(MAX_PREVIEW_WIDTH, width - MARK_SIZE - SPACING.md - 2 * BORDER_WIDTH);
   return (
     <Touchable
       role="checkbox"

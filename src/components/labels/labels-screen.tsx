@@ -20,7 +20,7 @@ import { LabelImage } from "./label-image";
 import { GroupRow, LabelRow } from "./label-rows";
 import { SheetOptions } from "./sheet-options";
 
-const MAXIMUM_CONTENT_WIDTH = 880;
+const MAX_SCREEN_WIDTH = 880;
 
 function EmptyLabelsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ function EmptyLabelsScreen(): ReactElement {
 
 export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, contentWidth } = useLayout(MAXIMUM_CONTENT_WIDTH);
+  const { isTablet, contentWidth } = useLayout(MAX_SCREEN_WIDTH);
   const { rows, enclosureIds, selectedIds, selectedLabels, toggleEnclosures, showAllEnclosures } =
     useLabelSelection(enclosureId);
   const sheet = useLabelSheet();
@@ -78,7 +78,7 @@ export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactEl
   return (
     <Screen
       title={t("labels.title")}
-      maxContentWidth={MAXIMUM_CONTENT_WIDTH}
+      maxContentWidth={MAX_SCREEN_WIDTH}
       actions={
         <Button
           variant="text"

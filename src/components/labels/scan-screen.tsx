@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Text } from "@/components/ui/text";
-import { FORM_MAX_WIDTH } from "@/constants/theme";
+import { MAX_FORM_WIDTH } from "@/constants/theme";
 import { useLabelScanner, type LabelScanner } from "@/hooks/labels/use-label-scanner";
 import { usePermission } from "@/hooks/photos/use-permission";
 import { useServices } from "@/services/services";
@@ -72,7 +72,7 @@ export function ScanScreen(): ReactElement {
   const scanner = useLabelScanner();
   const [isTyping, setIsTyping] = useState(false);
   return (
-    <Screen title={t("labels.scan.title")} maxContentWidth={FORM_MAX_WIDTH}>
+    <Screen title={t("labels.scan.title")} maxContentWidth={MAX_FORM_WIDTH}>
       {isTyping ? (
         <LabelCodeForm openLabel={scanner.openLabel} onUseCamera={() => setIsTyping(false)} />
       ) : (

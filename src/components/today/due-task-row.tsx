@@ -26,7 +26,7 @@ import { SwipeToSnooze } from "./swipe-to-snooze";
 import { formatTaskDetail } from "./task-text";
 
 /** A touch that travels further is a scroll or a swipe, even when it ends inside the row. */
-const MAXIMUM_TAP_DISTANCE = 16;
+const MAX_TAP_DISTANCE = 16;
 
 function createMenuItems(task: Task, actions: TaskActions): MenuItem[] {
   const { id, animals } = task.enclosure;
@@ -79,7 +79,7 @@ export function DueTaskRow({ item, today, unfedCount, actions }: DueTaskRowProps
     const distance = start
       ? Math.hypot(event.nativeEvent.pageX - start.pageX, event.nativeEvent.pageY - start.pageY)
       : 0;
-    if (distance > MAXIMUM_TAP_DISTANCE) return;
+    if (distance > MAX_TAP_DISTANCE) return;
     actions.completeTask(task);
   }
 

@@ -10,7 +10,7 @@ import { readTasks, TASK_TYPES } from "@/state/care/task-queries";
 
 import { formatTaskDetail } from "./task-text";
 
-const MAXIMUM_ROW_COUNT = 5;
+const MAX_ROW_COUNT = 5;
 
 /** Shows which tasks a form applies to. */
 export function SelectedTasks({ scheduleIds }: { scheduleIds: string[] }): ReactElement | null {
@@ -18,10 +18,10 @@ export function SelectedTasks({ scheduleIds }: { scheduleIds: string[] }): React
   const selectedIds = new Set(scheduleIds);
   const tasks = useCollectionQuery(TASK_TYPES, readTasks).filter((task) => selectedIds.has(task.schedule.id));
   if (tasks.length === 0) return null;
-  const hiddenCount = tasks.length - MAXIMUM_ROW_COUNT;
+  const hiddenCount = tasks.length - MAX_ROW_COUNT;
   return (
     <RowGroup>
-      {tasks.slice(0, MAXIMUM_ROW_COUNT).map((task) => (
+      {tasks.slice(0, MAX_ROW_COUNT).map((task) => (
         <ListRow
           key={task.schedule.id}
           title={formatStopName(task)}

@@ -21,7 +21,7 @@ import { formatDate } from "@/utils/format-date";
 import { formatTaskDetail } from "./task-text";
 
 /** Seven columns share the width of a phone, so their text can grow only a little. */
-const MAXIMUM_FONT_SCALE = 1.2;
+const MAX_DAY_FONT_SCALE = 1.2;
 const DOT_SIZE = 6;
 
 function formatDay(date: CalendarDate): string {
@@ -46,13 +46,13 @@ function DayButton({ day: { date, tasks }, isSelected, onPress }: DayButtonProps
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
-      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
         {weekday}
       </Text>
       <Text
         variant="figure"
         color={tasks.length > 0 ? "text" : "textSecondary"}
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
       >
         {tasks.length > 0 ? tasks.length : "–"}
       </Text>

@@ -10,7 +10,7 @@ import { Section } from "./section";
 
 export type Fact = { icon: IconName; accent: Accent; title: string; text: string };
 
-/** A titled card of explanations, each beside a coloured disc. */
+/** A titled card of explanations, each beside a colored disc. */
 export function FactSection({
   facts,
   ...section

@@ -10,7 +10,7 @@ type IconProps = {
   name: IconName;
   size?: number;
   color?: ColorToken;
-  /** Replaces `color` on a background that is the same in both colour schemes. */
+  /** Replaces `color` on a background that is the same in both color schemes. */
   fixedColor?: string;
 };
 

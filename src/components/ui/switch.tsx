@@ -13,7 +13,7 @@ type SwitchProps = {
 export function Switch({ accessibilityLabel, value, onChange, isDisabled }: SwitchProps): ReactElement {
   const colors = useColors();
   return (
-    // The wrapper centres the switch in a row: on iOS, the switch aligns itself to the start.
+    // The wrapper centers the switch in a row: on iOS, the switch aligns itself to the start.
     <View>
       <NativeSwitch
         aria-label={accessibilityLabel}

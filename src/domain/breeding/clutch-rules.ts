@@ -14,13 +14,13 @@ import {
 import type { CalendarDate } from "../records";
 import { convertFromCelsius, convertToCelsius, type TemperatureUnit } from "../units";
 import type { ClutchFields, RecordedStage } from "./clutch-state";
-import { MAXIMUM_LITTER_SIZE } from "./young";
+import { MAX_LITTER_SIZE } from "./young";
 
 /** Large enough for a toad's spawn. */
-const MAXIMUM_EGG_COUNT = 50_000;
+const MAX_EGG_COUNT = 50_000;
 /** The range covers newt eggs in cold water and the warmest reptile incubators. */
-const MINIMUM_TEMPERATURE_C = 4;
-const MAXIMUM_TEMPERATURE_C = 40;
+const MIN_TEMPERATURE_C = 4;
+const MAX_TEMPERATURE_C = 40;
 
 type NumericField = "eggCount" | "fertileCount" | "incubationTempC" | "hatchlingCount";
 export type ClutchInput = Omit<ClutchFields, NumericField> & Record<NumericField, string>;
@@ -49,10 +49,10 @@ function createTemperatureRule({
       currentTempC !== null && degrees === getDisplayValue(currentTempC)
         ? currentTempC
         : round(convertToCelsius(degrees, unit), 2),
-    isInRange: (celsius) => celsius >= MINIMUM_TEMPERATURE_C && celsius <= MAXIMUM_TEMPERATURE_C,
+    isInRange: (celsius) => celsius >= MIN_TEMPERATURE_C && celsius <= MAX_TEMPERATURE_C,
     message: i18n.t("breeding.errors.temperatureRange", {
-      minimum: getDisplayValue(MINIMUM_TEMPERATURE_C),
-      maximum: getDisplayValue(MAXIMUM_TEMPERATURE_C),
+      minimum: getDisplayValue(MIN_TEMPERATURE_C),
+      maximum: getDisplayValue(MAX_TEMPERATURE_C),
       unit: i18n.t(`common.units.${unit}`),
     }),
   });
@@ -108,13 +108,13 @@ export function createClutchRule(options: ClutchRuleOptions): z.ZodType<ClutchFi
     maleId: z.string().nullable(),
     matedOn: pastDateRule,
     laidOn: pastDateRule.nullable(),
-    eggCount: createOptionalRule(createIntegerRule(1, MAXIMUM_EGG_COUNT)),
-    fertileCount: createOptionalRule(createIntegerRule(0, MAXIMUM_EGG_COUNT)),
+    eggCount: createOptionalRule(createIntegerRule(1, MAX_EGG_COUNT)),
+    fertileCount: createOptionalRule(createIntegerRule(0, MAX_EGG_COUNT)),
     incubationTempC: createOptionalRule(createTemperatureRule(options)),
     expectedHatch: dateRule.nullable(),
     isExpectedHatchEdited: z.boolean(),
     hatchedOn: pastDateRule.nullable(),
-    hatchlingCount: createOptionalRule(createIntegerRule(1, MAXIMUM_EGG_COUNT)),
+    hatchlingCount: createOptionalRule(createIntegerRule(1, MAX_EGG_COUNT)),
   });
   const ignoredTextRule = z.string().transform(() => null);
   const ignoredDateRule = z
@@ -128,7 +128,7 @@ export function createClutchRule(options: ClutchRuleOptions): z.ZodType<ClutchFi
     fertileCount: ignoredTextRule,
     incubationTempC: ignoredTextRule,
     expectedHatch: ignoredDateRule,
-    hatchlingCount: createOptionalRule(createIntegerRule(1, MAXIMUM_LITTER_SIZE)),
+    hatchlingCount: createOptionalRule(createIntegerRule(1, MAX_LITTER_SIZE)),
   });
 
   return z

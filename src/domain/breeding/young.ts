@@ -3,13 +3,13 @@ import { z } from "zod";
 
 import { i18n } from "@/i18n";
 
-import { createIntegerRule, MAXIMUM_NAME_LENGTH, nameRule } from "../input-rules";
+import { createIntegerRule, MAX_NAME_LENGTH, nameRule } from "../input-rules";
 import type { ClutchFields } from "./clutch-state";
 
-export const MAXIMUM_LITTER_SIZE = 200;
-export const MAXIMUM_BATCH_SIZE = 200;
+export const MAX_LITTER_SIZE = 200;
+export const MAX_BATCH_SIZE = 200;
 /** Leaves room for a suffix such as " #12345". */
-export const MAXIMUM_PREFIX_LENGTH = MAXIMUM_NAME_LENGTH - 8;
+export const MAX_PREFIX_LENGTH = MAX_NAME_LENGTH - 8;
 
 const NUMBERED_NAME_PATTERN = /^(.*) #(\d{1,5})$/;
 
@@ -18,7 +18,7 @@ export type YoungBatchInput = Omit<YoungBatch, "count"> & { count: string };
 
 /** Returns how many young the clutch can have: its hatchling count, or else the most that could have hatched. */
 export function getYoungLimit({ hatchlingCount, eggCount }: ClutchFields): number {
-  return hatchlingCount ?? eggCount ?? MAXIMUM_LITTER_SIZE;
+  return hatchlingCount ?? eggCount ?? MAX_LITTER_SIZE;
 }
 
 export function countRemainingYoung(clutch: ClutchFields, youngCount: number): number {
@@ -40,13 +40,13 @@ export function createYoungNames(
 
 export function createYoungBatchRule(remainingCount: number): z.ZodType<YoungBatch, YoungBatchInput> {
   return z.object({
-    count: createIntegerRule(1, MAXIMUM_BATCH_SIZE).refine(
+    count: createIntegerRule(1, MAX_BATCH_SIZE).refine(
       (count) => count <= remainingCount,
       i18n.t("breeding.errors.aboveRemaining", { count: remainingCount }),
     ),
     namePrefix: nameRule.max(
-      MAXIMUM_PREFIX_LENGTH,
-      i18n.t("validation.tooLong", { maximumLength: MAXIMUM_PREFIX_LENGTH }),
+      MAX_PREFIX_LENGTH,
+      i18n.t("validation.tooLong", { maxLength: MAX_PREFIX_LENGTH }),
     ),
     enclosureId: z.string().nullable(),
   });

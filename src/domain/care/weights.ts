@@ -3,7 +3,7 @@ import { round } from "es-toolkit/math";
 import { convertFromGrams, type WeightUnit } from "../units";
 
 /** Exclusive. */
-export const MAXIMUM_WEIGHT_GRAMS = 100_000;
+export const MAX_WEIGHT_GRAMS = 100_000;
 
 /** A change by this factor or more is more likely a typing error than growth. */
 const UNUSUAL_WEIGHT_RATIO = 2;

@@ -7,9 +7,9 @@ import { createDimensionRule, createIntegerRule, createOptionalRule, nameRule } 
 import { ENCLOSURE_TYPES, type EnclosureType } from "../records";
 import type { LengthUnit } from "../units";
 import type { EnclosureDimensions } from "./enclosure-size";
-import { MAXIMUM_RACK_COLUMN_COUNT, MAXIMUM_RACK_ROW_COUNT } from "./rack-plan";
+import { MAX_RACK_COLUMN_COUNT, MAX_RACK_ROW_COUNT } from "./rack-plan";
 
-const MAXIMUM_TUB_PREFIX_LENGTH = 20;
+const MAX_TUB_PREFIX_LENGTH = 20;
 
 export const DIMENSION_NAMES = ["lengthCm", "widthCm", "heightCm"] as const;
 
@@ -90,18 +90,15 @@ export const roomFormRule = z.object({ name: nameRule });
 export const rackFormRule = z.object({
   name: nameRule,
   location: locationRule,
-  columnCount: createIntegerRule(1, MAXIMUM_RACK_COLUMN_COUNT),
+  columnCount: createIntegerRule(1, MAX_RACK_COLUMN_COUNT),
 });
 
 export const rackGridRule = rackFormRule.pick({ columnCount: true }).extend({
-  rowCount: createIntegerRule(1, MAXIMUM_RACK_ROW_COUNT),
+  rowCount: createIntegerRule(1, MAX_RACK_ROW_COUNT),
   tubPrefix: z
     .string()
     .trim()
-    .max(
-      MAXIMUM_TUB_PREFIX_LENGTH,
-      i18n.t("validation.tooLong", { maximumLength: MAXIMUM_TUB_PREFIX_LENGTH }),
-    ),
+    .max(MAX_TUB_PREFIX_LENGTH, i18n.t("validation.tooLong", { maxLength: MAX_TUB_PREFIX_LENGTH })),
 });
 
 export function createNewRackFormRule(sizeRule: SizeRule): z.ZodType<NewRackFormValues, NewRackFormInput> {

@@ -6,7 +6,7 @@ import type { EnclosureNode, Layout, RackNode, RoomItem, RoomNode } from "./layo
 /** A larger rack is split into several list items, so that it is virtualized too. */
 const MAX_TUBS_PER_ITEM = 100;
 
-/** Whether the item starts or ends the card that it shares with its neighbours. */
+/** Whether the item starts or ends the card that it shares with its neighbors. */
 type CardEdges = { isFirst: boolean; isLast: boolean };
 
 export type RackListItem = CardEdges & { type: "rack"; rack: RackNode; shelves: EnclosureNode[][] };

@@ -1,5 +1,5 @@
-export const MAXIMUM_RACK_ROW_COUNT = 30;
-export const MAXIMUM_RACK_COLUMN_COUNT = 12;
+export const MAX_RACK_ROW_COUNT = 30;
+export const MAX_RACK_COLUMN_COUNT = 12;
 
 const RACK_LETTERS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
 

@@ -1,6 +1,6 @@
 export type RoutePosition = { id: string; routeIndex: number };
 
-/** The distance between neighbours, which lets a reorder rewrite only the moved record. */
+/** The distance between neighbors, which lets a reorder rewrite only the moved record. */
 export const ROUTE_INDEX_GAP = 1024;
 
 /** Orders by `routeIndex`, then by `id`, so that every device resolves a tie in the same way. */
@@ -16,7 +16,7 @@ export function getNextRouteIndex(siblings: readonly RoutePosition[]): number {
 
 /**
  * Returns the siblings to rewrite so that `movedId` is at `targetIndex` of `orderedSiblings`:
- * the moved one alone, or all of them when no integer is left between its new neighbours.
+ * the moved one alone, or all of them when no integer is left between its new neighbors.
  */
 export function planReorder<Sibling extends RoutePosition>(
   orderedSiblings: readonly Sibling[],

@@ -28,10 +28,10 @@ export function filterRouteStops(stops: readonly RouteStop[], query: string): Ro
   });
 }
 
-const MAXIMUM_LISTED_NAME_COUNT = 4;
+const MAX_LISTED_NAME_COUNT = 4;
 
 /** Returns the first four of `names`, followed by the number of the others: "Nyx, Sky, Pico, Atlas +2". */
 export function formatNameList(names: readonly string[]): string {
-  const omittedCount = names.length - MAXIMUM_LISTED_NAME_COUNT;
-  return names.slice(0, MAXIMUM_LISTED_NAME_COUNT).join(", ") + (omittedCount > 0 ? ` +${omittedCount}` : "");
+  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return names.slice(0, MAX_LISTED_NAME_COUNT).join(", ") + (omittedCount > 0 ? ` +${omittedCount}` : "");
 }

@@ -12,7 +12,7 @@ const PALUDARIUM_MIN_HUMIDITY_PERCENT = 60;
 /** A near miss has at least this fraction of the minimum in every dimension. */
 const NEAR_MISS_FRACTION = 0.85;
 
-/** Compares whole hundredths of a centimetre, so that 36 in meets a minimum of 91.44 cm. */
+/** Compares whole hundredths of a centimeter, so that 36 in meets a minimum of 91.44 cm. */
 function isAtLeast(actualCm: number, minimumCm: number): boolean {
   return Math.round(actualCm * 100) >= Math.round(minimumCm * 100);
 }

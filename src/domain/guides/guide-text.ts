@@ -1,4 +1,4 @@
-import { convertFromCelsius, convertFromCentimetres, type Units } from "../units";
+import { convertFromCelsius, convertFromCentimeters, type Units } from "../units";
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 /** One figure, a range ("24 to 26") or a size ("120 × 40"), followed by its unit. */
@@ -19,7 +19,7 @@ export function addConvertedUnits(text: string, units: Units): string {
   return text.replace(MEASUREMENT_PATTERN, (match, figures: string, unit: string, offset: number) => {
     if (unit === "cm") {
       if (units.length === "cm") return match;
-      return `${match} (${convertNumbers(figures, (value) => Number(convertFromCentimetres(value, "in").toFixed(1)))} in)`;
+      return `${match} (${convertNumbers(figures, (value) => Number(convertFromCentimeters(value, "in").toFixed(1)))} in)`;
     }
     if (units.temperature === "celsius") return match;
     const isDifference =

@@ -18,7 +18,7 @@ export type LabelContent = {
 export type SpeciesNames = Pick<SpeciesSummary, "commonName" | "scientificName">;
 
 /** A longer title omits the rack's name, which would push the enclosure's name off the label. */
-const MAXIMUM_TITLE_LENGTH_WITH_RACK = 40;
+const MAX_TITLE_LENGTH_WITH_RACK = 40;
 
 export function createLabelContent(
   stop: RouteStop,
@@ -36,7 +36,7 @@ export function createLabelContent(
   return {
     enclosureId: id,
     labelCode,
-    title: stopName.length > MAXIMUM_TITLE_LENGTH_WITH_RACK ? name : stopName,
+    title: stopName.length > MAX_TITLE_LENGTH_WITH_RACK ? name : stopName,
     speciesNames: formatNameList(speciesList.map((species) => species.commonName)),
     scientificName: speciesList.length === 1 ? speciesList[0]!.scientificName : "",
     animalNames: formatNameList(uniq(animals.map((animal) => animal.name))),

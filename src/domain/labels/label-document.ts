@@ -29,8 +29,8 @@ function createStyles(stock: LabelStock): string {
     svg { display: block; }`;
 }
 
-function renderLine({ role, text, fontSizeMm, maximumLineCount, marginTopMm }: LabelLine): Html {
-  const style = `font-size: ${fontSizeMm}mm; margin-top: ${marginTopMm}mm; -webkit-line-clamp: ${maximumLineCount}`;
+function renderLine({ role, text, fontSizeMm, maxLineCount, marginTopMm }: LabelLine): Html {
+  const style = `font-size: ${fontSizeMm}mm; margin-top: ${marginTopMm}mm; -webkit-line-clamp: ${maxLineCount}`;
   return html`<p class="${role}" style="${style}">${text}</p>`;
 }
 

@@ -19,13 +19,13 @@ export type LabelLine = {
   text: string;
   fontSizeMm: number;
   /** Longer text ends in an ellipsis. */
-  maximumLineCount: number;
+  maxLineCount: number;
   marginTopMm: number;
 };
 
 export type LabelLayout = { qrSizeMm: number; paddingMm: number; lines: LabelLine[] };
 
-/** Returns the layout in millimetres that the preview, the image and the PDF all draw. */
+/** Returns the layout in millimeters that the preview, the image and the PDF all draw. */
 export function getLabelLayout(label: LabelContent, { labelSize, widthMm }: LabelStock): LabelLayout {
   const { qrSizeMm, paddingMm, titleRangeMm, bodyMm, smallMm } = METRICS[labelSize];
   const textWidthMm = widthMm - qrSizeMm - 3 * paddingMm;
@@ -37,14 +37,14 @@ export function getLabelLayout(label: LabelContent, { labelSize, widthMm }: Labe
     role,
     text,
     fontSizeMm,
-    maximumLineCount: 1,
+    maxLineCount: 1,
     marginTopMm: 0,
   });
   const lines = [
-    { ...createLine("title", label.title, titleSizeMm), maximumLineCount: isVivarium ? 3 : 2 },
+    { ...createLine("title", label.title, titleSizeMm), maxLineCount: isVivarium ? 3 : 2 },
     {
       ...createLine("species", label.speciesNames, bodyMm),
-      maximumLineCount: label.scientificName && !isVivarium ? 1 : 2,
+      maxLineCount: label.scientificName && !isVivarium ? 1 : 2,
       marginTopMm: paddingMm / 8,
     },
     createLine("scientificName", label.scientificName, smallMm),

@@ -5,7 +5,7 @@ import type { PaperSize } from "../printing/paper";
 export const LABEL_SIZES = ["tub", "vivarium"] as const;
 export type LabelSize = (typeof LABEL_SIZES)[number];
 
-/** A sheet of labels whose grid is centred on the paper and has no gap between rows. */
+/** A sheet of labels whose grid is centered on the paper and has no gap between rows. */
 export type LabelStock = {
   productName: string;
   paperSize: PaperSize;

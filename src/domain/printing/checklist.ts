@@ -11,8 +11,8 @@ import type { RouteStop } from "../collection/layout";
 import { createTextRule, dateRule } from "../input-rules";
 import type { CalendarDate, Schedule } from "../records";
 
-export const MAXIMUM_CHECKLIST_DAY_COUNT = 56;
-export const MAXIMUM_CHECKLIST_NOTE_LENGTH = 500;
+export const MAX_CHECKLIST_DAY_COUNT = 56;
+export const MAX_CHECKLIST_NOTE_LENGTH = 500;
 export const DAYS_PER_WEEK = 7;
 
 export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
@@ -31,15 +31,15 @@ export function createChecklistRule(today: CalendarDate): z.ZodType<ChecklistFie
     .object({
       startDate: dateRule.refine((date) => date >= today, i18n.t("printing.checklist.errors.startInPast")),
       endDate: dateRule,
-      note: createTextRule(MAXIMUM_CHECKLIST_NOTE_LENGTH),
+      note: createTextRule(MAX_CHECKLIST_NOTE_LENGTH),
     })
     .refine((fields) => countRangeDays(fields) > 0, {
       path: ["endDate"],
       message: i18n.t("printing.checklist.errors.endBeforeStart"),
     })
-    .refine((fields) => countRangeDays(fields) <= MAXIMUM_CHECKLIST_DAY_COUNT, {
+    .refine((fields) => countRangeDays(fields) <= MAX_CHECKLIST_DAY_COUNT, {
       path: ["endDate"],
-      message: i18n.t("printing.checklist.errors.tooLong", { count: MAXIMUM_CHECKLIST_DAY_COUNT }),
+      message: i18n.t("printing.checklist.errors.tooLong", { count: MAX_CHECKLIST_DAY_COUNT }),
     });
 }
 

@@ -15,7 +15,7 @@ export type PrintDocument = {
 /** The URL of each TrueType font that a document uses. */
 export type PrintFontUrls = { title: string; mono: string };
 
-/** Labels and documents are printed on white paper in both colour schemes. */
+/** Labels and documents are printed on white paper in both color schemes. */
 export const PRINT_COLORS = {
   paper: "#FFFFFF",
   ink: "#000000",
@@ -26,10 +26,10 @@ export const PRINT_COLORS = {
   rule: "#CFCDBE",
 } as const;
 
-const MAXIMUM_FILE_NAME_LENGTH = 60;
+const MAX_FILE_NAME_LENGTH = 60;
 
 // WebKit prints 1 px as 0.8 pt, not 0.75 pt, and shrinks wider content to fit. A body as wide as the paper
-// therefore prints millimetres at true size on iOS as on Android.
+// therefore prints millimeters at true size on iOS as on Android.
 function createBaseStyles(paperSize: PaperSize, fontUrls: PrintFontUrls): string {
   const { widthMm, heightMm } = PAPER_DIMENSIONS[paperSize];
   return `
@@ -62,6 +62,6 @@ export function serializeDocument(document: PrintDocument, fontUrls: PrintFontUr
 
 /** Reduces `title` to letters, digits and hyphens, which every file system and file URL accepts. */
 export function createFileName(title: string, extension: string): string {
-  const characters = Array.from(title.replace(/[^\p{L}\p{N}]+/gu, "-")).slice(0, MAXIMUM_FILE_NAME_LENGTH);
+  const characters = Array.from(title.replace(/[^\p{L}\p{N}]+/gu, "-")).slice(0, MAX_FILE_NAME_LENGTH);
   return `${characters.join("").replace(/^-|-$/g, "")}.${extension}`;
 }

@@ -12,7 +12,7 @@ import {
 import type { Animal } from "@/domain/records";
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
 import { useToday } from "@/hooks/collection-data/use-today";
-import { useCatalogue } from "@/hooks/guides/use-catalogue";
+import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useConfirm } from "@/hooks/ui/use-confirm";
 import type { FormSubmissionOptions } from "@/hooks/ui/use-form-submission";
 import { useShowToast } from "@/hooks/ui/use-toast";
@@ -50,7 +50,7 @@ export function useAnimalForm(
   const today = useToday();
   const confirm = useConfirm();
   const showToast = useShowToast();
-  const { speciesById } = useCatalogue();
+  const { speciesById } = useCatalog();
   const offerLeftoverSchedules = useLeftoverSchedulesOffer();
   const form = useForm({
     resolver: zodResolver(createAnimalFormRule(today)),

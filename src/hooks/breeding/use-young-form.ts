@@ -6,7 +6,7 @@ import {
   countRemainingYoung,
   createYoungBatchRule,
   createYoungNames,
-  MAXIMUM_BATCH_SIZE,
+  MAX_BATCH_SIZE,
   type YoungBatch,
   type YoungBatchInput,
 } from "@/domain/breeding/young";
@@ -19,7 +19,7 @@ import { addYoung } from "@/state/breeding/clutch-writes";
 
 type YoungForm = {
   form: UseFormReturn<YoungBatchInput, unknown, YoungBatch>;
-  maximumCount: number;
+  maxCount: number;
   /** The names that saving would create; empty while the form is invalid. */
   previewNames: string[];
   saveBatch: (batch: YoungBatch) => void;
@@ -31,12 +31,12 @@ export function useYoungForm({ clutch, young }: ClutchDetail): YoungForm {
   const runUndoableWrite = useUndoableWrite();
   const existingNames = useCollectionQuery(["animal"], listAnimals).map((animal) => animal.name);
   const remainingCount = countRemainingYoung(clutch, young.length);
-  const maximumCount = Math.min(remainingCount, MAXIMUM_BATCH_SIZE);
+  const maxCount = Math.min(remainingCount, MAX_BATCH_SIZE);
   const rule = createYoungBatchRule(remainingCount);
   const form = useForm({
     resolver: zodResolver(rule),
     defaultValues: {
-      count: clutch.hatchlingCount === null ? "" : String(maximumCount),
+      count: clutch.hatchlingCount === null ? "" : String(maxCount),
       namePrefix: t("breeding.youngForm.defaultPrefix", {
         female: clutch.female?.name ?? t("breeding.detail.young"),
         year: (clutch.hatchedOn ?? clutch.matedOn).slice(0, 4),
@@ -53,7 +53,7 @@ export function useYoungForm({ clutch, young }: ClutchDetail): YoungForm {
 
   return {
     form,
-    maximumCount,
+    maxCount,
     previewNames: validBatch ? createYoungNames(validBatch, young.length, existingNames) : [],
     saveBatch,
   };

@@ -1,6 +1,6 @@
 import type { EnclosureDimensions } from "@/domain/collection/enclosure-size";
 import { createSizeRule, type SizeInput } from "@/domain/collection/form-rules";
-import { convertFromCentimetres } from "@/domain/units";
+import { convertFromCentimeters } from "@/domain/units";
 import { useUnits } from "@/hooks/settings/use-units";
 import { DECIMAL_SEPARATOR, formatNumberInput } from "@/utils/format-number";
 
@@ -10,8 +10,8 @@ export function useSizeInput(currentSize?: EnclosureDimensions): {
   initialSize: SizeInput;
 } {
   const { length: unit } = useUnits();
-  const formatInput = (centimetres?: number | null): string =>
-    centimetres ? formatNumberInput(convertFromCentimetres(centimetres, unit), 1) : "";
+  const formatInput = (centimeters?: number | null): string =>
+    centimeters ? formatNumberInput(convertFromCentimeters(centimeters, unit), 1) : "";
   return {
     sizeRule: createSizeRule(unit, DECIMAL_SEPARATOR, currentSize),
     initialSize: {

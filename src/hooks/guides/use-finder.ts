@@ -15,7 +15,7 @@ import type { LengthUnit } from "@/domain/units";
 import { useUnits } from "@/hooks/settings/use-units";
 import { DECIMAL_SEPARATOR } from "@/utils/format-number";
 
-import { useCatalogue } from "./use-catalogue";
+import { useCatalog } from "./use-catalog";
 import type { RemoteStatus } from "./use-remote-data";
 
 export type SizeInput = Record<keyof EnclosureSize, string>;
@@ -44,7 +44,7 @@ export type Finder = {
 };
 
 export function useFinder(): Finder {
-  const { summaries, status, retry } = useCatalogue();
+  const { summaries, status, retry } = useCatalog();
   const [unit, setUnit] = useState(useUnits().length);
   const [type, setType] = useState<EnclosureType>("terrarium");
   const [group, setGroup] = useState<SpeciesGroup | null>(null);

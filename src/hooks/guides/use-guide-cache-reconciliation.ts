@@ -8,15 +8,15 @@ import { listKeptSpeciesIds } from "@/state/animals/animal-queries";
 import { reconcileGuideCache } from "@/state/guides/guide-cache";
 import { createStatisticsQuery, createTaxaQuery } from "@/state/guides/guide-queries";
 
-import { useCatalogue } from "./use-catalogue";
+import { useCatalog } from "./use-catalog";
 
-/** Keeps the cached guides in step with the catalogue and with the species in the collection. */
+/** Keeps the cached guides in step with the catalog and with the species in the collection. */
 export function useGuideCacheReconciliation(): void {
   const queryClient = useQueryClient();
   const store = useCollectionStore();
   const isOnline = useIsOnline();
   const { apiClient } = useServices();
-  const { speciesById } = useCatalogue();
+  const { speciesById } = useCatalog();
 
   // Fetched with the summaries, so that their screens work offline without a first visit.
   useQuery(createTaxaQuery(apiClient));

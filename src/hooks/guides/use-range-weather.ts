@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import type { Species, Weather } from "@/api/generated-types";
-import { fetchWeather } from "@/api/guides";
+import { fetchWeather } from "@/api/guide-api";
 import { useIsOnline } from "@/hooks/ui/use-is-online";
 import { useServices } from "@/services/services";
 

@@ -6,7 +6,7 @@ import { useCollectionStore } from "@/hooks/collection-data/use-collection-store
 import { saveSearch } from "@/state/guides/search-history";
 import { openGuide } from "@/utils/navigation";
 
-import { useCatalogue } from "./use-catalogue";
+import { useCatalog } from "./use-catalog";
 import type { RemoteStatus } from "./use-remote-data";
 
 export type SpeciesBrowser = {
@@ -22,7 +22,7 @@ export type SpeciesBrowser = {
 };
 
 export function useSpeciesBrowser(): SpeciesBrowser {
-  const { searchIndex, status, retry } = useCatalogue();
+  const { searchIndex, status, retry } = useCatalog();
   const store = useCollectionStore();
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<SpeciesGroup | null>(null);

@@ -2,11 +2,11 @@ import { onlineManager, useMutation } from "@tanstack/react-query";
 
 import { getProblemCode } from "@/api/account-api";
 import type { Suggestion } from "@/api/generated-types";
-import { fetchSuggestions } from "@/api/identify";
+import { fetchSuggestions } from "@/api/identify-api";
 import { useServices, type Services } from "@/services/services";
 
 /** The server reduces a photo to this size before inference. */
-const UPLOAD_MAX_SIZE = 1024;
+const MAX_UPLOAD_SIZE = 1024;
 
 export type FailureReason = "offline" | "notSetUp" | "busy" | "unreadable" | "unknown";
 
@@ -23,7 +23,7 @@ const FAILURE_REASONS: Record<string, FailureReason> = {
 
 async function requestOutcome({ apiClient, photos }: Services, photoUri: string): Promise<Outcome> {
   if (!onlineManager.isOnline()) return { failureReason: "offline" };
-  const jpegUri = await photos.shrinkPhoto(photoUri, UPLOAD_MAX_SIZE).catch(() => null);
+  const jpegUri = await photos.shrinkPhoto(photoUri, MAX_UPLOAD_SIZE).catch(() => null);
   if (!jpegUri) return { failureReason: "unreadable" };
   try {
     return { suggestions: await fetchSuggestions(apiClient, await photos.createFormDataFile(jpegUri)) };

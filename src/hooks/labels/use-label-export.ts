@@ -59,9 +59,8 @@ export function useLabelExport(
   }
 
   function shareImage(): void {
-    const maximumCount = countLabelsPerSheet(stock);
-    if (labels.length > maximumCount)
-      showToast({ message: t("labels.tooManyForImage", { count: maximumCount }) });
+    const maxCount = countLabelsPerSheet(stock);
+    if (labels.length > maxCount) showToast({ message: t("labels.tooManyForImage", { count: maxCount }) });
     else exportSelection(() => shareCapturedImage().finally(() => setImageRequest(null)));
   }
 

@@ -4,7 +4,7 @@ import { listRouteStops } from "@/domain/collection/layout";
 import type { LabelContent } from "@/domain/labels/label-content";
 import { listLabelRows, toggleSelection, type LabelListRow } from "@/domain/labels/label-list";
 import { useCollectionLayout } from "@/hooks/collection/use-collection-layout";
-import { useCatalogue } from "@/hooks/guides/use-catalogue";
+import { useCatalog } from "@/hooks/guides/use-catalog";
 
 export type LabelSelection = {
   rows: LabelListRow[];
@@ -21,7 +21,7 @@ export type LabelSelection = {
 /** With `initialEnclosureId`, starts with only that enclosure, selected. */
 export function useLabelSelection(initialEnclosureId?: string): LabelSelection {
   const allStops = listRouteStops(useCollectionLayout());
-  const { speciesById } = useCatalogue();
+  const { speciesById } = useCatalog();
   const [isShowingAll, setIsShowingAll] = useState(false);
   const [selectedIds, setSelectedIds] = useState(
     () => new Set(initialEnclosureId ? [initialEnclosureId] : []),

@@ -8,7 +8,7 @@ import { useServices } from "@/services/services";
 import { createRecordId } from "@/state/database/record-writes";
 
 /** The longer side in pixels: sharp across a phone's width, and small enough to keep a thousand. */
-const PHOTO_MAX_SIZE = 1280;
+const MAX_PHOTO_SIZE = 1280;
 
 type PhotoSource = "camera" | "library";
 
@@ -40,7 +40,7 @@ export function usePhotoMenuItems(
 
     // A replacement gets a new id, so that no image cache and no other device keeps showing the old photo.
     const newPhotoId = createRecordId(store);
-    await photoStorage.importFile(newPhotoId, await photos.shrinkPhoto(originalUri, PHOTO_MAX_SIZE));
+    await photoStorage.importFile(newPhotoId, await photos.shrinkPhoto(originalUri, MAX_PHOTO_SIZE));
     onChange(newPhotoId);
   }
 

@@ -1,6 +1,6 @@
 import { createAnimalRecordDocument } from "@/domain/printing/animal-record-document";
 import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useCatalogue } from "@/hooks/guides/use-catalogue";
+import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useServices } from "@/services/services";
 import { readAnimalRecord } from "@/state/animals/animal-record";
@@ -13,7 +13,7 @@ import { useExport } from "./use-export";
 export function useShareAnimalRecord(animalId: string): () => void {
   const store = useCollectionStore();
   const { printing } = useServices();
-  const { speciesById } = useCatalogue();
+  const { speciesById } = useCatalog();
   const { formatWeight } = useMeasurementFormat();
   const { runExport } = useExport();
 

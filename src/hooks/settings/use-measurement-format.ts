@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { getDisplayWeight } from "@/domain/care/weights";
 import {
   convertFromCelsius,
-  convertFromCentimetres,
-  convertMinimumFromCentimetres,
+  convertFromCentimeters,
+  convertMinimumFromCentimeters,
   type LengthUnit,
 } from "@/domain/units";
 import { formatNumber } from "@/utils/format-number";
@@ -20,7 +20,7 @@ export type MeasurementFormat = {
   formatTemperature: (celsius: number, maximumFractionDigits?: number) => string;
   formatTemperatureRange: (minimumCelsius: number, maximumCelsius: number) => string;
   formatWeight: (grams: number) => string;
-  formatLength: (centimetres: number) => string;
+  formatLength: (centimeters: number) => string;
   formatSize: (size: Size) => string;
   /** Rounds up, so that an enclosure of the displayed size meets the minimum. */
   formatMinimumSize: (size: Size, unit?: LengthUnit) => string;
@@ -43,11 +43,11 @@ export function useMeasurementFormat(): MeasurementFormat {
       `${formatDegrees(minimum)}–${formatDegrees(maximum)} ${temperatureSymbol}`,
     formatWeight: (grams) =>
       `${formatNumber(getDisplayWeight(grams, units.weight), WEIGHT_FRACTION_DIGITS)} ${t(`common.units.${units.weight}`)}`,
-    formatLength: (centimetres) => formatLengths([convertFromCentimetres(centimetres, units.length)]),
-    formatSize: (size) => formatLengths(size.map((side) => convertFromCentimetres(side, units.length))),
+    formatLength: (centimeters) => formatLengths([convertFromCentimeters(centimeters, units.length)]),
+    formatSize: (size) => formatLengths(size.map((side) => convertFromCentimeters(side, units.length))),
     formatMinimumSize: (size, unit = units.length) =>
       formatLengths(
-        size.map((side) => convertMinimumFromCentimetres(side, unit)),
+        size.map((side) => convertMinimumFromCentimeters(side, unit)),
         unit,
       ),
   };

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { CONTENT_MAX_WIDTH, SPACING, TABLET_MIN_WIDTH } from "@/constants/theme";
+import { MAX_CONTENT_WIDTH, SPACING, MIN_TABLET_WIDTH } from "@/constants/theme";
 
 const LARGE_FONT_SCALE = 1.3;
 
@@ -8,14 +8,14 @@ export type Layout = {
   isTablet: boolean;
   /** True when side-by-side text should stack instead. */
   hasLargeText: boolean;
-  /** The margin that centres content of `contentWidth` in the window. */
+  /** The margin that centers content of `contentWidth` in the window. */
   horizontalMargin: number;
   contentWidth: number;
 };
 
-export function useLayout(maxContentWidth: number = CONTENT_MAX_WIDTH): Layout {
+export function useLayout(maxContentWidth: number = MAX_CONTENT_WIDTH): Layout {
   const { width, fontScale } = useWindowDimensions();
-  const isTablet = width >= TABLET_MIN_WIDTH;
+  const isTablet = width >= MIN_TABLET_WIDTH;
   const horizontalMargin = Math.max(isTablet ? SPACING.xl : SPACING.lg, (width - maxContentWidth) / 2);
   return {
     isTablet,

@@ -20,7 +20,7 @@ export function useColors(): Colors {
   return COLORS[useColorScheme()];
 }
 
-/** Returns a hook that yields the style sheet built by `createStyles` for the current colour scheme. */
+/** Returns a hook that yields the style sheet built by `createStyles` for the current color scheme. */
 export function createStylesHook<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   createStyles: (colors: Colors) => Styles,
 ): () => Styles {

@@ -13,7 +13,7 @@ type DehydratedQuery = DehydratedState["queries"][number];
 /** A query without its error, which may hold request headers, and without its fetch state. */
 type CacheEntry = { queryKey: QueryKey; data: unknown; dataUpdatedAt: number };
 
-/** Orders queries by priority: the catalogue, the guides of kept species, then recently viewed guides. */
+/** Orders queries by priority: the catalog, the guides of kept species, then recently viewed guides. */
 function selectQueries(queries: DehydratedQuery[], keptSpeciesIds: ReadonlySet<unknown>): DehydratedQuery[] {
   const guides = queries
     .filter(({ queryKey }) => queryKey[0] === GUIDE_KEY)

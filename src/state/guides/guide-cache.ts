@@ -7,7 +7,7 @@ import type { AxiosInstance } from "axios";
 import type { Species, SpeciesSummary } from "@/api/generated-types";
 
 import { deserializeGuideCache, serializeGuideCache } from "./guide-cache-format";
-import { CATALOGUE_KEY, createGuideQuery, GUIDE_KEY } from "./guide-queries";
+import { CATALOG_KEY, createGuideQuery, GUIDE_KEY } from "./guide-queries";
 
 export function createPersistOptions(
   getKeptSpeciesIds: () => string[],
@@ -23,7 +23,7 @@ export function createPersistOptions(
     dehydrateOptions: {
       // The default keeps successful queries only, so one failed refetch would evict a viewed guide.
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        (queryKey[0] === CATALOGUE_KEY || queryKey[0] === GUIDE_KEY) && state.data !== undefined,
+        (queryKey[0] === CATALOG_KEY || queryKey[0] === GUIDE_KEY) && state.data !== undefined,
     },
   };
 }
@@ -35,7 +35,7 @@ type Reconciliation = {
   keptSpeciesIds: readonly string[];
 };
 
-/** Drops cached guides that left the catalogue, refreshes changed ones, and adds those of kept species. */
+/** Drops cached guides that left the catalog, refreshes changed ones, and adds those of kept species. */
 export async function reconcileGuideCache({
   queryClient,
   apiClient,

@@ -3,12 +3,12 @@ import type { AxiosInstance } from "axios";
 
 import { getResponseStatus } from "@/api/client";
 import type { Species, SpeciesStatistics, SpeciesSummary, Taxon } from "@/api/generated-types";
-import { fetchSpecies, fetchSpeciesStatistics, fetchSpeciesSummaries, fetchTaxa } from "@/api/guides";
+import { fetchSpecies, fetchSpeciesStatistics, fetchSpeciesSummaries, fetchTaxa } from "@/api/guide-api";
 
-const CATALOGUE_STALE_TIME_MS = 60 * 60 * 1000;
+const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
 
 /** The first element of the key of every query that persists across launches. */
-export const CATALOGUE_KEY = "catalogue";
+export const CATALOG_KEY = "catalog";
 export const GUIDE_KEY = "guide";
 
 type GuideQuery<Data> = { queryKey: QueryKey; queryFn: () => Promise<Data>; staleTime?: number };
@@ -25,20 +25,20 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function createCatalogueQuery<Data>(name: string, queryFn: () => Promise<Data>): GuideQuery<Data> {
-  return { queryKey: [CATALOGUE_KEY, name], queryFn, staleTime: CATALOGUE_STALE_TIME_MS };
+function createCatalogQuery<Data>(name: string, queryFn: () => Promise<Data>): GuideQuery<Data> {
+  return { queryKey: [CATALOG_KEY, name], queryFn, staleTime: CATALOG_STALE_TIME_MS };
 }
 
 export function createSummariesQuery(client: AxiosInstance): GuideQuery<SpeciesSummary[]> {
-  return createCatalogueQuery("summaries", () => fetchSpeciesSummaries(client));
+  return createCatalogQuery("summaries", () => fetchSpeciesSummaries(client));
 }
 
 export function createTaxaQuery(client: AxiosInstance): GuideQuery<Taxon[]> {
-  return createCatalogueQuery("taxa", () => fetchTaxa(client));
+  return createCatalogQuery("taxa", () => fetchTaxa(client));
 }
 
 export function createStatisticsQuery(client: AxiosInstance): GuideQuery<SpeciesStatistics> {
-  return createCatalogueQuery("statistics", () => fetchSpeciesStatistics(client));
+  return createCatalogQuery("statistics", () => fetchSpeciesStatistics(client));
 }
 
 /** Refetched on every view, so its `dataUpdatedAt` is the time of the last online view. */

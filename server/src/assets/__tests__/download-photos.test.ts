@@ -83,7 +83,7 @@ it.each([
 });
 
 it.each<[string, string, OriginOptions]>([
-  ["a non-commercial Commons licence", COMMONS_PAGE, { commonsLicense: "CC BY-NC 4.0" }],
+  ["a non-commercial Commons license", COMMONS_PAGE, { commonsLicense: "CC BY-NC 4.0" }],
   ["a deleted Commons file", "https://commons.wikimedia.org/wiki/File:Deleted.jpg", {}],
   ["a no-derivatives observation", OBSERVATION_PAGE, { observationLicense: "cc-by-nd" }],
   ["an observation with all rights reserved", OBSERVATION_PAGE, { observationLicense: null }],

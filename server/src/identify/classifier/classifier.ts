@@ -46,11 +46,11 @@ export interface Candidate {
   confidence: number;
 }
 
-/** Centres and normalizes each layer, then joins the layers into one unit vector. */
+/** Centers and normalizes each layer, then joins the layers into one unit vector. */
 export function normalizeFeatures(layers: LayerNormalization[], features: PhotoFeatures): Vector {
   const normalizedLayers = layers.map(({ mean, weight }, layerIndex) => {
-    const centred = features.layers[layerIndex]!.map((value, index) => value - mean[index]!);
-    return scaleToUnitLength(centred).map((value) => value * weight);
+    const centered = features.layers[layerIndex]!.map((value, index) => value - mean[index]!);
+    return scaleToUnitLength(centered).map((value) => value * weight);
   });
   return scaleToUnitLength(concatenateVectors(normalizedLayers));
 }

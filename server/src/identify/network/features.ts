@@ -36,7 +36,7 @@ function poolWithAttention({ planes }: FeatureMap, attention: AttentionMap): Vec
   });
 }
 
-async function analyseView(
+async function analyzeView(
   runNetwork: RunNetwork,
   view: RgbImage,
 ): Promise<{ attention: AttentionMap; logits: Vector; layers: Vector[] }> {
@@ -49,9 +49,9 @@ async function analyseView(
 /** Averages the features of two views: the whole image, and a mirrored crop around the animal. */
 export const extractFeatures: ExtractFeatures = async (runNetwork, image) => {
   const wholeRegion = { left: 0, top: 0, width: image.width, height: image.height };
-  const whole = await analyseView(runNetwork, await createView(image, wholeRegion));
+  const whole = await analyzeView(runNetwork, await createView(image, wholeRegion));
   const animalRegion = findAnimalRegion(whole.attention, image);
-  const crop = await analyseView(runNetwork, await createView(image, animalRegion, { isMirrored: true }));
+  const crop = await analyzeView(runNetwork, await createView(image, animalRegion, { isMirrored: true }));
   return {
     layers: whole.layers.map((layer, index) => averageVectors([layer, crop.layers[index]!])),
     classProbabilities: computeSoftmax(averageVectors([whole.logits, crop.logits])),

@@ -12,8 +12,8 @@ it("opens the source of a credit", async () => {
   expect(openUrl).toHaveBeenCalledWith("https://game-icons.net");
 });
 
-it("shows a library's licence text on a tap", async () => {
-  await renderApp("/licences");
+it("shows a library's license text on a tap", async () => {
+  await renderApp("/licenses");
 
   await pressControl("fflate, MIT");
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { SpeciesImage } from "@/components/guides/species-image";
 import { Hero } from "@/components/ui/screen/hero";
 import type { Animal } from "@/domain/records";
-import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { usePhotoUri } from "@/hooks/photos/use-photo-uri";
 import { useServices } from "@/services/services";
 import { createGuideQuery } from "@/state/guides/guide-queries";

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { formatAge, formatPartialDate } from "@/domain/animals/animal-text";
 import { formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
 import { useToday } from "@/hooks/collection-data/use-today";
-import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import type { AnimalDetail } from "@/state/animals/animal-queries";
 import { formatDate } from "@/utils/format-date";
 import { openGuide } from "@/utils/navigation";

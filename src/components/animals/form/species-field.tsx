@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { PickerField } from "@/components/ui/form/picker-field";
 import { Icon } from "@/components/ui/icon";
-import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 
 import type { AnimalFormControl } from "./animal-form-control";
 import { SpeciesPickerSheet, type SpeciesSelection } from "./species-picker-sheet";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SpeciesThumbnail } from "@/components/guides/species-image";
 import { PickerSheet, type PickerOption } from "@/components/ui/form/picker-sheet";
 import { searchSpecies } from "@/domain/guides/species-search";
-import { useCatalogue } from "@/hooks/guides/use-catalogue";
+import { useCatalog } from "@/hooks/guides/use-catalog";
 
 const THUMBNAIL_SIZE = 40;
 
@@ -20,7 +20,7 @@ type SpeciesPickerSheetProps = {
 /** Searches the species list that is cached on the device, and accepts any typed name. */
 export function SpeciesPickerSheet({ selection, onSelect, onClose }: SpeciesPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { searchIndex } = useCatalogue();
+  const { searchIndex } = useCatalog();
   const [query, setQuery] = useState("");
   const typedName = query.trim();
 

@@ -19,7 +19,7 @@ const EGG_PATH = "M16 1C24 1 31 14 31 25C31 34 24.5 41 16 41S1 34 1 25C1 14 8 1 
 const HATCHED_EGG_PATH =
   "M2 19L7 24L11 17L16 24L21 16L25 23L30 19Q31 22 31 25C31 34 24.5 41 16 41S1 34 1 25Q1 22 2 19Z";
 
-/** Shells keep their colours in both colour schemes. */
+/** Shells keep their colors in both color schemes. */
 const SHELL_COLORS = {
   intact: { fill: "#F1E4C0", stroke: "#C9A55C" },
   hatched: { fill: "#DCE9C4", stroke: "#8FAE63" },

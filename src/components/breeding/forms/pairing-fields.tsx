@@ -6,7 +6,7 @@ import { DateField } from "@/components/ui/form/date-field";
 import type { Animal } from "@/domain/records";
 import type { ClutchFormHandle } from "@/hooks/breeding/use-clutch-form";
 import { useToday } from "@/hooks/collection-data/use-today";
-import { useCatalogue } from "@/hooks/guides/use-catalogue";
+import { useCatalog } from "@/hooks/guides/use-catalog";
 
 import { ParentField } from "./parent-field";
 
@@ -20,7 +20,7 @@ type PairingFieldsProps = {
 export function PairingFields({ form, canChangeBirthType, matedOnHint }: PairingFieldsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { speciesById } = useCatalogue();
+  const { speciesById } = useCatalog();
 
   function applyGuideBirthType(female: Animal | null): void {
     const species = female?.speciesId ? speciesById.get(female.speciesId) : undefined;

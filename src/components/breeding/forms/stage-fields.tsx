@@ -12,7 +12,7 @@ import type { CalendarDate } from "@/domain/records";
 import type { ClutchFormHandle } from "@/hooks/breeding/use-clutch-form";
 import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { useToday } from "@/hooks/collection-data/use-today";
-import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { useUnits } from "@/hooks/settings/use-units";
 import { findParent } from "@/state/breeding/clutch-queries";
 

@@ -18,7 +18,7 @@ const MAX_PREVIEW_COUNT = 8;
 
 function YoungFormContent({ detail }: { detail: ClutchDetail }): ReactElement {
   const { t } = useTranslation();
-  const { form, maximumCount, previewNames, saveBatch } = useYoungForm(detail);
+  const { form, maxCount, previewNames, saveBatch } = useYoungForm(detail);
   return (
     <FormScreen
       title={t("breeding.youngForm.title")}
@@ -30,7 +30,7 @@ function YoungFormContent({ detail }: { detail: ClutchDetail }): ReactElement {
         control={form.control}
         name="count"
         label={t("breeding.youngForm.count")}
-        hint={t("breeding.youngForm.countHint", { count: maximumCount })}
+        hint={t("breeding.youngForm.countHint", { count: maxCount })}
         inputMode="numeric"
       />
       <TextField

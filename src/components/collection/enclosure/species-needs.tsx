@@ -14,7 +14,7 @@ import { SPACING } from "@/constants/theme";
 import { getKnownSize } from "@/domain/collection/enclosure-size";
 import type { EnclosureNode } from "@/domain/collection/layout";
 import { getMinimumSize, isTypeCompatible, meetsMinimumSize } from "@/domain/guides/enclosure-fit";
-import { useCatalogue } from "@/hooks/guides/use-catalogue";
+import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 
@@ -96,7 +96,7 @@ function SpeciesNeedsCard({ enclosure, species }: SpeciesNeedsProps): ReactEleme
 /** Compares the enclosure with the guide of each species that lives in it. */
 export function SpeciesNeeds({ enclosure }: { enclosure: EnclosureNode }): ReactElement | null {
   const { t } = useTranslation();
-  const { summaries, speciesById, status, retry } = useCatalogue();
+  const { summaries, speciesById, status, retry } = useCatalog();
   const speciesIds = [...new Set(enclosure.animals.flatMap(({ speciesId }) => speciesId ?? []))];
   const speciesList = speciesIds.flatMap((id) => speciesById.get(id) ?? []);
 

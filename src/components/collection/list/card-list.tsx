@@ -42,7 +42,7 @@ export function Cell({ endsCard, children }: PropsWithChildren<{ endsCard?: bool
   );
 }
 
-/** A row that shares a card with its neighbours on a phone, and is a card of its own on a tablet. */
+/** A row that shares a card with its neighbors on a phone, and is a card of its own on a tablet. */
 export function RowCell({
   isFirst,
   isLast,

@@ -9,7 +9,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen/screen";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { FORM_MAX_WIDTH, MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { listRoomEnclosures } from "@/domain/collection/layout";
 import type { MoveItem, ReorderItem } from "@/hooks/collection/use-reorder";
 import { i18n } from "@/i18n";
@@ -63,7 +63,7 @@ type ReorderListScreenProps = { title: string; items: ReorderItem[]; moveItem: M
 export function ReorderListScreen({ title, items, moveItem }: ReorderListScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={title} maxContentWidth={FORM_MAX_WIDTH}>
+    <Screen title={title} maxContentWidth={MAX_FORM_WIDTH}>
       <SortableScrollView
         hint={t("collection.reorder.listHint")}
         data={items}

@@ -13,7 +13,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { MIN_TOUCH_SIZE, SPACING, TABLET_MIN_WIDTH } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING, MIN_TABLET_WIDTH } from "@/constants/theme";
 import { getMinimumSize, type SpeciesFit } from "@/domain/guides/enclosure-fit";
 import type { LengthUnit } from "@/domain/units";
 import { useFinder, type Finder } from "@/hooks/guides/use-finder";
@@ -47,7 +47,7 @@ export function FinderScreen(): ReactElement {
   return (
     <Screen
       title={t("guides.finder.title")}
-      maxContentWidth={TABLET_MIN_WIDTH}
+      maxContentWidth={MIN_TABLET_WIDTH}
       actions={
         <SegmentedControl
           accessibilityLabel={t("guides.finder.unit")}
@@ -88,7 +88,7 @@ function ResultSummary({
       </Skeleton>
     );
   }
-  if (status !== "ready") return <UnavailableGuides subject="catalogue" status={status} retry={retry} />;
+  if (status !== "ready") return <UnavailableGuides subject="catalog" status={status} retry={retry} />;
   if (!result) {
     return (
       <Text color="textSecondary" isCentered style={styles.prompt}>

@@ -16,7 +16,7 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row, TabletColumns } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { addConvertedUnits } from "@/domain/guides/guide-text";
-import { useSpeciesSummary } from "@/hooks/guides/use-catalogue";
+import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { useGuide } from "@/hooks/guides/use-guide";
 import { useUnits } from "@/hooks/settings/use-units";
 

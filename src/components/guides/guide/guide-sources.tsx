@@ -70,7 +70,7 @@ export function GuideSources({
               url={photoCredit.sourceUrl}
             />
             <CitationRow
-              title={t("guides.sources.licence", { licence: photoCredit.license })}
+              title={t("guides.sources.license", { license: photoCredit.license })}
               url={photoCredit.licenseUrl}
             />
           </RowGroup>

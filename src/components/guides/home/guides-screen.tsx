@@ -111,7 +111,7 @@ function NoResults({ browser, columnCount }: { browser: SpeciesBrowser; columnCo
       </Skeleton>
     );
   }
-  if (status !== "ready") return <UnavailableGuides subject="catalogue" status={status} retry={retry} />;
+  if (status !== "ready") return <UnavailableGuides subject="catalog" status={status} retry={retry} />;
   return (
     <EmptyState
       scene={{ habitat: "rainforest", silhouette: "chameleon" }}

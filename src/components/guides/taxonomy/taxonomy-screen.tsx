@@ -14,7 +14,7 @@ import { SectionHeader } from "@/components/ui/section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { MIN_TOUCH_SIZE, SPACING, TABLET_MIN_WIDTH } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING, MIN_TABLET_WIDTH } from "@/constants/theme";
 import type { TaxonEntry } from "@/domain/guides/taxonomy";
 import { useTaxonomy } from "@/hooks/guides/use-taxonomy";
 
@@ -33,7 +33,7 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
   const { path, children, species, status, retry } = useTaxonomy(taxonId);
   const rows: (TaxonEntry | SpeciesSummary)[] = [...children, ...species];
   return (
-    <Screen title={path.at(-1)?.commonName ?? t("guides.taxonomy.title")} maxContentWidth={TABLET_MIN_WIDTH}>
+    <Screen title={path.at(-1)?.commonName ?? t("guides.taxonomy.title")} maxContentWidth={MIN_TABLET_WIDTH}>
       <ScreenList
         data={rows}
         keyExtractor={(row) => ("taxon" in row ? row.taxon.id : row.id)}
@@ -56,7 +56,7 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
               <SkeletonBlock height={154} />
             </Skeleton>
           ) : (
-            <UnavailableGuides subject="catalogue" status={status} retry={retry} />
+            <UnavailableGuides subject="catalog" status={status} retry={retry} />
           )
         }
         renderItem={({ item, index }) => (

@@ -3,7 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { FORM_MAX_WIDTH, SPACING } from "@/constants/theme";
+import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
 import { useFormSubmission, type FormSubmissionOptions } from "@/hooks/ui/use-form-submission";
 
 import { Button } from "../button";
@@ -43,7 +43,7 @@ export function FormScreen<Input extends FieldValues, Output>({
     <Screen
       variant="sheet"
       title={title}
-      maxContentWidth={FORM_MAX_WIDTH}
+      maxContentWidth={MAX_FORM_WIDTH}
       actions={
         <Button
           variant="text"

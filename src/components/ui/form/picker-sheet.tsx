@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Modal, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FORM_MAX_WIDTH, SPACING } from "@/constants/theme";
+import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { CardSegment } from "../card";
@@ -98,7 +98,7 @@ export function PickerSheet({
 
 const useStyles = createStylesHook((colors) => ({
   sheet: { backgroundColor: colors.background },
-  content: { alignSelf: "center", width: "100%", maxWidth: FORM_MAX_WIDTH, paddingHorizontal: SPACING.lg },
+  content: { alignSelf: "center", width: "100%", maxWidth: MAX_FORM_WIDTH, paddingHorizontal: SPACING.lg },
   title: { flex: 1 },
   emptyMessage: { padding: SPACING.xxl },
 }));

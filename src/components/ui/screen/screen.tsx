@@ -4,7 +4,7 @@ import { useState, type PropsWithChildren, type ReactElement, type ReactNode } f
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FORM_MAX_WIDTH, SPACING } from "@/constants/theme";
+import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
@@ -95,5 +95,5 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: "box-none",
   },
   footerBackdrop: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
-  footer: { alignSelf: "center", width: "100%", maxWidth: FORM_MAX_WIDTH },
+  footer: { alignSelf: "center", width: "100%", maxWidth: MAX_FORM_WIDTH },
 }));

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 
-import { FORM_MAX_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { useCurrentToast, useShowToast } from "@/hooks/ui/use-toast";
 
@@ -47,7 +47,7 @@ const useStyles = createStylesHook((colors) => ({
   bar: {
     alignSelf: "center",
     width: "100%",
-    maxWidth: FORM_MAX_WIDTH,
+    maxWidth: MAX_FORM_WIDTH,
     borderRadius: RADIUS.control,
     backgroundColor: colors.text,
   },

@@ -14,7 +14,7 @@ it("spaces the points by elapsed time", () => {
   ]);
 });
 
-it("centres a single weight", () => {
+it("centers a single weight", () => {
   expect(plotWeights(WEIGHTS.slice(0, 1))).toEqual([{ x: 0.5, y: 0.5 }]);
 });
 

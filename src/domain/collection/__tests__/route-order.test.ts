@@ -12,7 +12,7 @@ it("breaks a tie by id", () => {
   ).toEqual(["a", "b", "c"]);
 });
 
-it("places the moved record midway between its new neighbours", () => {
+it("places the moved record midway between its new neighbors", () => {
   expect(planReorder(createSiblings(0, 10, 20), "c", 1)).toEqual([{ id: "c", routeIndex: 5 }]);
 });
 

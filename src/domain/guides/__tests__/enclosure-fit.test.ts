@@ -1,6 +1,6 @@
 import { createSpecies } from "@dev/testing/guide-fixtures";
 
-import { convertMinimumFromCentimetres, convertToCentimetres } from "../../units";
+import { convertMinimumFromCentimeters, convertToCentimeters } from "../../units";
 import { findFittingSpecies, isTypeCompatible, meetsMinimumSize } from "../enclosure-fit";
 
 function createSpeciesOfLength(minEnclosureL) {
@@ -45,7 +45,7 @@ it("rejects an enclosure of ample volume with one short dimension", () => {
 it("accepts 36 in for a minimum of 91.44 cm", () => {
   expect(
     meetsMinimumSize(
-      { ...ENCLOSURE, lengthCm: convertToCentimetres(36, "in") },
+      { ...ENCLOSURE, lengthCm: convertToCentimeters(36, "in") },
       createSpeciesOfLength(91.44),
     ),
   ).toBe(true);
@@ -54,8 +54,8 @@ it("accepts 36 in for a minimum of 91.44 cm", () => {
 it.each([
   [90, 35.5],
   [91.44, 36],
-])("displays a minimum of %d cm as %d in", (centimetres, expectedInches) => {
-  expect(convertMinimumFromCentimetres(centimetres, "in")).toBe(expectedInches);
+])("displays a minimum of %d cm as %d in", (centimeters, expectedInches) => {
+  expect(convertMinimumFromCentimeters(centimeters, "in")).toBe(expectedInches);
 });
 
 it.each([

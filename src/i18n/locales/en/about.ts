@@ -4,7 +4,7 @@ export const about = {
   heading: "Scute {{version}}",
   message: "Reptile Care Guide. A scute is one plate of a tortoise's shell.",
   guides: { title: "About these guides", text: "Who wrote them, and from what" },
-  licences: {
+  licenses: {
     title: "Licences",
     text: "Open-source libraries and Creative Commons",
     creativeCommons: "Data and artwork",

@@ -40,12 +40,12 @@ export const guides = {
   unavailable: {
     offline: {
       title: "You are offline",
-      catalogue: "Connect once to load the guides. After that, search works without a connection.",
+      catalog: "Connect once to load the guides. After that, search works without a connection.",
       guide: "This guide is not saved on your device yet. Open it once online and it stays available.",
     },
     failed: {
       title: "Could not reach Scute",
-      catalogue: "The guides did not load. Your collection still works.",
+      catalog: "The guides did not load. Your collection still works.",
       guide: "This guide did not load. Check your connection and try again.",
     },
   },
@@ -140,7 +140,7 @@ export const guides = {
     photo: "Photo",
     photoBy: "Photo by {{author}}",
     photoModified: "Resized and cropped from the original",
-    licence: "Licence: {{licence}}",
+    license: "Licence: {{license}}",
     furtherReading: "Further reading",
     furtherReadingNote: "No figure in this guide comes from these pages.",
     disclaimer: "Estimates and text are written by an AI model and have not been reviewed by a vet.",

@@ -6,6 +6,6 @@ export const validation = {
   integerRange: "Enter a whole number from {{minimum}} to {{maximum}}.",
   nameRequired: "Enter a name.",
   noteRequired: "Write a note first.",
-  tooLong: "Use {{maximumLength}} characters or fewer.",
+  tooLong: "Use {{maxLength}} characters or fewer.",
   weightRange: "Enter a weight above 0 and below {{maximum}} {{unit}}.",
 } as const;

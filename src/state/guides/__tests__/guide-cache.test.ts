@@ -10,7 +10,7 @@ import {
   MAX_RECENT_GUIDE_COUNT,
   serializeGuideCache,
 } from "../guide-cache-format";
-import { CATALOGUE_KEY, createQueryClient, GUIDE_KEY } from "../guide-queries";
+import { CATALOG_KEY, createQueryClient, GUIDE_KEY } from "../guide-queries";
 
 function createClientWithGuides(guideCount, overrides = {}) {
   const queryClient = createQueryClient();
@@ -48,14 +48,14 @@ describe("persistence", () => {
     expect(getGuide(restoreClient(json), "species-0")).toBeDefined();
   });
 
-  it("stays under the storage limit with long multi-byte guides, and keeps the catalogue", () => {
+  it("stays under the storage limit with long multi-byte guides, and keeps the catalog", () => {
     const queryClient = createClientWithGuides(850, { health: "°".repeat(4000) });
-    queryClient.setQueryData([CATALOGUE_KEY, "summaries"], "x".repeat(550_000));
+    queryClient.setQueryData([CATALOG_KEY, "summaries"], "x".repeat(550_000));
 
     const json = serializeClient(queryClient);
 
     expect(Buffer.byteLength(json)).toBeLessThanOrEqual(MAX_CACHE_BYTE_COUNT);
-    expect(restoreClient(json).getQueryData([CATALOGUE_KEY, "summaries"])).toHaveLength(550_000);
+    expect(restoreClient(json).getQueryData([CATALOG_KEY, "summaries"])).toHaveLength(550_000);
   });
 
   it("keeps a guide whose refetch failed, without the error", async () => {
@@ -87,7 +87,7 @@ describe("reconciliation", () => {
     return reconcileGuideCache({ queryClient, apiClient, speciesById, keptSpeciesIds });
   }
 
-  it("drops a guide that left the catalogue", async () => {
+  it("drops a guide that left the catalog", async () => {
     const queryClient = createClientWithGuides(1);
 
     await reconcileWith(queryClient, [createSpecies()]);

@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-// Writes the licences of the app's direct dependencies for the Licences screen. Run it after they change.
+// Writes the licenses of the app's direct dependencies for the Licenses screen. Run it after they change.
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
-const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "src/constants/generated-licences.json");
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "src/constants/generated-licenses.json");
 
 type PackageManifest = { license: string; dependencies: Record<string, string> };
 
@@ -13,7 +13,7 @@ function readManifest(directory: string): PackageManifest {
 }
 
 /** Joins the lines of each paragraph, so that the text wraps to the width of the screen. */
-function readLicenceText(directory: string): string {
+function readLicenseText(directory: string): string {
   return readdirSync(directory)
     .filter((fileName) => /^licen[cs]e/i.test(fileName))
     .flatMap((fileName) =>
@@ -28,9 +28,9 @@ function readLicenceText(directory: string): string {
 const texts: string[] = [];
 const libraries = Object.keys(readManifest(PROJECT_DIRECTORY).dependencies).map((name) => {
   const directory = path.join(PROJECT_DIRECTORY, "node_modules", name);
-  const text = readLicenceText(directory);
+  const text = readLicenseText(directory);
   if (text && !texts.includes(text)) texts.push(text);
-  return { name, licence: readManifest(directory).license, textIndex: text ? texts.indexOf(text) : null };
+  return { name, license: readManifest(directory).license, textIndex: text ? texts.indexOf(text) : null };
 });
 
 writeFileSync(OUTPUT_PATH, `${JSON.stringify({ libraries, texts }, null, 2)}\n`);

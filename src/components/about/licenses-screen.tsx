@@ -9,47 +9,47 @@ import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { CREATIVE_COMMONS_LICENCES } from "@/constants/credits";
-import licences from "@/constants/generated-licences.json";
-import { FORM_MAX_WIDTH, SPACING } from "@/constants/theme";
+import { CREATIVE_COMMONS_LICENSES } from "@/constants/credits";
+import licenses from "@/constants/generated-licenses.json";
+import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
 
 import { ExternalLinkRow } from "./external-link-row";
 
-function LibraryRow({ name, licence, textIndex }: (typeof licences.libraries)[number]): ReactElement {
+function LibraryRow({ name, license, textIndex }: (typeof licenses.libraries)[number]): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (textIndex === null) return <ListRow title={name} subtitle={licence} />;
+  if (textIndex === null) return <ListRow title={name} subtitle={license} />;
   return (
     <>
       <ListRow
         title={name}
-        subtitle={licence}
+        subtitle={license}
         trailing={<Icon name={isExpanded ? "remove" : "add"} size={18} color="textSecondary" />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <Text variant="caption" style={styles.licenceText}>
-          {licences.texts[textIndex]}
+        <Text variant="caption" style={styles.licenseText}>
+          {licenses.texts[textIndex]}
         </Text>
       )}
     </>
   );
 }
 
-export function LicencesScreen(): ReactElement {
+export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t("about.licences.title")} maxContentWidth={FORM_MAX_WIDTH}>
+    <Screen title={t("about.licenses.title")} maxContentWidth={MAX_FORM_WIDTH}>
       <ScreenScrollView>
-        <Section title={t("about.licences.creativeCommons")}>
+        <Section title={t("about.licenses.creativeCommons")}>
           <RowGroup>
-            {CREATIVE_COMMONS_LICENCES.map(({ name, url }) => (
+            {CREATIVE_COMMONS_LICENSES.map(({ name, url }) => (
               <ExternalLinkRow key={name} title={name} url={url} />
             ))}
           </RowGroup>
         </Section>
-        <Section title={t("about.licences.libraries")}>
+        <Section title={t("about.licenses.libraries")}>
           <RowGroup>
-            {licences.libraries.map((library) => (
+            {licenses.libraries.map((library) => (
               <LibraryRow key={library.name} {...library} />
             ))}
           </RowGroup>
@@ -60,5 +60,5 @@ export function LicencesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  licenceText: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  licenseText: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

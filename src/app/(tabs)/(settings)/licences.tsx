@@ -1,1 +1,0 @@
-export { LicencesScreen as default } from "@/components/about/licences-screen";
