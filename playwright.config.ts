@@ -8,19 +8,23 @@ import {
   PREVIEW_PORT,
   PREVIEW_URL,
 } from "./e2e/support/environment";
+import type { DeviceOptions } from "./e2e/support/fixtures";
 
-const SCREENSHOT_VIEWPORTS = {
-  phone: { width: 390, height: 844 },
-  "small-phone": { width: 360, height: 640 },
-  "tablet-portrait": { width: 820, height: 1180 },
-  "tablet-landscape": { width: 1180, height: 820 },
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SCREENSHOT_DEVICES = {
+  phone: {},
+  "phone-large-text": { fontScale: 2 },
+  "phone-no-photos": { hasSpeciesPhotos: false },
+  "small-phone": { viewport: { width: 360, height: 640 } },
+  "tablet-portrait": { viewport: { width: 820, height: 1180 } },
+  "tablet-landscape": { viewport: { width: 1180, height: 820 } },
 };
 
 // The tests use the development PostgreSQL server, with a database of their own.
 const databaseUrl = new URL(process.env.DATABASE_URL ?? "postgres://scute:scute@localhost:5432");
 databaseUrl.pathname = `scute_e2e_${API_PORT}`;
 
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
@@ -29,7 +33,7 @@ export default defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     launchOptions: { executablePath: CHROMIUM_PATH, args: CHROMIUM_ARGUMENTS },
-    viewport: SCREENSHOT_VIEWPORTS.phone,
+    viewport: PHONE_VIEWPORT,
     hasTouch: true,
     locale: "en-GB",
     timezoneId: "Europe/Berlin",
@@ -38,10 +42,10 @@ export default defineConfig({
   },
   projects: [
     { name: "acceptance", testDir: "e2e/acceptance" },
-    ...Object.entries(SCREENSHOT_VIEWPORTS).map(([name, viewport]) => ({
+    ...Object.entries(SCREENSHOT_DEVICES).map(([name, options]) => ({
       name: `screenshots-${name}`,
       testDir: "e2e/screenshots",
-      use: { viewport },
+      use: options,
     })),
   ],
   webServer: [

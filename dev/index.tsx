@@ -10,6 +10,7 @@ import { observeConnectivity } from "@/services/connectivity";
 
 import { openStoreWithConsole } from "./development-console";
 import { configureLocalQrDecoder } from "./preview/local-qr-decoder";
+import { emulateFontScale, emulateSwitchThumbColor } from "./preview/preview-native-props";
 import { previewServices } from "./preview/preview-services";
 
 const isPreview = Platform.OS === "web";
@@ -25,6 +26,10 @@ function getApiUrl(): string {
 const apiUrl = getApiUrl();
 const services = { ...createDeviceServices(apiUrl), ...(isPreview && previewServices) };
 observeConnectivity(apiUrl);
-if (isPreview) configureLocalQrDecoder();
+if (isPreview) {
+  configureLocalQrDecoder();
+  emulateFontScale(Number(localStorage.getItem("fontScale") ?? 1));
+  emulateSwitchThumbColor();
+}
 
 registerRootComponent(() => <App services={services} openStore={openStoreWithConsole} />);

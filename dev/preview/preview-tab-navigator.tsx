@@ -17,6 +17,7 @@ export function PreviewTabNavigator(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontFamily: "System", fontSize: 11, lineHeight: 16, marginTop: 2 },
         tabBarStyle: { height: 66, paddingTop: 4, backgroundColor: colors.surface },

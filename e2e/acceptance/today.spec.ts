@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import { enlargeText } from "../support/enlarge-text";
 import { API_URL } from "../support/environment";
 import { dragWithTouch, expect, getVisibleText, tapButton, test } from "../support/fixtures";
 import { callConsole } from "../support/sample-data";
@@ -85,14 +84,17 @@ test("a diagonal or short drag neither snoozes nor completes", async ({ page }) 
   }
 });
 
-test("the overdue count stays fully visible at twice the text size", async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 800 });
-  await addDueTask(page, { nextDue: "2027-02-15", itemName: "Small rat" });
-  await page.getByRole("checkbox").waitFor();
-  await enlargeText(page);
-  const overdueText = getVisibleText(page, "16 days overdue");
-  await expect(overdueText).toBeInViewport({ ratio: 1 });
-  expect(await overdueText.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+test.describe("at twice the text size", () => {
+  test.use({ fontScale: 2 });
+
+  test("the overdue count stays fully visible", async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 800 });
+    await addDueTask(page, { nextDue: "2027-02-15", itemName: "Small rat" });
+    await page.getByRole("checkbox").waitFor();
+    const overdueText = getVisibleText(page, "16 days overdue");
+    await expect(overdueText).toBeInViewport({ ratio: 1 });
+    expect(await overdueText.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+  });
 });
 
 test("a large day renders only the rows near the screen", async ({ page }) => {

@@ -1,5 +1,4 @@
 import { captureScreen, scrollScreen } from "../support/capture-screen";
-import { enlargeText } from "../support/enlarge-text";
 import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
 import { callConsole, openWithSampleCollection } from "../support/sample-data";
 
@@ -37,7 +36,7 @@ test("today", async ({ page }) => {
   await captureScreen(page, "today-upcoming");
 });
 
-test("today with long names, a filter and large text", async ({ page }) => {
+test("today with long names and a filter", async ({ page }) => {
   await page.goto("/today");
   await expect(getVisibleText(page, "Nothing due")).toBeVisible();
   await captureScreen(page, "today-empty");
@@ -52,8 +51,6 @@ test("today with long names, a filter and large text", async ({ page }) => {
   await tapButton(page, "Filter tasks");
   await page.getByRole("menuitem", { name: "Food" }).tap();
   await captureScreen(page, "today-filtered");
-  await enlargeText(page);
-  await captureScreen(page, "today-large-text");
 });
 
 test("reminder settings", async ({ page }) => {

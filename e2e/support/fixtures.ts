@@ -2,19 +2,32 @@ import { test as baseTest, expect, type BrowserContext, type Locator, type Page 
 
 import { API_URL } from "./environment";
 
+export type DeviceOptions = {
+  /** The system text size, as a multiple of the default. */
+  fontScale: number;
+  /** False makes every species photo request fail, so that the illustrations show. */
+  hasSpeciesPhotos: boolean;
+};
+
 /** Points a browser context at the test server. Each context is one device. */
-export async function prepareDevice(context: BrowserContext): Promise<void> {
-  await context.addInitScript((apiUrl) => {
-    if (location.protocol === "http:") localStorage.setItem("apiUrl", apiUrl);
-  }, API_URL);
+export async function prepareDevice(context: BrowserContext, fontScale = 1): Promise<void> {
+  await context.addInitScript(
+    (settings) => {
+      if (location.protocol === "http:") Object.assign(localStorage, settings);
+    },
+    { apiUrl: API_URL, fontScale },
+  );
 }
 
 /** Playwright's `test` on a fresh install. An uncaught error in the app fails the test. */
-export const test = baseTest.extend({
-  context: async ({ context }, runTest) => {
+export const test = baseTest.extend<DeviceOptions>({
+  fontScale: [1, { option: true }],
+  hasSpeciesPhotos: [true, { option: true }],
+  context: async ({ context, fontScale, hasSpeciesPhotos }, runTest) => {
     const uncaughtErrors: string[] = [];
     context.on("weberror", (webError) => uncaughtErrors.push(webError.error().stack ?? ""));
-    await prepareDevice(context);
+    await prepareDevice(context, fontScale);
+    if (!hasSpeciesPhotos) await context.route(`${API_URL}/media/species/**`, (route) => route.abort());
     await runTest(context);
     expect(uncaughtErrors).toEqual([]);
   },
