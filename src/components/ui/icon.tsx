@@ -1,6 +1,6 @@
 import { SymbolView } from "expo-symbols";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 
 import { ICONS, type IconName } from "@/constants/icons";
 import { ACCENT_COLORS, ON_ACCENT_COLOR, RADIUS, type Accent, type ColorToken } from "@/constants/theme";
@@ -16,12 +16,16 @@ type IconProps = {
 
 export function Icon({ name, size = 20, color = "text", fixedColor }: IconProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { sf, md } = ICONS[name];
+  // Outside iOS the symbol is a font glyph, which the system text size would enlarge beyond its frame.
+  const glyphSize = Platform.OS === "ios" ? size : size / fontScale;
   return (
     <SymbolView
       aria-hidden
       name={{ ios: sf, android: md, web: md }}
-      size={size}
+      size={glyphSize}
+      style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}
       tintColor={fixedColor ?? colors[color]}
     />
   );
