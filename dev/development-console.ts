@@ -19,6 +19,7 @@ export async function openStoreWithConsole(): Promise<CollectionStore> {
       emitDueTaskMessage: previewPush.emitDueTaskMessage,
       loadSampleCollection: () => loadSampleCollection(store),
       createTestClutch: (options?: TestClutchOptions) => createTestClutch(store, options),
+      executeSql: (statement: string) => void store.database.run(statement),
       updateRecord: ({ type, id, changes }: RecordUpdate) => updateRecord(store, type, id, changes),
       createTestEnclosure: (options?: TestEnclosureOptions) => createTestEnclosure(store, options),
       generateCollection: (options: GeneratorOptions) => void generateCollection(store, options),

@@ -38,7 +38,7 @@ export function emulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
   // react-native-web resets `fontScale` on a resize. This listener runs before those of the hooks.
-  Dimensions.addEventListener("change", ({ window }) => Object.assign(window, { fontScale }));
+  Dimensions.addEventListener("change", () => Dimensions.get("window"));
   for (const component of [Text, TextInput]) {
     interceptProps<TextProps>(component, (props) => scaleTextProps(props, fontScale));
   }

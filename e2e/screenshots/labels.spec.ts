@@ -23,8 +23,10 @@ test("labels", async ({ page }) => {
   await page.getByRole("radio", { name: "Vivarium" }).tap();
   await captureScreen(page, "labels-vivarium");
 
-  await tapButton(page, /^Start at label 1/);
-  await page.getByRole("radio", { name: "Label 3" }).tap();
+  // A tablet shows the sheet from the start.
+  const thirdLabel = page.getByRole("radio", { name: "Label 3" });
+  if (await thirdLabel.isHidden()) await tapButton(page, /^Start at label 1/);
+  await thirdLabel.tap();
   await captureScreen(page, "labels-start-position");
 });
 

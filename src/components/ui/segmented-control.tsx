@@ -27,13 +27,14 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             accessibilityLabel={option.label}
-            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={styles.target}
           >
-            <Text variant="captionStrong" color={isSelected ? "onPrimary" : "textSecondary"}>
-              {option.label}
-            </Text>
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text variant="captionStrong" color={isSelected ? "onPrimary" : "textSecondary"}>
+                {option.label}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -44,10 +45,11 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook((colors) => ({
   track: {
     flexDirection: "row",
-    padding: TRACK_PADDING,
+    paddingHorizontal: TRACK_PADDING,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceInset,
   },
+  target: { flexGrow: 1, paddingVertical: TRACK_PADDING },
   segment: {
     flexGrow: 1,
     minWidth: 52,
