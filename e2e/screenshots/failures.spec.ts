@@ -65,7 +65,7 @@ test("guide that loads slowly, without weather", async ({ page, context }) => {
   await captureScreen(page, "guide-weather-unavailable");
 });
 
-test("finder and taxonomy without a catalogue", async ({ page, context }) => {
+test("finder and taxonomy without a catalog", async ({ page, context }) => {
   await context.route(`${API_URL}/**`, (route) => route.abort());
   for (const name of ["finder", "taxonomy"]) {
     await page.goto(`/${name}`);

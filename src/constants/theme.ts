@@ -62,6 +62,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const MIN_TABLET_WIDTH = 700;
 export const MAX_FORM_WIDTH = 560;
 export const MAX_CONTENT_WIDTH = 1100;
+export const MAX_SIDEBAR_WIDTH = 400;
+export const COLUMN_GAP = SPACING.xl;
 
 export const FONT_FAMILIES = {
   display: "Solway_800ExtraBold",

@@ -8,12 +8,16 @@ import { Chip, ChipScroller } from "@/components/ui/chip";
 
 const GROUPS = Object.keys(GROUP_SILHOUETTES) as SpeciesGroup[];
 
-type GroupChipsProps = { value: SpeciesGroup | null; onChange: (group: SpeciesGroup | null) => void };
+type GroupChipsProps = {
+  value: SpeciesGroup | null;
+  onChange: (group: SpeciesGroup | null) => void;
+  wraps?: boolean;
+};
 
-export function GroupChips({ value, onChange }: GroupChipsProps): ReactElement {
+export function GroupChips({ value, onChange, wraps }: GroupChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChipScroller>
+    <ChipScroller wraps={wraps}>
       <Chip label={t("guides.allGroups")} isSelected={value === null} onPress={() => onChange(null)} />
       {GROUPS.map((group) => (
         <Chip

@@ -6,10 +6,11 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen/screen";
+import { ScreenColumns } from "@/components/ui/screen/screen-columns";
 import { ScreenList } from "@/components/ui/screen/screen-list";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Row } from "@/components/ui/stack";
-import { SPACING } from "@/constants/theme";
+import { COLUMN_GAP, SPACING } from "@/constants/theme";
 import type { LabelListRow } from "@/domain/labels/label-list";
 import { useLabelExport } from "@/hooks/labels/use-label-export";
 import { useLabelSelection } from "@/hooks/labels/use-label-selection";
@@ -20,7 +21,7 @@ import { LabelImage } from "./label-image";
 import { GroupRow, LabelRow } from "./label-rows";
 import { SheetOptions } from "./sheet-options";
 
-const MAX_SCREEN_WIDTH = 880;
+const MIN_ROW_WIDTH = 300;
 
 function EmptyLabelsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,14 +45,15 @@ function EmptyLabelsScreen(): ReactElement {
 
 export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, contentWidth } = useLayout(MAX_SCREEN_WIDTH);
+  const { isTablet, contentWidth, sidebarWidth } = useLayout();
   const { rows, enclosureIds, selectedIds, selectedLabels, toggleEnclosures, showAllEnclosures } =
     useLabelSelection(enclosureId);
   const sheet = useLabelSheet();
   const { activeFormat, imageRequest, sharePdf, shareImage } = useLabelExport(selectedLabels, sheet);
   if (rows.length === 0) return <EmptyLabelsScreen />;
 
-  const columnCount = isTablet ? 2 : 1;
+  const listWidth = isTablet ? contentWidth - sidebarWidth - COLUMN_GAP : contentWidth;
+  const columnCount = isTablet && listWidth >= 2 * MIN_ROW_WIDTH ? 2 : 1;
   const selectedCount = selectedLabels.length;
 
   function renderRow({ item }: { item: LabelListRow }): ReactElement {
@@ -68,17 +70,34 @@ export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactEl
       <LabelRow
         label={item.label}
         stock={sheet.stock}
-        width={isTablet ? contentWidth / columnCount - SPACING.lg : contentWidth}
+        width={columnCount > 1 ? listWidth / columnCount - SPACING.lg : listWidth}
         isSelected={selectedIds.has(item.label.enclosureId)}
         onToggle={() => toggleEnclosures([item.label.enclosureId])}
       />
     );
   }
 
+  const options = <SheetOptions sheet={sheet} selectedCount={selectedCount} />;
+  const list = (
+    <ScreenList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, row) => {
+        layout.span = row.type === "label" ? 1 : columnCount;
+      }}
+      ListHeaderComponent={isTablet ? null : options}
+      ListFooterComponent={
+        showAllEnclosures && <Button variant="text" label={t("labels.showAll")} onPress={showAllEnclosures} />
+      }
+    />
+  );
+
   return (
     <Screen
       title={t("labels.title")}
-      maxContentWidth={MAX_SCREEN_WIDTH}
       actions={
         <Button
           variant="text"
@@ -107,22 +126,11 @@ export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactEl
         </Row>
       }
     >
-      <ScreenList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        numColumns={columnCount}
-        overrideItemLayout={(layout, row) => {
-          layout.span = row.type === "label" ? 1 : columnCount;
-        }}
-        ListHeaderComponent={<SheetOptions sheet={sheet} selectedCount={selectedCount} />}
-        ListFooterComponent={
-          showAllEnclosures && (
-            <Button variant="text" label={t("labels.showAll")} onPress={showAllEnclosures} />
-          )
-        }
-      />
+      {isTablet ? (
+        <ScreenColumns sidebar={<ScreenScrollView>{options}</ScreenScrollView>}>{list}</ScreenColumns>
+      ) : (
+        list
+      )}
       {imageRequest && (
         <LabelImage labels={selectedLabels} stock={sheet.stock} onReady={imageRequest.resolve} />
       )}

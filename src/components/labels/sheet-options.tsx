@@ -14,6 +14,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { countLabelsPerSheet, LABEL_SIZES } from "@/domain/labels/label-stock";
 import type { LabelSheet } from "@/hooks/labels/use-label-sheet";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { setSetting } from "@/state/settings";
 
@@ -60,7 +61,8 @@ function SheetGrid({
 export function SheetOptions({ sheet, selectedCount }: SheetOptionsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isTablet } = useLayout();
+  const [isExpanded, setIsExpanded] = useState(isTablet);
   const { stock, startPosition } = sheet;
   return (
     <Column gap="sm">

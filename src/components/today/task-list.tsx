@@ -6,13 +6,15 @@ import { RowGroup } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
+import { ScreenColumns } from "@/components/ui/screen/screen-columns";
 import { ScreenList } from "@/components/ui/screen/screen-list";
 import { Column, Row } from "@/components/ui/stack";
 import type { TaskFilter } from "@/domain/care/tasks";
 import type { CalendarDate } from "@/domain/records";
-import { buildTodayListItems, type TodayListItem } from "@/hooks/today/today-list-items";
+import { buildRouteItems, buildWeekItems, type TodayListItem } from "@/hooks/today/today-list-items";
 import { useTaskActions } from "@/hooks/today/use-task-actions";
 import type { TodayTasks } from "@/hooks/today/use-today-tasks";
+import { useLayout } from "@/hooks/ui/use-layout";
 
 import { DueTaskRow } from "./due-task-row";
 import { FoodPreparationRow } from "./food-preparation-row";
@@ -57,16 +59,12 @@ export function TaskList(props: TaskListProps): ReactElement {
   const { t } = useTranslation();
   const { todayTasks, filter, onClearFilter } = props;
   const { today, layout, tasks, upcomingDays, listAnimalsToFeed } = todayTasks;
+  const { isTablet } = useLayout();
   const { actions, exits } = useTaskActions();
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const selectedDay = upcomingDays.find((day) => day.date === selectedDate);
-  const items = buildTodayListItems({
-    today,
-    rooms: layout.rooms,
-    tasks,
-    exits,
-    upcomingTasks: selectedDay?.tasks ?? [],
-  });
+  const routeItems = buildRouteItems({ today, rooms: layout.rooms, tasks, exits });
+  const weekItems = buildWeekItems(selectedDay?.tasks ?? []);
 
   function renderItem({ item }: { item: TodayListItem }): ReactElement {
     switch (item.type) {
@@ -101,13 +99,19 @@ export function TaskList(props: TaskListProps): ReactElement {
     }
   }
 
-  return (
-    <ScreenList
-      data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      ListHeaderComponent={<TaskListHeader {...props} />}
-    />
-  );
+  function renderList(items: TodayListItem[], header?: ReactElement): ReactElement {
+    return (
+      <ScreenList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+      />
+    );
+  }
+
+  const header = <TaskListHeader {...props} />;
+  if (!isTablet) return renderList([...routeItems, ...weekItems], header);
+  return <ScreenColumns sidebar={renderList(weekItems, header)}>{renderList(routeItems)}</ScreenColumns>;
 }

@@ -68,9 +68,11 @@ export function ChipGroup<Value>({
   );
 }
 
-/** One line of chips that scrolls under the screen's margins. */
-export function ChipScroller({ children }: PropsWithChildren): ReactElement {
+/** One line of chips that scrolls under the screen's margins, or with `wraps` as many lines as they need. */
+export function ChipScroller({ wraps, children }: PropsWithChildren<{ wraps?: boolean }>): ReactElement {
+  const styles = useStyles();
   const { horizontalMargin } = useLayout();
+  if (wraps) return <View style={styles.group}>{children}</View>;
   return (
     <ScrollView
       horizontal

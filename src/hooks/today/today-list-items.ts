@@ -16,27 +16,19 @@ export type TodayListItem = { key: string } & (
   RoomItem | DueTaskItem | UpcomingTaskItem | { type: "nothingDue" } | { type: "week" }
 );
 
-type TodayListSource = {
+type RouteSource = {
   today: CalendarDate;
   rooms: Room[];
   tasks: Task[];
   exits: ReadonlyMap<string, TaskExit>;
-  /** The tasks of the selected day of the coming week. */
-  upcomingTasks: Task[];
 };
 
 function getRowPosition(task: Task, index: number, tasks: Task[]): RowPosition {
   return { task, isFirst: index === 0, isLast: index === tasks.length - 1 };
 }
 
-/** Flattens the screen below its summary into the rows of one virtualized list. */
-export function buildTodayListItems({
-  today,
-  rooms,
-  tasks,
-  exits,
-  upcomingTasks,
-}: TodayListSource): TodayListItem[] {
+/** Flattens the due tasks and their rooms into the rows of a virtualized list. */
+export function buildRouteItems({ today, rooms, tasks, exits }: RouteSource): TodayListItem[] {
   const listedTasks = tasks.filter(({ schedule }) => isDue(schedule, today) || exits.has(schedule.id));
   const routeItems = groupTasksByRoom(listedTasks).flatMap(({ room, tasks: roomTasks }): TodayListItem[] => [
     {
@@ -53,8 +45,12 @@ export function buildTodayListItems({
       ...getRowPosition(task, index, roomTasks),
     })),
   ]);
+  return routeItems.length > 0 ? routeItems : [{ type: "nothingDue", key: "nothingDue" }];
+}
+
+/** Returns the rows of the coming week, followed by `upcomingTasks`, the tasks of its selected day. */
+export function buildWeekItems(upcomingTasks: Task[]): TodayListItem[] {
   return [
-    ...(routeItems.length > 0 ? routeItems : [{ type: "nothingDue", key: "nothingDue" } as const]),
     { type: "week", key: "week" },
     ...upcomingTasks.map((task, index): TodayListItem => ({
       type: "upcomingTask",

@@ -7,17 +7,20 @@ import { CardSegment } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Screen } from "@/components/ui/screen/screen";
+import { ScreenColumns } from "@/components/ui/screen/screen-columns";
 import { ScreenList } from "@/components/ui/screen/screen-list";
+import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { SectionHeader } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { MIN_TOUCH_SIZE, SPACING, MIN_TABLET_WIDTH } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { getMinimumSize, type SpeciesFit } from "@/domain/guides/enclosure-fit";
 import type { LengthUnit } from "@/domain/units";
 import { useFinder, type Finder } from "@/hooks/guides/use-finder";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { useServices } from "@/services/services";
 import { formatNumber } from "@/utils/format-number";
 
@@ -43,11 +46,32 @@ function createItems(fits: SpeciesFit[], isNearMiss: boolean): FitItem[] {
 export function FinderScreen(): ReactElement {
   const { t } = useTranslation();
   const finder = useFinder();
+  const { isTablet } = useLayout();
   const { result, unit, setUnit } = finder;
+
+  const controls = (
+    <Column gap="sm">
+      <FinderForm finder={finder} />
+      <GroupChips value={finder.group} onChange={finder.setGroup} wraps={isTablet} />
+    </Column>
+  );
+  const list = (
+    <ScreenList
+      data={result ? [...createItems(result.matches, false), ...createItems(result.nearMisses, true)] : []}
+      keyExtractor={(item) => item.species.id}
+      ListHeaderComponent={
+        <Column gap="sm">
+          {!isTablet && controls}
+          <ResultSummary finder={finder} />
+        </Column>
+      }
+      renderItem={({ item }) => <FitRow item={item} unit={unit} />}
+    />
+  );
+
   return (
     <Screen
       title={t("guides.finder.title")}
-      maxContentWidth={MIN_TABLET_WIDTH}
       actions={
         <SegmentedControl
           accessibilityLabel={t("guides.finder.unit")}
@@ -57,18 +81,11 @@ export function FinderScreen(): ReactElement {
         />
       }
     >
-      <ScreenList
-        data={result ? [...createItems(result.matches, false), ...createItems(result.nearMisses, true)] : []}
-        keyExtractor={(item) => item.species.id}
-        ListHeaderComponent={
-          <Column gap="sm">
-            <FinderForm finder={finder} />
-            <GroupChips value={finder.group} onChange={finder.setGroup} />
-            <ResultSummary finder={finder} />
-          </Column>
-        }
-        renderItem={({ item }) => <FitRow item={item} unit={unit} />}
-      />
+      {isTablet ? (
+        <ScreenColumns sidebar={<ScreenScrollView>{controls}</ScreenScrollView>}>{list}</ScreenColumns>
+      ) : (
+        list
+      )}
     </Screen>
   );
 }
