@@ -96,7 +96,7 @@ export const TEST_SPECIES: Species[] = [
   }),
 ];
 
-export const TEST_TAXA: Taxon[] = [
+const TEST_TAXA: Taxon[] = [
   { id: "reptilia", rank: "class", name: "Reptilia", commonName: "Reptiles", parentId: null },
   { id: "squamata", rank: "order", name: "Squamata", commonName: "Lizards and snakes", parentId: "reptilia" },
   { id: "boidae", rank: "family", name: "Boidae", commonName: "Boas", parentId: "squamata" },

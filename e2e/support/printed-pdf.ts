@@ -10,7 +10,7 @@ const PIXELS_PER_MM = 8;
 
 /** Millimeters from the top left corner of the page. */
 type Position = { xMm: number; yMm: number };
-export type PdfQrCode = Position & { payload: string; sizeMm: number };
+type PdfQrCode = Position & { payload: string; sizeMm: number };
 export type PdfPage = {
   widthMm: number;
   heightMm: number;
@@ -21,7 +21,7 @@ export type PdfPage = {
 const WASM_PATH = path.resolve(__dirname, "../../node_modules/zxing-wasm/dist/reader/zxing_reader.wasm");
 prepareZXingModule({ overrides: { wasmBinary: readFileSync(WASM_PATH) } });
 
-export async function decodeQrCodes(png: Buffer): Promise<PdfQrCode[]> {
+async function decodeQrCodes(png: Buffer): Promise<PdfQrCode[]> {
   const results = await readBarcodes(png, { formats: ["QRCode"] });
   return results.map(({ text, position: { topLeft, bottomRight } }) => ({
     payload: text,

@@ -31,7 +31,6 @@ export const ICONS = {
   filter: { sf: "line.3.horizontal.decrease", md: "filter_list" },
   food: { sf: "fork.knife", md: "restaurant" },
   guides: { sf: "book", md: "menu_book" },
-  health: { sf: "cross.case", md: "medical_services" },
   history: { sf: "clock.arrow.circlepath", md: "history" },
   humidity: { sf: "humidity", md: "humidity_percentage" },
   identify: { sf: "camera.viewfinder", md: "center_focus_weak" },

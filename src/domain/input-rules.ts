@@ -20,8 +20,8 @@ import {
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 5000;
-export const MAX_INTERVAL_DAYS = 365;
-export const MAX_DIMENSION_CM = 1000;
+const MAX_INTERVAL_DAYS = 365;
+const MAX_DIMENSION_CM = 1000;
 
 export function createTextRule(maxLength: number): z.ZodString {
   return z.string().overwrite(cleanText).trim().max(maxLength, i18n.t("validation.tooLong", { maxLength }));

@@ -35,7 +35,7 @@ export type CareEventKind = (typeof CARE_EVENT_KINDS)[number];
 export type RecordData = { [Record in SyncRecord as Record["type"]]: Record["data"] };
 
 export type RecordType = keyof RecordData;
-export type RecordMetadata = { id: string; updatedAt: Instant; deleted: boolean };
+type RecordMetadata = { id: string; updatedAt: Instant; deleted: boolean };
 export type CollectionRecord<Type extends RecordType> = RecordMetadata & RecordData[Type];
 
 export type Room = CollectionRecord<"room">;

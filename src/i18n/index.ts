@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import "intl-pluralrules";
-import i18next, { type ParseKeys } from "i18next";
+import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { en } from "./locales/en";
@@ -10,8 +10,6 @@ declare module "i18next" {
     resources: { translation: typeof en };
   }
 }
-
-export type TranslationKey = ParseKeys;
 
 export const i18n = i18next.createInstance();
 

@@ -8,7 +8,7 @@ export interface ContentIssue {
   message: string;
 }
 
-export function formatContentIssue({ file, field, rule, message }: ContentIssue): string {
+function formatContentIssue({ file, field, rule, message }: ContentIssue): string {
   return `${file}: ${field ? `${field}: ` : ""}${message} [${rule}]`;
 }
 

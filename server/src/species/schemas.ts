@@ -39,7 +39,7 @@ export const uvbZoneSchema = z.literal([1, 2, 3, 4]).meta({ description: "Fergus
 export const careTopicSchema = z
   .enum(["temperature", "humidity", "enclosure", "uvb", "diet", "breeding", "health"])
   .meta({ id: "CareTopic" });
-export const sourceTypeSchema = z.enum(["published", "derived", "estimate"]).meta({ id: "SourceType" });
+const sourceTypeSchema = z.enum(["published", "derived", "estimate"]).meta({ id: "SourceType" });
 
 /** Like `z.record`, but with each key as a named property, so that generated clients know that it exists. */
 function createKeyedSchema<Key extends string, Value extends z.ZodType>(

@@ -10,13 +10,7 @@ import { createStylesHook } from "@/hooks/ui/use-theme";
 
 const DEFAULT_SIZE = 52;
 
-export function IconThumbnail({
-  icon,
-  size = DEFAULT_SIZE,
-}: {
-  icon: IconName;
-  size?: number;
-}): ReactElement {
+function IconThumbnail({ icon, size = DEFAULT_SIZE }: { icon: IconName; size?: number }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.tile, { width: size, height: size }]}>

@@ -14,7 +14,7 @@ function formatPoints(...points: Point[]): string {
 }
 
 /** Returns the point at `distance` from `origin`, `angle` degrees clockwise from straight up. */
-export function offsetPoint([x, y]: Point, angle: number, distance: number): Point {
+function offsetPoint([x, y]: Point, angle: number, distance: number): Point {
   const radians = (angle * Math.PI) / 180;
   return [x + Math.sin(radians) * distance, y - Math.cos(radians) * distance];
 }

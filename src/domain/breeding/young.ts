@@ -9,7 +9,7 @@ import type { ClutchFields } from "./clutch-state";
 export const MAX_LITTER_SIZE = 200;
 export const MAX_BATCH_SIZE = 200;
 /** Leaves room for a suffix such as " #12345". */
-export const MAX_PREFIX_LENGTH = MAX_NAME_LENGTH - 8;
+const MAX_PREFIX_LENGTH = MAX_NAME_LENGTH - 8;
 
 const NUMBERED_NAME_PATTERN = /^(.*) #(\d{1,5})$/;
 

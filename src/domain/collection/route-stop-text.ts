@@ -1,7 +1,7 @@
 import { normalizeSearchText } from "../search-text";
 import type { RouteStop } from "./layout";
 
-export const TEXT_SEPARATOR = " · ";
+const TEXT_SEPARATOR = " · ";
 
 /** Joins the non-empty `parts` into one line. */
 export function joinTextParts(parts: readonly (string | null | undefined | false)[]): string {

@@ -11,8 +11,8 @@ import type { RouteStop } from "../collection/layout";
 import { createTextRule, dateRule } from "../input-rules";
 import type { CalendarDate, Schedule } from "../records";
 
-export const MAX_CHECKLIST_DAY_COUNT = 56;
-export const MAX_CHECKLIST_NOTE_LENGTH = 500;
+const MAX_CHECKLIST_DAY_COUNT = 56;
+const MAX_CHECKLIST_NOTE_LENGTH = 500;
 export const DAYS_PER_WEEK = 7;
 
 export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };

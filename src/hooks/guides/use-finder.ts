@@ -18,7 +18,7 @@ import { DECIMAL_SEPARATOR } from "@/utils/format-number";
 import { useCatalog } from "./use-catalog";
 import type { RemoteStatus } from "./use-remote-data";
 
-export type SizeInput = Record<keyof EnclosureSize, string>;
+type SizeInput = Record<keyof EnclosureSize, string>;
 
 /** A common terrarium, so that the screen opens with results. */
 const INITIAL_SIZES: Record<LengthUnit, SizeInput> = {

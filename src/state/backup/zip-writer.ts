@@ -7,7 +7,7 @@ import { assertWithinLimits } from "./archive-format";
 /** Higher levels take longer and gain little on text that is mostly random ids. */
 const COMPRESSION_LEVEL = 1;
 
-export type AppendText = (text: string, isLast?: boolean) => Promise<void>;
+type AppendText = (text: string, isLast?: boolean) => Promise<void>;
 
 /** Entries are written one at a time: end a text entry with `isLast` before starting the next. */
 export type ZipWriter = {

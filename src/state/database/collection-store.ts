@@ -15,13 +15,13 @@ export type StoreDependencies = {
 };
 
 /** `local` is a write made on this device; `remote` applies records that the server sent. */
-export type ChangeOrigin = "local" | "remote";
-export type StoreChange = { types: ReadonlySet<RecordType>; origin: ChangeOrigin };
+type ChangeOrigin = "local" | "remote";
+type StoreChange = { types: ReadonlySet<RecordType>; origin: ChangeOrigin };
 
 /** The field values that revert one write. */
-export type InverseWrite = { type: RecordType; id: string; fields: object };
+type InverseWrite = { type: RecordType; id: string; fields: object };
 
-export type Transaction = { changedTypes: Set<RecordType>; inverseWrites: InverseWrite[] };
+type Transaction = { changedTypes: Set<RecordType>; inverseWrites: InverseWrite[] };
 
 export type CollectionStore = StoreDependencies & {
   /**

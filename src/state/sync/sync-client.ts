@@ -16,7 +16,7 @@ const PAGE_SIZE = 200;
 
 export type SyncFailure = "unreachable" | "recordLimit" | "photoLimit" | "unexpected";
 
-export type SyncActivity = {
+type SyncActivity = {
   isSyncing: boolean;
   /** Why the last run failed; null after a successful one. */
   failure: SyncFailure | null;

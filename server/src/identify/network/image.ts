@@ -14,12 +14,12 @@ const DECODED_SIZE = 1024;
 const VIEW_SIZE = 300;
 const MAX_VIEW_ASPECT_RATIO = 3;
 
-export async function toRgbImage(pipeline: Sharp): Promise<RgbImage> {
+async function toRgbImage(pipeline: Sharp): Promise<RgbImage> {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
 }
 
-export function openRgbImage({ pixels, width, height }: RgbImage): Sharp {
+function openRgbImage({ pixels, width, height }: RgbImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 

@@ -12,7 +12,7 @@ export interface FeatureMap {
   planes: Vector[];
 }
 
-export type NetworkOutput = Record<keyof typeof OUTPUT_NAMES, FeatureMap>;
+type NetworkOutput = Record<keyof typeof OUTPUT_NAMES, FeatureMap>;
 
 /** Runs the network. It blocks the calling thread for a few hundred milliseconds. */
 export type RunNetwork = (image: RgbImage) => Promise<NetworkOutput>;

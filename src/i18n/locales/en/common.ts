@@ -12,7 +12,6 @@ export const common = {
   clearField: "Clear {{label}}",
   clearSearch: "Clear search",
   delete: "Delete",
-  done: "Done",
   edit: "Edit",
   loading: "Loading",
   moreActions: "More actions",
