@@ -6,6 +6,12 @@ export function closeScreen(): void {
   else router.replace("/");
 }
 
+/** Closes the current screen and shows the Collection tab. */
+export function openCollection(): void {
+  closeScreen();
+  router.navigate("/collection");
+}
+
 export function openGuide(speciesId: string): void {
   router.push({ pathname: "/species/[id]", params: { id: speciesId } });
 }

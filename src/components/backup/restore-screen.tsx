@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +10,7 @@ import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { TabletColumns } from "@/components/ui/stack";
 import { useRestore } from "@/hooks/backup/use-restore";
-import { closeScreen } from "@/utils/navigation";
+import { openCollection } from "@/utils/navigation";
 
 import { OperationProgress } from "./operation-progress";
 import { RestorePreviewScreen } from "./restore-preview-screen";
@@ -21,11 +20,6 @@ const RULES = [
   { key: "merge", icon: "history", accent: "supplement" },
   { key: "labels", icon: "label", accent: "food" },
 ] as const;
-
-function openCollection(): void {
-  closeScreen();
-  router.navigate("/collection");
-}
 
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();

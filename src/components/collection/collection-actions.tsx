@@ -19,6 +19,7 @@ export function CollectionActions(): ReactElement {
     { label: t("collection.add.rack"), icon: "rack", onSelect: () => router.push("/forms/rack") },
     { label: t("collection.add.room"), icon: "room", onSelect: () => router.push("/forms/room") },
     { label: t("collection.add.schedule"), icon: "calendar", onSelect: () => router.push("/forms/schedule") },
+    { label: t("importing.entry"), icon: "spreadsheet", onSelect: () => router.push("/forms/import") },
   ];
   return (
     <>

@@ -29,6 +29,11 @@ export function CollectionScreen(): ReactElement {
             title={t("collection.empty.title")}
             message={t("collection.empty.message")}
             action={{ ...addRoomAction, icon: "add" }}
+            secondaryAction={{
+              label: t("importing.entry"),
+              icon: "spreadsheet",
+              onPress: () => router.push("/forms/import"),
+            }}
           />
         </ScreenScrollView>
       ) : (

@@ -14,6 +14,12 @@ export function DataSection(): ReactElement {
     <Section title={t("backup.sectionTitle")}>
       <RowGroup>
         <NavigationRow
+          href="/forms/import"
+          icon="spreadsheet"
+          title={t("importing.entry")}
+          subtitle={t("importing.entryHint")}
+        />
+        <NavigationRow
           href="/backup"
           icon="share"
           title={t("backup.export.title")}

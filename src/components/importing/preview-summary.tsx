@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Notice } from "@/components/ui/notice";
+import { Section } from "@/components/ui/section";
+import { Column } from "@/components/ui/stack";
+import { Text } from "@/components/ui/text";
+import type { ImportPreviewState } from "@/hooks/importing/use-import-preview";
+import type { ImportCounts } from "@/state/importing/import-animals";
+import { formatNumber } from "@/utils/format-number";
+
+const CREATED_TYPES = ["animals", "rooms", "racks", "enclosures"] as const;
+
+function CreatedCounts({ counts }: { counts: ImportCounts }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("importing.preview.countsTitle")}>
+      <Card style={styles.counts}>
+        {CREATED_TYPES.map((type) => {
+          const count = counts[type];
+          const label = t(`importing.preview.counts.${type}`, { count });
+          return (
+            <Column
+              key={type}
+              accessible
+              role="group"
+              aria-label={`${formatNumber(count)} ${label}`}
+              style={styles.count}
+            >
+              <Text variant="figure" color={count > 0 ? "text" : "textSecondary"}>
+                {formatNumber(count)}
+              </Text>
+              <Text variant="caption">{label}</Text>
+            </Column>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+export function PreviewSummary({ preview }: { preview: ImportPreviewState }): ReactElement {
+  const { t } = useTranslation();
+  const { counts, guideStatus, retryGuides } = preview;
+  const { animals, skipped } = counts;
+  return (
+    <>
+      {guideStatus === "loading" && <Notice icon="guides" message={t("importing.preview.guidesLoading")} />}
+      {guideStatus !== "loading" && guideStatus !== "ready" && (
+        <Notice
+          tone="warning"
+          icon="offline"
+          message={t("importing.preview.guidesMissing")}
+          action={{ label: t("common.retry"), onPress: retryGuides }}
+        />
+      )}
+      {animals > 0 && <CreatedCounts counts={counts} />}
+      {animals === 0 && skipped === 0 && (
+        <Notice tone="primary" message={t("importing.preview.nothingNew")} />
+      )}
+      {skipped > 0 && (
+        <Notice
+          tone="warning"
+          message={t("importing.preview.skipped", { count: skipped, total: formatNumber(skipped) })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: "row", flexWrap: "wrap" },
+  count: { flexGrow: 1, alignItems: "center" },
+});
