@@ -9,8 +9,8 @@ const SEXES_BY_SPELLING = indexSpellings<Sex>({
 
 /** The `male.female.unsexed` notation of keepers. */
 const SEXES_BY_COUNTS = indexSpellings<Sex>({
-  male: "1.0, 1.00, 1.0.0",
-  female: "0.1, 0.10, 0.1.0",
+  male: "1.0, 1.0.0",
+  female: "0.1, 0.1.0",
   unknown: "0.0.1",
 });
 
@@ -28,7 +28,10 @@ const STATUSES_BY_SPELLING = indexSpellings<SheetStatus>({
 });
 
 export function parseSexCounts(cell: string): Sex | undefined {
-  return SEXES_BY_COUNTS.get(normalizeKeyword(cell).replaceAll(",", "."));
+  const text = normalizeKeyword(cell).replaceAll(",", ".");
+  // A spreadsheet takes two counts for a number, and can save "0.1" as "0.10" or "1.00E-01".
+  const isNumberFormat = /^\d[.e][\de+-]+$/.test(text) && [0.1, 1].includes(Number(text));
+  return SEXES_BY_COUNTS.get(isNumberFormat ? Number(text).toFixed(1) : text);
 }
 
 /** A spreadsheet saves the count "1.0" as "1", which is male only in a column that `usesCounts`. */

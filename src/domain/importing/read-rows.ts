@@ -29,7 +29,7 @@ export class SheetError extends Error {
     readonly code: keyof typeof importing.fileErrors,
     readonly rowNumber?: number,
   ) {
-    super(i18n.t(`importing.fileErrors.${code}.message`, { rowNumber }));
+    super(i18n.t(`importing.fileErrors.${code}.message`, { rowNumber: rowNumber ?? "" }));
   }
 }
 
