@@ -25,12 +25,12 @@ import { ImportSheet } from "./import-sheet";
 
 const SAMPLE_COUNT = 3;
 const SAMPLE_ROW_COUNT = 500;
-const MAXIMUM_SAMPLE_LENGTH = 44;
+const MAX_SAMPLE_LENGTH = 44;
 
 function formatSamples({ rows }: Sheet, columnIndex: number): string {
   const cells = uniq(rows.slice(0, SAMPLE_ROW_COUNT).flatMap((row) => row.cells[columnIndex] || []));
   const text = collapseWhitespace(joinTextParts(cells.slice(0, SAMPLE_COUNT)));
-  return text.length > MAXIMUM_SAMPLE_LENGTH ? `${text.slice(0, MAXIMUM_SAMPLE_LENGTH)}…` : text;
+  return text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH)}…` : text;
 }
 
 type ColumnsStepProps = { draft: SheetDraft; file: SheetFile; onDone: () => void };

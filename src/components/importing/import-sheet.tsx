@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/ui/screen/screen";
-import { FORM_MAX_WIDTH } from "@/constants/theme";
+import { MAX_FORM_WIDTH } from "@/constants/theme";
 
 /** The frame of every step of an import. */
 export function ImportSheet(props: PropsWithChildren<{ footer?: ReactNode }>): ReactElement {
   const { t } = useTranslation();
-  return <Screen variant="sheet" title={t("importing.title")} maxContentWidth={FORM_MAX_WIDTH} {...props} />;
+  return <Screen variant="sheet" title={t("importing.title")} maxContentWidth={MAX_FORM_WIDTH} {...props} />;
 }

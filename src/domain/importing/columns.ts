@@ -35,11 +35,11 @@ export type ColumnMapping = readonly (ImportField | null)[];
 
 const FIELDS_BY_HEADER = indexSpellings(FIELD_HEADERS);
 const HEADER_RANKS = new Map([...FIELDS_BY_HEADER.keys()].map((header, rank) => [header, rank]));
-const MAXIMUM_HEADER_LENGTH = 80;
+const MAX_HEADER_LENGTH = 80;
 
 /** Reduces "Animal_Id*" to "animal id", and "Weight in kg" or "Grams" to "weight". */
 function normalizeHeader(header: string): string {
-  if (header.length > MAXIMUM_HEADER_LENGTH) return "";
+  if (header.length > MAX_HEADER_LENGTH) return "";
   const words =
     normalizeKeyword(header.replace(/([a-z])([A-Z])/g, "$1 $2"))
       .replace(/\(.*\)|\[.*\]/g, "")

@@ -9,7 +9,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** `YYYY-MM-DD`, `YYYY-MM` or `YYYY`. */
 export type PartialDate = string;
 
-const MINIMUM_YEAR = 1900;
+const MIN_YEAR = 1900;
 /** Day 0 of a spreadsheet's serial dates. */
 const SERIAL_EPOCH = "1899-12-30";
 const MONTH_NAMES = [
@@ -32,7 +32,7 @@ function expandYear(yearText: string, today: CalendarDate): number {
 function buildDate(today: CalendarDate, [yearText = "", month, day]: string[]): PartialDate | undefined {
   const year = expandYear(yearText, today);
   const date = new Date(Date.UTC(year, Number(month ?? 1) - 1, Number(day ?? 1)));
-  if (year < MINIMUM_YEAR || year > 9999 || date.getUTCMonth() + 1 !== Number(month ?? 1)) return undefined;
+  if (year < MIN_YEAR || year > 9999 || date.getUTCMonth() + 1 !== Number(month ?? 1)) return undefined;
   if (date.getUTCDate() !== Number(day ?? 1)) return undefined;
   return [String(year), month, day].flatMap((part) => part?.padStart(2, "0") ?? []).join("-");
 }

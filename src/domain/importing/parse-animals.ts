@@ -1,4 +1,4 @@
-import { MAXIMUM_NAME_LENGTH, MAXIMUM_NOTE_LENGTH } from "../input-rules";
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../input-rules";
 import type { Animal, AnimalStatus, CalendarDate, Sex } from "../records";
 import { collapseWhitespace, isPlaceholder, normalizeKeyword } from "./cell-text";
 import type { ImportField } from "./columns";
@@ -131,7 +131,7 @@ function parseRow(
   const texts: Partial<Record<ImportField, string>> = {};
   const noteCells: string[] = [];
   function reportProblem(code: ProblemCode, field: ImportField): null {
-    const value = texts[field]?.slice(0, MAXIMUM_NAME_LENGTH) ?? "";
+    const value = texts[field]?.slice(0, MAX_NAME_LENGTH) ?? "";
     problems.push({ code, column: sheet.headers[mapping.indexOf(field)] ?? null, value });
     return null;
   }
@@ -142,12 +142,12 @@ function parseRow(
     if (field === "notes") return void noteCells.push(cell);
     const text = collapseWhitespace(cell);
     if (field === "name" || !isPlaceholder(text)) texts[field] = text;
-    if (text.length > MAXIMUM_NAME_LENGTH) reportProblem("nameTooLong", field);
+    if (text.length > MAX_NAME_LENGTH) reportProblem("nameTooLong", field);
   });
 
   const name = texts.name || texts.externalId || "";
   const notes = noteCells.join("\n\n");
-  if (notes.length > MAXIMUM_NOTE_LENGTH) reportProblem("noteTooLong", "notes");
+  if (notes.length > MAX_NOTE_LENGTH) reportProblem("noteTooLong", "notes");
   if (sheet.misalignedRowNumbers.has(row.rowNumber)) {
     problems.push({ code: "misalignedRow", column: null, value: "" });
   } else if (!name) {
@@ -158,7 +158,7 @@ function parseRow(
   const reader = { ...conventions, today, findSpecies, getText, reportProblem };
   const animal = problems.length === 0 ? readAnimal(reader, name, notes) : null;
   const errors = problems.filter((problem) => hasSeverity(problem, "error"));
-  const label = (name || texts.species || "").slice(0, MAXIMUM_NAME_LENGTH);
+  const label = (name || texts.species || "").slice(0, MAX_NAME_LENGTH);
   return errors.length > 0
     ? { rowNumber: row.rowNumber, label, animal: null, problems: errors }
     : { rowNumber: row.rowNumber, label, animal, problems };

@@ -3,7 +3,7 @@ import { clamp } from "es-toolkit/math";
 import { i18n } from "@/i18n";
 
 import { type Layout, listRouteStops, type RoomItem } from "../collection/layout";
-import { MAXIMUM_RACK_COLUMN_COUNT, MAXIMUM_RACK_ROW_COUNT } from "../collection/rack-plan";
+import { MAX_RACK_COLUMN_COUNT, MAX_RACK_ROW_COUNT } from "../collection/rack-plan";
 import { getNextRouteIndex, ROUTE_INDEX_GAP } from "../collection/route-order";
 import type { Enclosure, Rack, Room } from "../records";
 import type { LocationNames } from "./parse-animals";
@@ -31,9 +31,9 @@ export function chooseColumnCount(tubNames: readonly string[]): number {
   const positions = tubNames.map((name) => /^([a-z])-?(\d+)$/.exec(name.toLowerCase()));
   const rowLetters = new Set(positions.map((position) => position?.[1]));
   const gridWidth = positions.reduce((width, position) => Math.max(width, Number(position?.[2])), 1);
-  if (rowLetters.size > 1 && gridWidth <= MAXIMUM_RACK_COLUMN_COUNT) return gridWidth;
-  const minimumWidth = Math.ceil(tubNames.length / MAXIMUM_RACK_ROW_COUNT);
-  return clamp(minimumWidth, clamp(tubNames.length, 1, DEFAULT_COLUMN_COUNT), MAXIMUM_RACK_COLUMN_COUNT);
+  if (rowLetters.size > 1 && gridWidth <= MAX_RACK_COLUMN_COUNT) return gridWidth;
+  const minimumWidth = Math.ceil(tubNames.length / MAX_RACK_ROW_COUNT);
+  return clamp(minimumWidth, clamp(tubNames.length, 1, DEFAULT_COLUMN_COUNT), MAX_RACK_COLUMN_COUNT);
 }
 
 /** Returns a function that adds the room and rack that a row omits, where only one place in `layout` fits. */

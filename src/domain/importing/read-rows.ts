@@ -9,9 +9,9 @@ import { cleanText } from "../clean-text";
 import { cleanCell } from "./cell-text";
 import { recognizeColumns } from "./columns";
 
-export const MAXIMUM_FILE_BYTES = 10 * 1024 * 1024;
-export const MAXIMUM_ROW_COUNT = 20_000;
-const MAXIMUM_COLUMN_COUNT = 256;
+export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+export const MAX_ROW_COUNT = 20_000;
+const MAX_COLUMN_COUNT = 256;
 /** The header is among this many non-empty rows at the start of a file. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
@@ -34,7 +34,7 @@ export class SheetError extends Error {
 }
 
 export function checkFileSize(byteCount: number): void {
-  if (byteCount > MAXIMUM_FILE_BYTES) throw new SheetError("tooLarge");
+  if (byteCount > MAX_FILE_BYTES) throw new SheetError("tooLarge");
 }
 
 function decodeBytes(bytes: Uint8Array): string {
@@ -46,7 +46,7 @@ function decodeBytes(bytes: Uint8Array): string {
 }
 
 function countKnownHeaders(cells: readonly string[]): number {
-  return recognizeColumns(cells.slice(0, MAXIMUM_COLUMN_COUNT)).filter(Boolean).length;
+  return recognizeColumns(cells.slice(0, MAX_COLUMN_COUNT)).filter(Boolean).length;
 }
 
 /** Papa Parse picks the delimiter with the most even rows, which a title row or decimal commas defeat. */
@@ -84,8 +84,8 @@ export function readRows(bytes: Uint8Array): SheetRow[] {
       if (errors.some((error) => error.type === "Quotes")) throw new SheetError("unclosedQuote", rowNumber);
       const cells = dropRightWhile(data, (cell) => cell.trim() === "");
       if (cells.length === 0 || (cells.length === 1 && MARKUP_PATTERN.test(cells[0]!))) return;
-      if (cells.length > MAXIMUM_COLUMN_COUNT) throw new SheetError("tooManyColumns", rowNumber);
-      if (rows.length > MAXIMUM_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw new SheetError("tooManyRows");
+      if (cells.length > MAX_COLUMN_COUNT) throw new SheetError("tooManyColumns", rowNumber);
+      if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw new SheetError("tooManyRows");
       rows.push({ rowNumber, cells: cells.map(cleanCell), cellCount: data.length });
     },
   });

@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit/array";
 
 import type { DecimalSeparator } from "../decimal-input";
-import { MAXIMUM_NAME_LENGTH } from "../input-rules";
+import { MAX_NAME_LENGTH } from "../input-rules";
 import type { CalendarDate } from "../records";
 import type { WeightUnit } from "../units";
 import { collapseWhitespace } from "./cell-text";
@@ -73,7 +73,7 @@ export function findSheetConventions(
     const columnIndex = mapping.indexOf(field);
     return uniq(rows.map((row) => row.cells[columnIndex] ?? ""))
       .map(collapseWhitespace)
-      .filter((text) => text.length <= MAXIMUM_NAME_LENGTH);
+      .filter((text) => text.length <= MAX_NAME_LENGTH);
   }
 
   const dates = resolveConvention({

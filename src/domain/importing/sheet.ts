@@ -4,7 +4,7 @@ import { i18n } from "@/i18n";
 
 import { collapseWhitespace, isPlaceholder, normalizeKeyword } from "./cell-text";
 import { type ColumnMapping, recognizeColumns } from "./columns";
-import { HEADER_SEARCH_ROW_COUNT, MAXIMUM_ROW_COUNT, SheetError, type SheetRow } from "./read-rows";
+import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, SheetError, type SheetRow } from "./read-rows";
 import { findWeightUnit } from "./weight-cell";
 
 export type Sheet = {
@@ -65,7 +65,7 @@ export function createSheet(fileRows: readonly SheetRow[], hasHeader = true): Sh
     cells.length === headerRow?.cells.length && cells.every((cell, index) => cell === headerRow.cells[index]);
   const rows = bodyRows.filter((row) => row !== unitRow && !isRepeatedHeader(row) && !isTotalRow(row));
   if (rows.length === 0) throw new SheetError("empty");
-  if (rows.length > MAXIMUM_ROW_COUNT) throw new SheetError("tooManyRows");
+  if (rows.length > MAX_ROW_COUNT) throw new SheetError("tooManyRows");
 
   const columnCount = rows.reduce(
     (count, row) => Math.max(count, row.cells.length),

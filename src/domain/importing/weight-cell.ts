@@ -1,6 +1,6 @@
 import { round } from "es-toolkit/math";
 
-import { MAXIMUM_WEIGHT_GRAMS } from "../care/weights";
+import { MAX_WEIGHT_GRAMS } from "../care/weights";
 import { type DecimalSeparator, parseDecimal } from "../decimal-input";
 import { convertToGrams } from "../units";
 import { indexSpellings, normalizeKeyword } from "./cell-text";
@@ -70,7 +70,7 @@ export function listWeightReadings(
   const readings: Readings<DecimalSeparator, number> = {};
   for (const separator of DECIMAL_SEPARATORS) {
     const grams = round(parseGrams(text, separator, defaultUnit) ?? 0, 3);
-    if (grams > 0 && grams < MAXIMUM_WEIGHT_GRAMS) readings[separator] = grams;
+    if (grams > 0 && grams < MAX_WEIGHT_GRAMS) readings[separator] = grams;
   }
   return readings;
 }

@@ -6,7 +6,7 @@ import type { ParsedRow, SheetAnimal } from "@/domain/importing/parse-animals";
 import { type LocationPlan, planLocations } from "@/domain/importing/plan-locations";
 import { hasSeverity, type Problem } from "@/domain/importing/problems";
 import type { FindSpecies } from "@/domain/importing/species-names";
-import { MAXIMUM_NAME_LENGTH } from "@/domain/input-rules";
+import { MAX_NAME_LENGTH } from "@/domain/input-rules";
 import type { Animal, RecordData } from "@/domain/records";
 
 import { type AnimalFields, createAnimals } from "../animals/animal-writes";
@@ -83,7 +83,7 @@ function toAnimalFields(animal: SheetAnimal, enclosureId: string | null): Animal
 function formatUnreadValues(problems: readonly Problem[]): string {
   return problems
     .filter((problem) => hasSeverity(problem, "warning"))
-    .map(({ column, value }) => `${column?.slice(0, MAXIMUM_NAME_LENGTH)}: ${value}`)
+    .map(({ column, value }) => `${column?.slice(0, MAX_NAME_LENGTH)}: ${value}`)
     .join("\n");
 }
 

@@ -1,7 +1,7 @@
 import { parseSheetText } from "@dev/testing/parse-sheet-text";
 
 import { assignColumn, recognizeColumns } from "../columns";
-import { MAXIMUM_FILE_BYTES, MAXIMUM_ROW_COUNT, readRows } from "../read-rows";
+import { MAX_FILE_BYTES, MAX_ROW_COUNT, readRows } from "../read-rows";
 import { createSheet } from "../sheet";
 
 const LINES = ["Name,Species,Weight,Notes", 'Zoë,Leopard Gecko,48,"Calm, curious"', "Juno,Ball Python,910,"];
@@ -63,8 +63,8 @@ describe("a refused file", () => {
     ["notUtf8", Buffer.from("\uFEFFName\nJuno", "utf16le")],
     ["empty", Buffer.from("")],
     ["empty", Buffer.from("Name,Sex\n,\n")],
-    ["tooLarge", Buffer.alloc(MAXIMUM_FILE_BYTES + 1)],
-    ["tooManyRows", Buffer.from(createText(MAXIMUM_ROW_COUNT + 1))],
+    ["tooLarge", Buffer.alloc(MAX_FILE_BYTES + 1)],
+    ["tooManyRows", Buffer.from(createText(MAX_ROW_COUNT + 1))],
     ["tooManyColumns", Buffer.from("a,".repeat(300))],
   ])("has the code %s (%#)", (code, bytes) => {
     expect(() => createSheet(readRows(bytes))).toThrow(expect.objectContaining({ code }));
@@ -75,7 +75,7 @@ describe("a refused file", () => {
   });
 
   it("excludes a file with exactly the maximum row count", () => {
-    expect(createSheet(readRows(Buffer.from(createText(MAXIMUM_ROW_COUNT)))).rows).toHaveLength(20_000);
+    expect(createSheet(readRows(Buffer.from(createText(MAX_ROW_COUNT)))).rows).toHaveLength(20_000);
   });
 });
 
