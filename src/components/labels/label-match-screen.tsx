@@ -10,7 +10,7 @@ import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Text } from "@/components/ui/text";
 import { MAX_FORM_WIDTH } from "@/constants/theme";
 import { formatNameList, formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
-import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { LAYOUT_TYPES } from "@/state/collection/layout-queries";
 import { listLabelMatches } from "@/state/labels/label-queries";
 

@@ -9,9 +9,9 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { addCalendarDays } from "@/domain/calendar-date";
 import { createPastDateRule } from "@/domain/input-rules";
 import type { CalendarDate } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/database/use-collection-store";
-import { useToday } from "@/hooks/database/use-today";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useToday } from "@/hooks/collection-data/use-today";
+import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
 import { completeTasks } from "@/state/care/task-actions";
 import { formatShortDate } from "@/utils/format-date";
 

@@ -5,7 +5,7 @@ import { CareDisc } from "@/components/care/care-disc";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { formatStopName } from "@/domain/collection/route-stop-text";
-import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { readTasks, TASK_TYPES } from "@/state/care/task-queries";
 
 import { formatTaskDetail } from "./task-text";

@@ -1,4 +1,4 @@
-import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
 import { useServices } from "@/services/services";
 import { exportArchive } from "@/state/backup/export-archive";
 import { getToday } from "@/state/database/store-clock";

@@ -1,5 +1,5 @@
 import { createAnimalRecordDocument } from "@/domain/printing/animal-record-document";
-import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
 import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useServices } from "@/services/services";

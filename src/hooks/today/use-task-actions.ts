@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import type { Task } from "@/domain/care/tasks";
 import type { Schedule } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/database/use-collection-store";
-import { useUndoableWrite, type WriteReport } from "@/hooks/database/use-undoable-write";
+import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useUndoableWrite, type WriteReport } from "@/hooks/collection-data/use-undoable-write";
 import { completeTasks, skipTask, snoozeTask } from "@/state/care/task-actions";
 import { getToday } from "@/state/database/store-clock";
 import { formatShortDate } from "@/utils/format-date";

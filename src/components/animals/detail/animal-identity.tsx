@@ -8,7 +8,7 @@ import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { formatAge, formatPartialDate } from "@/domain/animals/animal-text";
 import { formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
-import { useToday } from "@/hooks/database/use-today";
+import { useToday } from "@/hooks/collection-data/use-today";
 import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import type { AnimalDetail } from "@/state/animals/animal-queries";
 import { formatDate } from "@/utils/format-date";

@@ -10,7 +10,7 @@ import { filterAnimals } from "@/domain/collection/animal-search";
 import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { Animal } from "@/domain/records";
 import type { ClutchFormHandle } from "@/hooks/breeding/use-clutch-form";
-import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { listAnimals } from "@/state/animals/animal-queries";
 import { findParent } from "@/state/breeding/clutch-queries";
 

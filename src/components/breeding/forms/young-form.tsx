@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/section";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { useYoungForm } from "@/hooks/breeding/use-young-form";
-import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
 import { BREEDING_TYPES, type ClutchDetail, findClutchDetail } from "@/state/breeding/clutch-queries";
 
 import { ClutchNotFoundScreen } from "../clutch-not-found-screen";

@@ -6,7 +6,7 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { TextField } from "@/components/ui/form/text-field";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import type { Rack } from "@/domain/records";
-import { useInitialRecord } from "@/hooks/database/use-initial-record";
+import { useInitialRecord } from "@/hooks/collection/use-initial-record";
 import { useEditRackForm, useNewRackForm } from "@/hooks/collection/use-layout-forms";
 
 import { LocationFields } from "../pickers/location-fields";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/ui/form/form-screen";
 import { TextField } from "@/components/ui/form/text-field";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
-import { useInitialRecord } from "@/hooks/database/use-initial-record";
+import { useInitialRecord } from "@/hooks/collection/use-initial-record";
 import { useRoomForm } from "@/hooks/collection/use-layout-forms";
 
 export function RoomForm({ id }: { id?: string }): ReactElement {

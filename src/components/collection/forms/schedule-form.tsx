@@ -11,7 +11,7 @@ import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import { Column } from "@/components/ui/stack";
 import type { CareScope, SchedulePlan } from "@/domain/collection/care-scope";
 import { SCHEDULE_KINDS, type Schedule } from "@/domain/records";
-import { useInitialRecord } from "@/hooks/database/use-initial-record";
+import { useInitialRecord } from "@/hooks/collection/use-initial-record";
 import {
   hasItemName,
   useEditScheduleForm,
