@@ -1,6 +1,7 @@
 import { act, screen } from "expo-router/testing-library";
 
 import { setSetting } from "@/state/settings";
+import { createGuideRoutes, createSpecies } from "@dev/testing/guide-fixtures";
 import { pressControl, renderApp, setOnline } from "@dev/testing/render-app";
 
 const GUIDE_URL = "/species/python-regius";
@@ -23,6 +24,17 @@ it("labels a published figure with its source number", async () => {
 
   expect(await screen.findByText("Source 1")).toBeOnTheScreen();
 });
+
+it.each(["Twice the adult's length", "Twice the adult's length."])(
+  "cites the source of the note %j",
+  async (note) => {
+    const guide = createSpecies();
+    guide.provenance.enclosure = { sourceType: "derived", sourceNumber: 1, note };
+    await renderApp(GUIDE_URL, { routes: createGuideRoutes([guide]) });
+
+    expect(await screen.findByText("Twice the adult's length (source 1).")).toBeOnTheScreen();
+  },
+);
 
 it("opens a source", async () => {
   const openUrl = jest.fn();

@@ -34,11 +34,14 @@ export function ProvenanceNote({
 }): ReactElement | null {
   const { t } = useTranslation();
   if (!note) return null;
+  const sentence = note.replace(/\.$/, "");
   return (
     <GuideText
       variant="caption"
       text={
-        sourceNumber === null ? `${note}.` : t("guides.provenance.noteWithSource", { note, sourceNumber })
+        sourceNumber === null
+          ? `${sentence}.`
+          : t("guides.provenance.noteWithSource", { note: sentence, sourceNumber })
       }
     />
   );

@@ -78,7 +78,7 @@ export const guides = {
   humidity: { air: "Air" },
   enclosure: { caption: "{{type}} for one adult, length × width × height" },
   uvb: {
-    summary: "Ferguson zone {{zone}}, {{behaviour}}. UV index up to {{index}}.",
+    summary: "Ferguson zone {{zone}}, {{behaviour}}\nUV index up to {{index}}",
     zones: {
       zone1: "shade dweller",
       zone2: "occasional basker",
