@@ -8,7 +8,7 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import "@/i18n";
 import { CrashScreen } from "@/components/shell/crash-screen";
-import { CollectionStoreContext } from "@/hooks/collection-data/use-collection-store";
+import { CollectionStoreContext } from "@/hooks/database/use-collection-store";
 import { ServicesContext, type Services } from "@/services/services";
 import type { CollectionStore } from "@/state/database/collection-store";
 

@@ -4,7 +4,7 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { Platform } from "react-native";
 
 import { createDeviceServices } from "@/device-services";
-import { CollectionStoreContext } from "@/hooks/collection-data/use-collection-store";
+import { CollectionStoreContext } from "@/hooks/database/use-collection-store";
 import { ServicesContext, type Services } from "@/services/services";
 import type { CollectionStore } from "@/state/database/collection-store";
 import { createDefaultSettings, setSetting, type Settings } from "@/state/settings";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { AnimalFormScreen } from "@/components/animals/form/animal-form-screen";
+import { AnimalFormScreen } from "@/components/animals/forms/animal-form-screen";
 
 export default function AnimalFormRoute(): ReactElement {
   const { id, speciesId, enclosureId } = useLocalSearchParams<{

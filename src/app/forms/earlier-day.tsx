@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { EarlierDayForm } from "@/components/today/earlier-day-form";
+import { EarlierDayFormScreen } from "@/components/today/earlier-day-form-screen";
 
 export default function EarlierDayFormRoute(): ReactElement {
   const { scheduleIds } = useLocalSearchParams<{ scheduleIds?: string }>();
-  return <EarlierDayForm scheduleIds={scheduleIds ? scheduleIds.split(",") : []} />;
+  return <EarlierDayFormScreen scheduleIds={scheduleIds ? scheduleIds.split(",") : []} />;
 }

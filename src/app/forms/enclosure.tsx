@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { EnclosureForm, type EnclosureFormProps } from "@/components/collection/forms/enclosure-form";
+import {
+  EnclosureFormScreen,
+  type EnclosureFormScreenProps,
+} from "@/components/collection/forms/enclosure-form-screen";
 
 export default function EnclosureFormRoute(): ReactElement {
-  const params = useLocalSearchParams<EnclosureFormProps>();
-  return <EnclosureForm {...params} />;
+  const params = useLocalSearchParams<EnclosureFormScreenProps>();
+  return <EnclosureFormScreen {...params} />;
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { PairingForm } from "@/components/breeding/forms/pairing-form";
+import { PairingFormScreen } from "@/components/breeding/forms/pairing-form-screen";
 
 export default function PairingFormRoute(): ReactElement {
   const { previousId } = useLocalSearchParams<{ previousId?: string }>();
-  return <PairingForm previousId={previousId} />;
+  return <PairingFormScreen previousId={previousId} />;
 }

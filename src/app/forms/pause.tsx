@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { PauseForm } from "@/components/today/pause-form";
+import { PauseFormScreen } from "@/components/today/pause-form-screen";
 
 export default function PauseFormRoute(): ReactElement {
   const { scheduleIds } = useLocalSearchParams<{ scheduleIds?: string }>();
-  return <PauseForm scheduleIds={scheduleIds ? scheduleIds.split(",") : []} />;
+  return <PauseFormScreen scheduleIds={scheduleIds ? scheduleIds.split(",") : []} />;
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { RackForm } from "@/components/collection/forms/rack-form";
+import { RackFormScreen } from "@/components/collection/forms/rack-form-screen";
 
 export default function RackFormRoute(): ReactElement {
   const { id, roomId } = useLocalSearchParams<{ id?: string; roomId?: string }>();
-  return <RackForm id={id} roomId={roomId} />;
+  return <RackFormScreen id={id} roomId={roomId} />;
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { RoomForm } from "@/components/collection/forms/room-form";
+import { RoomFormScreen } from "@/components/collection/forms/room-form-screen";
 
 export default function RoomFormRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  return <RoomForm id={id} />;
+  return <RoomFormScreen id={id} />;
 }

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ScheduleForm } from "@/components/collection/forms/schedule-form";
+import { ScheduleFormScreen } from "@/components/collection/forms/schedule-form-screen";
 import type { CareScope } from "@/domain/collection/care-scope";
 
 export default function ScheduleFormRoute(): ReactElement {
   const params = useLocalSearchParams<CareScope & { id?: string }>();
-  return <ScheduleForm {...params} />;
+  return <ScheduleFormScreen {...params} />;
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { SwapForm } from "@/components/collection/forms/swap-form";
+import { SwapFormScreen } from "@/components/collection/forms/swap-form-screen";
 
 export default function SwapFormRoute(): ReactElement {
   const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return <SwapForm animalId={animalId} />;
+  return <SwapFormScreen animalId={animalId} />;
 }

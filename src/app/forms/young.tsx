@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { YoungForm } from "@/components/breeding/forms/young-form";
+import { YoungFormScreen } from "@/components/breeding/forms/young-form-screen";
 
 export default function YoungFormRoute(): ReactElement {
   const { clutchId } = useLocalSearchParams<{ clutchId: string }>();
-  return <YoungForm clutchId={clutchId} />;
+  return <YoungFormScreen clutchId={clutchId} />;
 }

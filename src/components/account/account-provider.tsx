@@ -3,7 +3,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from "
 import { attachBearerToken, createAccountApi } from "@/api/account-api";
 import { createPhotoApi } from "@/api/photo-api";
 import { AccountContext } from "@/hooks/account/use-account";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useServices } from "@/services/services";
 import { deleteUnreferencedPhotos } from "@/state/photos/photo-files";
 import { syncPhotos } from "@/state/photos/photo-sync";

@@ -14,7 +14,7 @@ import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { useSessionState } from "@/hooks/account/use-account";
 import { useAccountSettings, type AccountSettings } from "@/hooks/account/use-account-settings";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { RECORD_TYPES } from "@/state/database/record-tables";
 import { readSyncState } from "@/state/sync/sync-state";
 

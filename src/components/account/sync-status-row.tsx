@@ -9,7 +9,7 @@ import { Notice } from "@/components/ui/notice";
 import { SPACING } from "@/constants/theme";
 import { toCalendarDate } from "@/domain/calendar-date";
 import { useAccount, useSyncStatus } from "@/hooks/account/use-account";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useIsOnline } from "@/hooks/ui/use-is-online";
 import { useColors } from "@/hooks/ui/use-theme";
 import type { SyncStatus } from "@/state/sync/sync-status";

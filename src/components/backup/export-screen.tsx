@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { TabletColumns } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { useExport } from "@/hooks/backup/use-export";
+import { useBackupExport } from "@/hooks/backup/use-backup-export";
 import { useLastExportText } from "@/hooks/backup/use-last-export-text";
 
 import { OperationProgress } from "./operation-progress";
@@ -22,7 +22,7 @@ const CONTENTS = [
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { progress, failure, startExport, cancelExport } = useExport();
+  const { progress, failure, startExport, cancelExport } = useBackupExport();
   const lastExportText = useLastExportText();
 
   return (

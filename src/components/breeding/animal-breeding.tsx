@@ -6,8 +6,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { TabletColumns } from "@/components/ui/stack";
 import type { Animal } from "@/domain/records";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useToday } from "@/hooks/database/use-today";
 import { BREEDING_TYPES, findClutch, listParentClutches } from "@/state/breeding/clutch-queries";
 
 import { ClutchRow } from "./clutch-row";

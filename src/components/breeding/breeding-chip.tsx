@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { countActiveClutches } from "@/state/breeding/clutch-queries";
 
 export function BreedingChip(): ReactElement {

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useToday } from "@/hooks/database/use-today";
 import { BREEDING_TYPES, listClutchesNearHatch } from "@/state/breeding/clutch-queries";
 
 import { ClutchRow } from "./clutch-row";

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { AnimalAvatar } from "@/components/animals/animal-avatar";
 import { ListRow } from "@/components/ui/list-row";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { Animal, Sex } from "@/domain/records";
+import { joinTextParts } from "@/utils/join-text";
 
 /** A parent or one of the young. `sex` is a parent's role in the pairing. A deleted animal has no link. */
 export function RelativeRow({ animal, sex = animal.sex }: { animal: Animal; sex?: Sex }): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { AnimalAvatar } from "@/components/animals/animal-avatar";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { Animal } from "@/domain/records";
+import { joinTextParts } from "@/utils/join-text";
 
 type AnimalRowProps = Pick<ListRowProps, "control"> & {
   animal: Animal;

@@ -1,7 +1,7 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useState, type PropsWithChildren, type ReactElement } from "react";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useGuideCacheReconciliation } from "@/hooks/guides/use-guide-cache-reconciliation";
 import { listKeptSpeciesIds } from "@/state/animals/animal-queries";
 import { createPersistOptions } from "@/state/guides/guide-cache";

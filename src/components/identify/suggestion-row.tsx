@@ -13,6 +13,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { useLayout } from "@/hooks/ui/use-layout";
+import { joinLabelParts } from "@/utils/join-text";
 import { openGuide } from "@/utils/navigation";
 
 const THUMBNAIL_SIZE = 56;
@@ -70,9 +71,7 @@ export function SuggestionRow({ suggestion }: { suggestion: Suggestion }): React
   if (!speciesId) return content;
   return (
     <Touchable
-      accessibilityLabel={[speciesName, scientificName, confidenceText, venomText, guideText]
-        .filter(Boolean)
-        .join(", ")}
+      accessibilityLabel={joinLabelParts([speciesName, scientificName, confidenceText, venomText, guideText])}
       onPress={() => openGuide(speciesId)}
     >
       {content}

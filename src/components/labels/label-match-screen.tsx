@@ -9,10 +9,11 @@ import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Text } from "@/components/ui/text";
 import { MAX_FORM_WIDTH } from "@/constants/theme";
-import { formatNameList, formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { formatStopName } from "@/domain/collection/route-stop-text";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { LAYOUT_TYPES } from "@/state/collection/layout-queries";
 import { listLabelMatches } from "@/state/labels/label-queries";
+import { formatNameList, joinTextParts } from "@/utils/join-text";
 
 /** Redirects to the enclosure with `labelCode`, or offers each of several. */
 export function LabelMatchScreen({ labelCode }: { labelCode: string }): ReactElement {

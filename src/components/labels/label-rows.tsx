@@ -10,6 +10,7 @@ import type { LabelContent } from "@/domain/labels/label-content";
 import type { LabelGroupRow } from "@/domain/labels/label-list";
 import type { LabelStock } from "@/domain/labels/label-stock";
 import { createStylesHook } from "@/hooks/ui/use-theme";
+import { joinLabelParts } from "@/utils/join-text";
 
 import { LabelFace } from "./label-face";
 
@@ -68,7 +69,7 @@ export function LabelRow({ label, stock, width, isSelected, onToggle }: LabelRow
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      accessibilityLabel={[label.title, label.speciesNames].filter(Boolean).join(", ")}
+      accessibilityLabel={joinLabelParts([label.title, label.speciesNames])}
       onPress={onToggle}
       style={[styles.row, styles.labelRow]}
     >

@@ -7,7 +7,7 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { TextField } from "@/components/ui/form/text-field";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useChecklistForm } from "@/hooks/printing/use-checklist-form";
 
 import { PaperSizeChips } from "./paper-size-chips";

@@ -8,7 +8,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Switch } from "@/components/ui/switch";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useReminderSetting } from "@/hooks/reminders/use-reminder-setting";
 import { useSetting } from "@/hooks/settings/use-setting";
 import { useServices } from "@/services/services";

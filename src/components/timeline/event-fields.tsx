@@ -7,7 +7,7 @@ import { DateField } from "@/components/ui/form/date-field";
 import { TextField } from "@/components/ui/form/text-field";
 import { ITEM_EVENT_KINDS } from "@/domain/animals/form-rules";
 import type { CareEventKind } from "@/domain/records";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useUnits } from "@/hooks/settings/use-units";
 import type { EventForm } from "@/hooks/timeline/use-event-form";

@@ -6,8 +6,8 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import type { EventFormValues } from "@/domain/animals/form-rules";
 import type { Animal } from "@/domain/records";
 import { useLogEvent } from "@/hooks/animals/use-log-event";
-import { useInitialRecord } from "@/hooks/collection/use-initial-record";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useInitialRecord } from "@/hooks/database/use-initial-record";
+import { useToday } from "@/hooks/database/use-today";
 import { useEventForm } from "@/hooks/timeline/use-event-form";
 import type { AnimalEventFields } from "@/state/care/animal-care";
 

@@ -8,7 +8,7 @@ import { SectionHeader } from "@/components/ui/section";
 import { Column } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useTimeline, type TimelineOwnerType } from "@/hooks/timeline/use-timeline";
 
 import { TimelineRow } from "./timeline-row";

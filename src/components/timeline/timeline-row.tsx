@@ -7,12 +7,12 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { toCalendarDate } from "@/domain/calendar-date";
 import { cleanText } from "@/domain/clean-text";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { CalendarDate } from "@/domain/records";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 import type { TimelineEvent } from "@/state/care/event-queries";
 import { formatShortDate } from "@/utils/format-date";
+import { joinTextParts } from "@/utils/join-text";
 
 /** A longer note is read in full on its form. */
 const NOTE_PREVIEW_LENGTH = 240;

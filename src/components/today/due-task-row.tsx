@@ -12,18 +12,19 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { countOverdueDays } from "@/domain/care/due-dates";
+import { formatTaskDetail } from "@/domain/care/task-text";
 import type { Task } from "@/domain/care/tasks";
+import type { DueTaskItem } from "@/domain/care/today-list-items";
 import { formatStopName } from "@/domain/collection/route-stop-text";
 import type { CalendarDate } from "@/domain/records";
-import type { DueTaskItem } from "@/hooks/today/today-list-items";
 import type { TaskActions } from "@/hooks/today/use-task-actions";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { i18n } from "@/i18n";
 import type { MenuItem } from "@/services/native-controls";
+import { joinLabelParts } from "@/utils/join-text";
 
 import { CollapsibleRow } from "./collapsible-row";
 import { SwipeToSnooze } from "./swipe-to-snooze";
-import { formatTaskDetail } from "./task-text";
 
 /** A touch that travels further is a scroll or a swipe, even when it ends inside the row. */
 const MAX_TAP_DISTANCE = 16;
@@ -91,7 +92,7 @@ export function DueTaskRow({ item, today, unfedCount, actions }: DueTaskRowProps
             <Touchable
               role="checkbox"
               aria-checked={isChecked}
-              accessibilityLabel={[title, detail, overdueText].filter(Boolean).join(", ")}
+              accessibilityLabel={joinLabelParts([title, detail, overdueText])}
               onPressIn={({ nativeEvent: { pageX, pageY } }) => {
                 pressStart.current = { pageX, pageY };
               }}

@@ -9,8 +9,8 @@ import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import type { DayProgress } from "@/domain/care/tasks";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import { useColors } from "@/hooks/ui/use-theme";
+import { joinTextParts } from "@/utils/join-text";
 
 const RING_SIZE = 54;
 const STROKE_WIDTH = 7;

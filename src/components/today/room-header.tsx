@@ -8,12 +8,12 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { groupTasksByRack } from "@/domain/care/task-groups";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
-import type { RoomItem } from "@/hooks/today/today-list-items";
+import type { RoomHeaderItem } from "@/domain/care/today-list-items";
 import type { TaskActions } from "@/hooks/today/use-task-actions";
 import type { MenuItem } from "@/services/native-controls";
+import { joinTextParts } from "@/utils/join-text";
 
-export function RoomHeader({ item, actions }: { item: RoomItem; actions: TaskActions }): ReactElement {
+export function RoomHeader({ item, actions }: { item: RoomHeaderItem; actions: TaskActions }): ReactElement {
   const { t } = useTranslation();
   const { room, routeNumber, tasks } = item;
   const name = room?.name ?? t("today.room.unplaced");

@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { CareDisc } from "@/components/care/care-disc";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
+import { formatTaskDetail } from "@/domain/care/task-text";
 import { formatStopName } from "@/domain/collection/route-stop-text";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { readTasks, TASK_TYPES } from "@/state/care/task-queries";
-
-import { formatTaskDetail } from "./task-text";
 
 const MAX_ROW_COUNT = 5;
 

@@ -11,14 +11,13 @@ import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { ACCENT_COLORS, RADIUS, SPACING } from "@/constants/theme";
+import { formatTaskDetail } from "@/domain/care/task-text";
 import type { UpcomingDay } from "@/domain/care/tasks";
+import type { UpcomingTaskItem } from "@/domain/care/today-list-items";
 import { formatStopName } from "@/domain/collection/route-stop-text";
 import { SCHEDULE_KINDS, type CalendarDate } from "@/domain/records";
-import type { UpcomingTaskItem } from "@/hooks/today/today-list-items";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { formatDate } from "@/utils/format-date";
-
-import { formatTaskDetail } from "./task-text";
 
 /** Seven columns share the width of a phone, so their text can grow only a little. */
 const MAX_DAY_FONT_SCALE = 1.2;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, type Role } from "react-native";
 
 import { SPACING, type ColorToken } from "@/constants/theme";
+import { joinLabelParts } from "@/utils/join-text";
 
 import { Icon } from "./icon";
 import { Column, Row } from "./stack";
@@ -63,7 +64,7 @@ export function ListRow({
     <Row style={control ? styles.rowWithControl : null}>
       {onPress ? (
         <Touchable
-          accessibilityLabel={accessibilityLabel ?? [title, subtitle].filter(Boolean).join(", ")}
+          accessibilityLabel={accessibilityLabel ?? joinLabelParts([title, subtitle])}
           role={role}
           aria-checked={isChecked}
           onPress={onPress}

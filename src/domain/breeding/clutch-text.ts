@@ -1,9 +1,9 @@
 import { i18n } from "@/i18n";
 import { formatShortDate } from "@/utils/format-date";
+import { joinTextParts } from "@/utils/join-text";
 
-import { joinTextParts } from "../collection/route-stop-text";
 import type { Animal, CalendarDate, ClutchState } from "../records";
-import { type ClutchData, type ClutchFields, getClutchStage } from "./clutch-state";
+import { getClutchStage, type ClutchData, type ClutchFields } from "./clutch-state";
 
 /** Returns the translation key of `state`: a live birth reads "born" where eggs read "hatched". */
 export function getStateKey<State extends ClutchState>(

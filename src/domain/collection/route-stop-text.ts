@@ -1,12 +1,7 @@
+import { joinTextParts } from "@/utils/join-text";
+
 import { normalizeSearchText } from "../search-text";
 import type { RouteStop } from "./layout";
-
-const TEXT_SEPARATOR = " · ";
-
-/** Joins the non-empty `parts` into one line. */
-export function joinTextParts(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(TEXT_SEPARATOR);
-}
 
 /** Returns "Rack A · A2" for an enclosure in a rack, and otherwise the enclosure's name. */
 export function formatStopName({ rack, enclosure }: RouteStop): string {
@@ -26,12 +21,4 @@ export function filterRouteStops(stops: readonly RouteStop[], query: string): Ro
     const text = normalizeSearchText(names.join(" "));
     return words.every((word) => text.includes(word));
   });
-}
-
-const MAX_LISTED_NAME_COUNT = 4;
-
-/** Returns the first four of `names`, followed by the number of the others: "Nyx, Sky, Pico, Atlas +2". */
-export function formatNameList(names: readonly string[]): string {
-  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
-  return names.slice(0, MAX_LISTED_NAME_COUNT).join(", ") + (omittedCount > 0 ? ` +${omittedCount}` : "");
 }

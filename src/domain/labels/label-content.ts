@@ -1,9 +1,10 @@
 import { uniq, uniqBy } from "es-toolkit/array";
 
 import type { SpeciesSummary } from "@/api/generated-types";
+import { formatNameList } from "@/utils/join-text";
 
 import type { RouteStop } from "../collection/layout";
-import { formatNameList, formatStopName } from "../collection/route-stop-text";
+import { formatStopName } from "../collection/route-stop-text";
 
 /** The text of one label. A line without content is an empty string. */
 export type LabelContent = {

@@ -1,11 +1,12 @@
 import { i18n } from "@/i18n";
 import { formatDate } from "@/utils/format-date";
+import { joinTextParts } from "@/utils/join-text";
 
 import { formatAge, formatPartialDate } from "../animals/animal-text";
 import { plotWeights } from "../animals/weight-series";
 import { toCalendarDate } from "../calendar-date";
 import type { RouteStop } from "../collection/layout";
-import { formatStopLocation, joinTextParts } from "../collection/route-stop-text";
+import { formatStopLocation } from "../collection/route-stop-text";
 import type { Animal, CalendarDate, CareEvent, Instant } from "../records";
 import { html, type Html } from "./html";
 import type { PaperSize } from "./paper";

@@ -3,8 +3,9 @@ import { sumBy } from "es-toolkit/math";
 
 import { i18n } from "@/i18n";
 import { formatDate, formatShortDate } from "@/utils/format-date";
+import { formatNameList, joinTextParts } from "@/utils/join-text";
 
-import { formatNameList, formatStopName, joinTextParts } from "../collection/route-stop-text";
+import { formatStopName } from "../collection/route-stop-text";
 import type { CalendarDate } from "../records";
 import type { ChecklistRow, ChecklistStop, ChecklistWeek } from "./checklist";
 import { html, type Html } from "./html";

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useConfirm } from "@/hooks/ui/use-confirm";
 import { formatNumber } from "@/utils/format-number";
+import { joinSentences } from "@/utils/join-text";
 
 import { useAccount } from "./use-account";
 
@@ -21,7 +22,7 @@ export function useEraseConfirmation(): () => Promise<boolean> {
     ];
     return confirm({
       title: t("account.erase.title"),
-      message: sentences.filter(Boolean).join(" "),
+      message: joinSentences(sentences),
       confirmLabel: t("account.erase.confirm"),
       isDestructive: true,
     });

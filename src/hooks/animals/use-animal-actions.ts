@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Animal, AnimalStatus } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useConfirm } from "@/hooks/ui/use-confirm";
 import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { deleteAnimal, updateAnimal, type AnimalFields } from "@/state/animals/animal-writes";

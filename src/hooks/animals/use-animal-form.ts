@@ -10,8 +10,8 @@ import {
   type AnimalFormValues,
 } from "@/domain/animals/form-rules";
 import type { Animal } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useToday } from "@/hooks/database/use-today";
 import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useConfirm } from "@/hooks/ui/use-confirm";
 import type { FormSubmissionOptions } from "@/hooks/ui/use-form-submission";

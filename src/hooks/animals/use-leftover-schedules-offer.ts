@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import type { DialogChoice } from "@/services/dialogs";
 import { useServices } from "@/services/services";
 import type { AnimalChangeResult } from "@/state/animals/animal-writes";

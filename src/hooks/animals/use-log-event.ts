@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { MealKind } from "@/domain/care/meals";
 import type { Animal } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useConfirm } from "@/hooks/ui/use-confirm";
 import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { detectRepeatedEvent, logAnimalEvent, type AnimalEventFields } from "@/state/care/animal-care";

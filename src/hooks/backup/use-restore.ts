@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useServices } from "@/services/services";
 import { type Archive, openArchive } from "@/state/backup/open-archive";
 import { previewRestore, type RestorePreview } from "@/state/backup/preview-restore";

@@ -10,7 +10,7 @@ import {
 } from "@/domain/breeding/clutch-state";
 import type { CalendarDate } from "@/domain/records";
 import { convertFromCelsius, type TemperatureUnit } from "@/domain/units";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useUnits } from "@/hooks/settings/use-units";
 import { DECIMAL_SEPARATOR, formatNumberInput } from "@/utils/format-number";
 

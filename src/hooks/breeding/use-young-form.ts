@@ -10,9 +10,9 @@ import {
   type YoungBatch,
   type YoungBatchInput,
 } from "@/domain/breeding/young";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
 import { listAnimals } from "@/state/animals/animal-queries";
 import type { ClutchDetail } from "@/state/breeding/clutch-queries";
 import { addYoung } from "@/state/breeding/clutch-writes";

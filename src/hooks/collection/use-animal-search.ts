@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { filterAnimals } from "@/domain/collection/animal-search";
 import { listRouteStops } from "@/domain/collection/layout";
-import { formatStopLocation, joinTextParts } from "@/domain/collection/route-stop-text";
+import { formatStopLocation } from "@/domain/collection/route-stop-text";
 import type { Animal } from "@/domain/records";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { listAnimals, listArchivedAnimals } from "@/state/animals/animal-queries";
 import { formatDate } from "@/utils/format-date";
+import { joinTextParts } from "@/utils/join-text";
 
 import { useCollectionLayout } from "./use-collection-layout";
 

@@ -1,5 +1,5 @@
 import type { Layout } from "@/domain/collection/layout";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { LAYOUT_TYPES, readLayout } from "@/state/collection/layout-queries";
 
 export function useCollectionLayout(): Layout {

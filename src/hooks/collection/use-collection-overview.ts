@@ -1,6 +1,6 @@
 import type { CareStatuses } from "@/domain/collection/care-status";
 import { listRouteStops, type Layout } from "@/domain/collection/layout";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { countArchivedAnimals } from "@/state/animals/animal-queries";
 
 import { useCareStatuses } from "./use-care-statuses";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
 import { useConfirm } from "@/hooks/ui/use-confirm";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
 import { useServices } from "@/services/services";
 import {
   deleteContainer,

@@ -19,7 +19,7 @@ import {
 import { findRackNode, findRoomNode, listRackNodes, type Layout } from "@/domain/collection/layout";
 import { getUnusedRackLetter } from "@/domain/collection/rack-plan";
 import type { Enclosure, Rack, Room } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import type { FormSubmissionOptions } from "@/hooks/ui/use-form-submission";
 import { useShowToast } from "@/hooks/ui/use-toast";
 import {

@@ -12,7 +12,7 @@ import {
   type RoomNode,
 } from "@/domain/collection/layout";
 import type { Animal } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { i18n } from "@/i18n";
 import { reorderAnimal, reorderItem, reorderRoom } from "@/state/collection/layout-writes";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
 import { deleteSchedules, resumeSchedules } from "@/state/care/schedules";
 
 type ScheduleActions = {

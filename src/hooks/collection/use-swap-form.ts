@@ -6,7 +6,7 @@ import type { z } from "zod";
 import { swapFormRule } from "@/domain/collection/form-rules";
 import { listRouteStops, type RouteStop } from "@/domain/collection/layout";
 import type { Animal } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import type { FormSubmissionOptions } from "@/hooks/ui/use-form-submission";
 import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { swapAnimals } from "@/state/animals/swap-animals";

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useIsOnline } from "@/hooks/ui/use-is-online";
 import { useServices } from "@/services/services";
 import { listKeptSpeciesIds } from "@/state/animals/animal-queries";

@@ -2,7 +2,7 @@ import { useDeferredValue, useState } from "react";
 
 import type { SpeciesGroup, SpeciesSummary } from "@/api/generated-types";
 import { searchSpecies } from "@/domain/guides/species-search";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { saveSearch } from "@/state/guides/search-history";
 import { openGuide } from "@/utils/navigation";
 

@@ -7,7 +7,7 @@ import type { LabelContent } from "@/domain/labels/label-content";
 import { createLabelDocument } from "@/domain/labels/label-document";
 import { countLabelsPerSheet } from "@/domain/labels/label-stock";
 import { createFileName } from "@/domain/printing/print-document";
-import { useExport } from "@/hooks/printing/use-export";
+import { useDocumentExport } from "@/hooks/printing/use-document-export";
 import { useShowToast } from "@/hooks/ui/use-toast";
 import { useServices } from "@/services/services";
 
@@ -36,7 +36,7 @@ export function useLabelExport(
   const { t } = useTranslation();
   const { files, printing } = useServices();
   const showToast = useShowToast();
-  const { isExporting, runExport } = useExport();
+  const { isExporting, runExport } = useDocumentExport();
   const [imageRequest, setImageRequest] = useState<LabelExport["imageRequest"]>(null);
 
   function exportSelection(shareFile: () => Promise<void>): void {

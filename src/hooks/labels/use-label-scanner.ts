@@ -3,7 +3,7 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useRef, useState } from "react";
 
 import { parseLabelPayload } from "@/domain/labels/label-payload";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { listLabelMatches } from "@/state/labels/label-queries";
 
 /** After going back, the label that was just opened is ignored this long, as it is often still in view. */

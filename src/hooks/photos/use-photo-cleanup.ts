@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useServices } from "@/services/services";
 import { deleteUnreferencedPhotos } from "@/state/photos/photo-files";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useConfirm } from "@/hooks/ui/use-confirm";
 import { useShowToast } from "@/hooks/ui/use-toast";
 import type { MenuItem } from "@/services/native-controls";

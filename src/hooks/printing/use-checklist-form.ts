@@ -10,8 +10,8 @@ import {
   type ChecklistFields,
 } from "@/domain/printing/checklist";
 import { createChecklistDocument } from "@/domain/printing/checklist-document";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useToday } from "@/hooks/database/use-today";
 import { useServices } from "@/services/services";
 import { readTasks, TASK_TYPES } from "@/state/care/task-queries";
 import { getSetting } from "@/state/settings";

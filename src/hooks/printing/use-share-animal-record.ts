@@ -1,5 +1,5 @@
 import { createAnimalRecordDocument } from "@/domain/printing/animal-record-document";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useServices } from "@/services/services";
@@ -7,7 +7,7 @@ import { readAnimalRecord } from "@/state/animals/animal-record";
 import { getToday } from "@/state/database/store-clock";
 import { getSetting } from "@/state/settings";
 
-import { useExport } from "./use-export";
+import { useDocumentExport } from "./use-document-export";
 
 /** Returns a function that shares the one-page record of the animal as a PDF. */
 export function useShareAnimalRecord(animalId: string): () => void {
@@ -15,7 +15,7 @@ export function useShareAnimalRecord(animalId: string): () => void {
   const { printing } = useServices();
   const { speciesById } = useCatalog();
   const { formatWeight } = useMeasurementFormat();
-  const { runExport } = useExport();
+  const { runExport } = useDocumentExport();
 
   return () =>
     runExport(() => {

@@ -1,7 +1,7 @@
 import { usePathname, useRouter } from "expo-router";
 import { useEffect } from "react";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useServices } from "@/services/services";
 import { startReminderScheduler } from "@/state/care/reminder-scheduler";
 

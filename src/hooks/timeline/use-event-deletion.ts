@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useToday } from "@/hooks/database/use-today";
 import { useConfirm } from "@/hooks/ui/use-confirm";
 import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { deleteEvent, reopenTask, type ReopenableTask } from "@/state/care/event-writes";

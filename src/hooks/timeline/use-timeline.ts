@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import {
   readAnimalTimeline,
   readEnclosureTimeline,

@@ -4,18 +4,16 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Task } from "@/domain/care/tasks";
+import type { TaskExit } from "@/domain/care/today-list-items";
 import type { Schedule } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useUndoableWrite, type WriteReport } from "@/hooks/collection-data/use-undoable-write";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useUndoableWrite, type WriteReport } from "@/hooks/database/use-undoable-write";
 import { completeTasks, skipTask, snoozeTask } from "@/state/care/task-actions";
 import { getToday } from "@/state/database/store-clock";
 import { formatShortDate } from "@/utils/format-date";
 
 /** How long a task stays in the list after it has stopped being due, for its exit animation. */
 export const TASK_EXIT_DURATION_MS = 400;
-
-/** "completed" shows a tick while the row collapses. */
-export type TaskExit = "completed" | "postponed";
 
 export type TaskActions = {
   completeTask: (task: Task) => void;

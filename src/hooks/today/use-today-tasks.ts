@@ -14,8 +14,8 @@ import {
 import type { Layout } from "@/domain/collection/layout";
 import type { Animal, CalendarDate } from "@/domain/records";
 import { useCollectionLayout } from "@/hooks/collection/use-collection-layout";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useToday } from "@/hooks/database/use-today";
 import { listSharedEnclosureMealsOn } from "@/state/care/event-queries";
 import { listSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
 

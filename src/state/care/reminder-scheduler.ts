@@ -3,9 +3,9 @@ import { sumBy } from "es-toolkit/math";
 import { AppState } from "react-native";
 
 import { planReminders, type Reminder } from "@/domain/care/reminders";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import { i18n } from "@/i18n";
 import type { PushService, ScheduledMessage } from "@/services/push";
+import { joinTextParts } from "@/utils/join-text";
 
 import type { CollectionStore } from "../database/collection-store";
 import { getSetting, subscribeToSettings } from "../settings";

@@ -7,11 +7,12 @@ import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { formatAge, formatPartialDate } from "@/domain/animals/animal-text";
-import { formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { formatStopName } from "@/domain/collection/route-stop-text";
+import { useToday } from "@/hooks/database/use-today";
 import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import type { AnimalDetail } from "@/state/animals/animal-queries";
 import { formatDate } from "@/utils/format-date";
+import { joinTextParts } from "@/utils/join-text";
 import { openGuide } from "@/utils/navigation";
 
 /** The name and facts of an animal, with links to its guide and its enclosure. */

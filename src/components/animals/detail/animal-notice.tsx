@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui/notice";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import type { AnimalDetail } from "@/state/animals/animal-queries";
 import { hasEnclosures } from "@/state/collection/layout-queries";
 import { formatDate } from "@/utils/format-date";

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen/screen";
 import { Column, TabletColumns } from "@/components/ui/stack";
 import { useAnimalActions } from "@/hooks/animals/use-animal-actions";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { ANIMAL_DETAIL_TYPES, findAnimalDetail, type AnimalDetail } from "@/state/animals/animal-queries";
 
 import { AnimalNotFoundScreen } from "../animal-not-found-screen";

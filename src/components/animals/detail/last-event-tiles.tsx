@@ -5,7 +5,7 @@ import { StatTile, TileGrid } from "@/components/ui/stat-tile";
 import { formatDaysAgo } from "@/domain/animals/animal-text";
 import { toCalendarDate } from "@/domain/calendar-date";
 import type { CareEvent } from "@/domain/records";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import type { AnimalDetail } from "@/state/animals/animal-queries";
 import { formatShortDate } from "@/utils/format-date";
 

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { listAxisDates, plotWeights } from "@/domain/animals/weight-series";
 import { toCalendarDate } from "@/domain/calendar-date";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { useColors } from "@/hooks/ui/use-theme";

@@ -15,8 +15,8 @@ import { formatPairing } from "@/domain/breeding/clutch-text";
 import { getYoungLimit } from "@/domain/breeding/young";
 import { openClutchForm } from "@/hooks/breeding/clutch-navigation";
 import { useClutchActions } from "@/hooks/breeding/use-clutch-actions";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useToday } from "@/hooks/database/use-today";
 import { BREEDING_TYPES, type ClutchDetail, findClutchDetail } from "@/state/breeding/clutch-queries";
 
 import { ClutchNotFoundScreen } from "../clutch-not-found-screen";

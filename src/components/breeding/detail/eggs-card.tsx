@@ -7,10 +7,10 @@ import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { Clutch } from "@/domain/records";
 import { openClutchForm } from "@/hooks/breeding/clutch-navigation";
 import { useColors } from "@/hooks/ui/use-theme";
+import { joinTextParts } from "@/utils/join-text";
 
 /** A larger clutch, such as spawn, shows only its figures. */
 const MAX_DRAWN_EGG_COUNT = 60;

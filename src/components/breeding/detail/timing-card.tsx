@@ -8,10 +8,10 @@ import { Touchable } from "@/components/ui/touchable";
 import { formatCountdown, getStateKey } from "@/domain/breeding/clutch-text";
 import { getIncubationProgress } from "@/domain/breeding/incubation";
 import { countCalendarDays } from "@/domain/calendar-date";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { CalendarDate, Clutch } from "@/domain/records";
 import { openClutchForm } from "@/hooks/breeding/clutch-navigation";
 import { formatShortDate } from "@/utils/format-date";
+import { joinTextParts } from "@/utils/join-text";
 
 import { IncubationBar } from "../incubation-bar";
 

@@ -5,7 +5,7 @@ import { ChoiceField } from "@/components/ui/form/choice-field";
 import { DateField } from "@/components/ui/form/date-field";
 import type { Animal } from "@/domain/records";
 import type { ClutchFormHandle } from "@/hooks/breeding/use-clutch-form";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useCatalog } from "@/hooks/guides/use-catalog";
 
 import { ParentField } from "./parent-field";

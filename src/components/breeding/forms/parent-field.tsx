@@ -1,18 +1,18 @@
-import { type ReactElement, useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AnimalAvatar } from "@/components/animals/animal-avatar";
 import { PickerField } from "@/components/ui/form/picker-field";
-import { type PickerOption, PickerSheet } from "@/components/ui/form/picker-sheet";
+import { PickerSheet, type PickerOption } from "@/components/ui/form/picker-sheet";
 import { listParentCandidates, type ParentSex } from "@/domain/breeding/parent-candidates";
 import { filterAnimals } from "@/domain/collection/animal-search";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { Animal } from "@/domain/records";
 import type { ClutchFormHandle } from "@/hooks/breeding/use-clutch-form";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { listAnimals } from "@/state/animals/animal-queries";
 import { findParent } from "@/state/breeding/clutch-queries";
+import { joinTextParts } from "@/utils/join-text";
 
 type ParentPickerProps = {
   sex: ParentSex;

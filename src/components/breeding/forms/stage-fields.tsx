@@ -10,8 +10,8 @@ import { DEFAULT_INCUBATION_DAYS, getDefaultExpectedHatch } from "@/domain/breed
 import { addCalendarDays } from "@/domain/calendar-date";
 import type { CalendarDate } from "@/domain/records";
 import type { ClutchFormHandle } from "@/hooks/breeding/use-clutch-form";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useToday } from "@/hooks/database/use-today";
 import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { useUnits } from "@/hooks/settings/use-units";
 import { findParent } from "@/state/breeding/clutch-queries";

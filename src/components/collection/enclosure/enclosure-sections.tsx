@@ -10,7 +10,7 @@ import { Section } from "@/components/ui/section";
 import type { ScheduleWithSnooze } from "@/domain/care/due-dates";
 import type { EnclosureNode } from "@/domain/collection/layout";
 import type { Animal } from "@/domain/records";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 
 import { AnimalRow } from "../animal-row";
 import { ScheduleRow } from "./schedule-row";

@@ -9,8 +9,8 @@ import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { getKnownSize } from "@/domain/collection/enclosure-size";
 import type { RouteStop } from "@/domain/collection/layout";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { joinTextParts } from "@/utils/join-text";
 
 import { EnclosureThumbnail } from "../enclosure-thumbnail";
 

@@ -7,11 +7,11 @@ import { Row } from "@/components/ui/stack";
 import type { CareStatus } from "@/domain/collection/care-status";
 import { getKnownSize } from "@/domain/collection/enclosure-size";
 import type { EnclosureNode } from "@/domain/collection/layout";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
+import { formatOccupants } from "@/domain/collection/occupant-text";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { joinTextParts } from "@/utils/join-text";
 
 import { EnclosureThumbnail } from "../enclosure-thumbnail";
-import { formatOccupants } from "../occupant-text";
 import { CareMarkers, describeCareStatus } from "./care-markers";
 
 type EnclosureRowProps = { enclosure: EnclosureNode; careStatus: CareStatus | undefined };

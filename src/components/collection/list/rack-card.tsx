@@ -13,9 +13,9 @@ import { SPACING } from "@/constants/theme";
 import type { CareStatuses } from "@/domain/collection/care-status";
 import type { RackNode } from "@/domain/collection/layout";
 import type { RackListItem } from "@/domain/collection/list-items";
+import { formatOccupants } from "@/domain/collection/occupant-text";
 import { useContainerMenus } from "@/hooks/collection/use-container-menus";
 
-import { formatOccupants } from "../occupant-text";
 import { Tub, TUB_GAP } from "../tub";
 import { CareMarkers, describeCareStatus, hasCareMarkers } from "./care-markers";
 

@@ -6,7 +6,7 @@ import type { ControlledFieldProps } from "@/components/ui/form/field";
 import { PickerField } from "@/components/ui/form/picker-field";
 import { Icon } from "@/components/ui/icon";
 import { formatStopLocation } from "@/domain/collection/route-stop-text";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { findRouteStop, LAYOUT_TYPES } from "@/state/collection/layout-queries";
 
 import { EnclosurePickerSheet } from "./enclosure-picker-sheet";

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { PickerSheet, type PickerOption } from "@/components/ui/form/picker-sheet";
 import { listRouteStops } from "@/domain/collection/layout";
-import { filterRouteStops, formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
+import { formatOccupants } from "@/domain/collection/occupant-text";
+import { filterRouteStops, formatStopName } from "@/domain/collection/route-stop-text";
 import { useCollectionLayout } from "@/hooks/collection/use-collection-layout";
-
-import { formatOccupants } from "../occupant-text";
+import { joinTextParts } from "@/utils/join-text";
 
 type EnclosurePickerSheetProps = {
   title: string;

@@ -7,8 +7,8 @@ import { PickerSheet, type PickerOption } from "@/components/ui/form/picker-shee
 import { TextField } from "@/components/ui/form/text-field";
 import { Icon } from "@/components/ui/icon";
 import type { LocationInput } from "@/domain/collection/form-rules";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import { useCollectionLayout } from "@/hooks/collection/use-collection-layout";
+import { joinTextParts } from "@/utils/join-text";
 
 /** Selects a room or a rack, or names a new room, in a form that has a `location` value. */
 export function LocationFields({

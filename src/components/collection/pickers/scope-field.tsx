@@ -7,11 +7,11 @@ import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/icons";
 import type { CareScope } from "@/domain/collection/care-scope";
 import { listRackNodes, listRouteStops } from "@/domain/collection/layout";
-import { formatStopName, joinTextParts } from "@/domain/collection/route-stop-text";
+import { formatOccupants } from "@/domain/collection/occupant-text";
+import { formatStopName } from "@/domain/collection/route-stop-text";
 import { normalizeSearchText } from "@/domain/search-text";
 import { useCollectionLayout } from "@/hooks/collection/use-collection-layout";
-
-import { formatOccupants } from "../occupant-text";
+import { joinTextParts } from "@/utils/join-text";
 
 type ScopeFieldProps = {
   scope: CareScope;

@@ -7,10 +7,10 @@ import { Screen } from "@/components/ui/screen/screen";
 import { Row } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
 import type { EnclosureNode } from "@/domain/collection/layout";
+import { formatOccupants } from "@/domain/collection/occupant-text";
 import type { MoveItem } from "@/hooks/collection/use-reorder";
 import { useLayout } from "@/hooks/ui/use-layout";
 
-import { formatOccupants } from "../occupant-text";
 import { Tub, TUB_GAP } from "../tub";
 import { SortableScrollView } from "./sortable-scroll-view";
 

@@ -11,10 +11,10 @@ import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { listRoomEnclosures } from "@/domain/collection/layout";
+import { formatOccupants } from "@/domain/collection/occupant-text";
 import type { MoveItem, ReorderItem } from "@/hooks/collection/use-reorder";
 import { i18n } from "@/i18n";
 
-import { formatOccupants } from "../occupant-text";
 import { SortableScrollView } from "./sortable-scroll-view";
 
 function describeItem(item: ReorderItem): string | null {

@@ -6,8 +6,8 @@ import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { SectionHeader } from "@/components/ui/section";
 import { Column } from "@/components/ui/stack";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { clearSearchHistory, listRecentSearches } from "@/state/guides/search-history";
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactElement | null {

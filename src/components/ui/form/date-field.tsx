@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { parseCalendarDate, toCalendarDate } from "@/domain/calendar-date";
 import type { CalendarDate } from "@/domain/records";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useToday } from "@/hooks/database/use-today";
 import { useServices } from "@/services/services";
 
 import { Icon } from "../icon";

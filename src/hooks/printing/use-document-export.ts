@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useShowToast } from "@/hooks/ui/use-toast";
 import { useServices } from "@/services/services";
 
-export type Export = { isExporting: boolean; runExport: (shareFile: () => Promise<void>) => void };
+type DocumentExport = { isExporting: boolean; runExport: (shareFile: () => Promise<void>) => void };
 
 /** Runs one export at a time, and shows a toast when it fails. */
-export function useExport(): Export {
+export function useDocumentExport(): DocumentExport {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
   const showToast = useShowToast();

@@ -1,4 +1,4 @@
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useServices } from "@/services/services";
 import { exportArchive } from "@/state/backup/export-archive";
 import { getToday } from "@/state/database/store-clock";
@@ -6,14 +6,14 @@ import { setSetting } from "@/state/settings";
 
 import { type OperationFailure, useBackupOperation } from "./use-backup-operation";
 
-type Export = {
+type BackupExport = {
   progress: number | null;
   failure: OperationFailure | null;
   startExport: () => Promise<void>;
   cancelExport: () => void;
 };
 
-export function useExport(): Export {
+export function useBackupExport(): BackupExport {
   const store = useCollectionStore();
   const { files, photoStorage } = useServices();
   const { progress, failure, runOperation, cancelOperation } = useBackupOperation();

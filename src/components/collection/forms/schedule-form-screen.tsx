@@ -11,7 +11,6 @@ import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import { Column } from "@/components/ui/stack";
 import type { CareScope, SchedulePlan } from "@/domain/collection/care-scope";
 import { SCHEDULE_KINDS, type Schedule } from "@/domain/records";
-import { useInitialRecord } from "@/hooks/collection/use-initial-record";
 import {
   hasItemName,
   useEditScheduleForm,
@@ -19,7 +18,9 @@ import {
   type ScheduleFormInput,
   type ScheduleFormValues,
 } from "@/hooks/collection/use-schedule-form";
+import { useInitialRecord } from "@/hooks/database/use-initial-record";
 import { i18n } from "@/i18n";
+import { joinSentences } from "@/utils/join-text";
 
 import { ScopeField } from "../pickers/scope-field";
 
@@ -74,15 +75,13 @@ function ScheduleFields({
 }
 
 function describePlan({ enclosureIds, emptyCount, duplicateCount }: SchedulePlan): string {
-  return [
+  return joinSentences([
     enclosureIds.length > 0
       ? i18n.t("collection.schedule.plan", { count: enclosureIds.length })
       : i18n.t("collection.schedule.planNone"),
     emptyCount > 0 && i18n.t("collection.schedule.planEmpty", { count: emptyCount }),
     duplicateCount > 0 && i18n.t("collection.schedule.planDuplicate", { count: duplicateCount }),
-  ]
-    .filter(Boolean)
-    .join(" ");
+  ]);
 }
 
 function NewScheduleForm({ initialScope }: { initialScope: CareScope }): ReactElement {
@@ -111,7 +110,7 @@ function EditScheduleForm({ schedule }: { schedule: Schedule }): ReactElement {
   );
 }
 
-export function ScheduleForm({ id, ...scope }: CareScope & { id?: string }): ReactElement {
+export function ScheduleFormScreen({ id, ...scope }: CareScope & { id?: string }): ReactElement {
   const schedule = useInitialRecord("schedule", id);
   if (!id) return <NewScheduleForm initialScope={scope} />;
   return schedule && !schedule.deleted ? <EditScheduleForm schedule={schedule} /> : <NotFoundScreen />;

@@ -1,19 +1,20 @@
-import { isDue } from "@/domain/care/due-dates";
-import { groupTasksByRoom } from "@/domain/care/task-groups";
-import type { Task } from "@/domain/care/tasks";
-import type { CalendarDate, Room } from "@/domain/records";
+import type { CalendarDate, Room } from "../records";
+import { isDue } from "./due-dates";
+import { groupTasksByRoom } from "./task-groups";
+import type { Task } from "./tasks";
 
-import type { TaskExit } from "./use-task-actions";
+/** "completed" shows a tick while the row collapses. */
+export type TaskExit = "completed" | "postponed";
 
 type RowPosition = { task: Task; isFirst: boolean; isLast: boolean };
 
 /** `routeNumber` is the room's 1-based position on the whole route; `tasks` are those still due. */
-export type RoomItem = { type: "room"; room: Room | null; routeNumber: number; tasks: Task[] };
+export type RoomHeaderItem = { type: "room"; room: Room | null; routeNumber: number; tasks: Task[] };
 export type DueTaskItem = { type: "dueTask"; exit: TaskExit | null } & RowPosition;
 export type UpcomingTaskItem = { type: "upcomingTask" } & RowPosition;
 
 export type TodayListItem = { key: string } & (
-  RoomItem | DueTaskItem | UpcomingTaskItem | { type: "nothingDue" } | { type: "week" }
+  RoomHeaderItem | DueTaskItem | UpcomingTaskItem | { type: "nothingDue" } | { type: "week" }
 );
 
 type RouteSource = {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import type { CollectionRecord, RecordType } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { findRow } from "@/state/database/record-rows";
 
 /** Returns the record as it was when the form opened. It can be a tombstone that is visible for its contents. */

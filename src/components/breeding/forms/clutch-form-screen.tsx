@@ -13,8 +13,8 @@ import {
 import { getStateKey } from "@/domain/breeding/clutch-text";
 import type { Clutch } from "@/domain/records";
 import { type ClutchFormHandle, useClutchForm } from "@/hooks/breeding/use-clutch-form";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { BREEDING_TYPES, findClutch } from "@/state/breeding/clutch-queries";
 import { updateClutch } from "@/state/breeding/clutch-writes";
 import { pickChangedFields } from "@/utils/changed-fields";
@@ -92,7 +92,13 @@ function ClutchFormContent({ clutch, stage }: { clutch: Clutch; stage?: Recorded
 }
 
 /** Edits the fields of `stage`, or every field without it. */
-export function ClutchForm({ clutchId, stage }: { clutchId: string; stage?: RecordedStage }): ReactElement {
+export function ClutchFormScreen({
+  clutchId,
+  stage,
+}: {
+  clutchId: string;
+  stage?: RecordedStage;
+}): ReactElement {
   const clutch = useCollectionQuery(BREEDING_TYPES, findClutch, clutchId);
   return clutch ? <ClutchFormContent clutch={clutch} stage={stage} /> : <ClutchNotFoundScreen />;
 }

@@ -10,8 +10,8 @@ import { TextField } from "@/components/ui/form/text-field";
 import { formatPartialDate } from "@/domain/animals/animal-text";
 import { DATE_PRECISIONS, SEXES } from "@/domain/records";
 import { useAnimalForm, type AnimalFormOptions } from "@/hooks/animals/use-animal-form";
-import { useInitialRecord } from "@/hooks/collection/use-initial-record";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useInitialRecord } from "@/hooks/database/use-initial-record";
+import { useToday } from "@/hooks/database/use-today";
 
 import { AnimalNotFoundScreen } from "../animal-not-found-screen";
 import type { AnimalFormControl } from "./animal-form-control";

@@ -12,10 +12,10 @@ import { addCalendarDays } from "@/domain/calendar-date";
 import type { TaskFilter } from "@/domain/care/tasks";
 import { dateRule } from "@/domain/input-rules";
 import { SCHEDULE_KINDS, type CalendarDate } from "@/domain/records";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useToday } from "@/hooks/collection-data/use-today";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useToday } from "@/hooks/database/use-today";
+import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
 import { listSchedules, pauseSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
 import { formatShortDate } from "@/utils/format-date";
 
@@ -24,7 +24,7 @@ import { SelectedTasks } from "./selected-tasks";
 /** From a shed to a winter's brumation. */
 const SUGGESTED_WEEK_COUNTS = [1, 2, 4, 12];
 
-export function PauseForm({ scheduleIds }: { scheduleIds: string[] }): ReactElement {
+export function PauseFormScreen({ scheduleIds }: { scheduleIds: string[] }): ReactElement {
   const { t } = useTranslation();
   const store = useCollectionStore();
   const today = useToday();

@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/section";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { useYoungForm } from "@/hooks/breeding/use-young-form";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { BREEDING_TYPES, type ClutchDetail, findClutchDetail } from "@/state/breeding/clutch-queries";
 
 import { ClutchNotFoundScreen } from "../clutch-not-found-screen";
@@ -60,7 +60,7 @@ function YoungFormContent({ detail }: { detail: ClutchDetail }): ReactElement {
   );
 }
 
-export function YoungForm({ clutchId }: { clutchId: string }): ReactElement {
+export function YoungFormScreen({ clutchId }: { clutchId: string }): ReactElement {
   const detail = useCollectionQuery(BREEDING_TYPES, findClutchDetail, clutchId);
   return detail?.clutch.state === "hatched" ? <YoungFormContent detail={detail} /> : <ClutchNotFoundScreen />;
 }

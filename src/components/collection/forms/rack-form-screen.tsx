@@ -6,8 +6,8 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { TextField } from "@/components/ui/form/text-field";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import type { Rack } from "@/domain/records";
-import { useInitialRecord } from "@/hooks/collection/use-initial-record";
 import { useEditRackForm, useNewRackForm } from "@/hooks/collection/use-layout-forms";
+import { useInitialRecord } from "@/hooks/database/use-initial-record";
 
 import { LocationFields } from "../pickers/location-fields";
 import { FieldRow } from "./field-row";
@@ -76,7 +76,7 @@ function EditRackForm({ rack }: { rack: Rack }): ReactElement {
   );
 }
 
-export function RackForm({ id, roomId }: { id?: string; roomId?: string }): ReactElement {
+export function RackFormScreen({ id, roomId }: { id?: string; roomId?: string }): ReactElement {
   const rack = useInitialRecord("rack", id);
   if (!id) return <NewRackForm roomId={roomId} />;
   return rack ? <EditRackForm rack={rack} /> : <NotFoundScreen />;

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/ui/form/form-screen";
 import { TextField } from "@/components/ui/form/text-field";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
-import { useInitialRecord } from "@/hooks/collection/use-initial-record";
 import { useRoomForm } from "@/hooks/collection/use-layout-forms";
+import { useInitialRecord } from "@/hooks/database/use-initial-record";
 
-export function RoomForm({ id }: { id?: string }): ReactElement {
+export function RoomFormScreen({ id }: { id?: string }): ReactElement {
   const { t } = useTranslation();
   const room = useInitialRecord("room", id);
   const { form, onSave } = useRoomForm(room);

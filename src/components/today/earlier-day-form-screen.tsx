@@ -9,15 +9,15 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { addCalendarDays } from "@/domain/calendar-date";
 import { createPastDateRule } from "@/domain/input-rules";
 import type { CalendarDate } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useToday } from "@/hooks/collection-data/use-today";
-import { useUndoableWrite } from "@/hooks/collection-data/use-undoable-write";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useToday } from "@/hooks/database/use-today";
+import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
 import { completeTasks } from "@/state/care/task-actions";
 import { formatShortDate } from "@/utils/format-date";
 
 import { SelectedTasks } from "./selected-tasks";
 
-export function EarlierDayForm({ scheduleIds }: { scheduleIds: string[] }): ReactElement {
+export function EarlierDayFormScreen({ scheduleIds }: { scheduleIds: string[] }): ReactElement {
   const { t } = useTranslation();
   const store = useCollectionStore();
   const today = useToday();

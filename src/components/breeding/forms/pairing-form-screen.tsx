@@ -5,9 +5,9 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { type ClutchFields, createPairingFields } from "@/domain/breeding/clutch-state";
 import { openClutch } from "@/hooks/breeding/clutch-navigation";
 import { useClutchForm } from "@/hooks/breeding/use-clutch-form";
-import { useCollectionQuery } from "@/hooks/collection-data/use-collection-query";
-import { useCollectionStore } from "@/hooks/collection-data/use-collection-store";
-import { useToday } from "@/hooks/collection-data/use-today";
+import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useToday } from "@/hooks/database/use-today";
 import { useShowToast } from "@/hooks/ui/use-toast";
 import { BREEDING_TYPES, findClutch } from "@/state/breeding/clutch-queries";
 import { createClutch } from "@/state/breeding/clutch-writes";
@@ -15,7 +15,7 @@ import { createClutch } from "@/state/breeding/clutch-writes";
 import { PairingFields } from "./pairing-fields";
 
 /** Starts a clutch, with the pairing of the clutch `previousId` when that is given. */
-export function PairingForm({ previousId }: { previousId?: string }): ReactElement {
+export function PairingFormScreen({ previousId }: { previousId?: string }): ReactElement {
   const { t } = useTranslation();
   const store = useCollectionStore();
   const today = useToday();

@@ -1,5 +1,6 @@
-import type { Animal } from "@/domain/records";
 import { i18n } from "@/i18n";
+
+import type { Animal } from "../records";
 
 const MAX_NAMED_ANIMAL_COUNT = 2;
 

@@ -5,19 +5,19 @@ import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/ui/form/form-screen";
 import { TextField } from "@/components/ui/form/text-field";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
-import { useInitialRecord } from "@/hooks/collection/use-initial-record";
 import { useEnclosureForm, type ParentParams } from "@/hooks/collection/use-layout-forms";
+import { useInitialRecord } from "@/hooks/database/use-initial-record";
 
 import { LocationFields } from "../pickers/location-fields";
 import { SizeAndTypeFields } from "./size-and-type-fields";
 
-export type EnclosureFormProps = ParentParams & {
+export type EnclosureFormScreenProps = ParentParams & {
   id?: string;
   /** An animal that moves into the new enclosure. */
   animalId?: string;
 };
 
-export function EnclosureForm({ id, ...params }: EnclosureFormProps): ReactElement {
+export function EnclosureFormScreen({ id, ...params }: EnclosureFormScreenProps): ReactElement {
   const { t } = useTranslation();
   const enclosure = useInitialRecord("enclosure", id);
   const { form, onSave } = useEnclosureForm(enclosure, params);

@@ -29,7 +29,7 @@ function SwapRow({ animal, target }: { animal: PlacedAnimal; target?: PlacedAnim
   );
 }
 
-export function SwapForm({ animalId }: { animalId: string }): ReactElement {
+export function SwapFormScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const { form, onSave, animal, otherAnimal, candidates } = useSwapForm(animalId);

@@ -1,6 +1,7 @@
-import type { Task } from "@/domain/care/tasks";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import { i18n } from "@/i18n";
+import { joinTextParts } from "@/utils/join-text";
+
+import type { Task } from "./tasks";
 
 function formatAnimals({ enclosure: { animals }, schedule }: Task, unfedCount: number): string | undefined {
   const count = animals.length;
