@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit/array";
-import { type ReactElement, useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/ui/badge";
@@ -14,11 +14,11 @@ import { Section } from "@/components/ui/section";
 import { Row } from "@/components/ui/stack";
 import { Switch } from "@/components/ui/switch";
 import { Text } from "@/components/ui/text";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import { collapseWhitespace } from "@/domain/importing/cell-text";
 import { hasNameColumn, IMPORT_FIELDS, type ImportField } from "@/domain/importing/columns";
 import type { Sheet } from "@/domain/importing/sheet";
 import type { SheetDraft, SheetFile } from "@/hooks/importing/use-sheet-file";
+import { joinTextParts } from "@/utils/join-text";
 
 import { FileRow } from "./file-row";
 import { ImportSheet } from "./import-sheet";

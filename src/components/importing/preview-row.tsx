@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AnimalAvatar } from "@/components/animals/animal-avatar";
-import { Badge, type Tone, TONE_COLORS } from "@/components/ui/badge";
+import { Badge, TONE_COLORS, type Tone } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
 import { SPACING } from "@/constants/theme";
 import { formatPartialDate } from "@/domain/animals/animal-text";
-import { joinTextParts } from "@/domain/collection/route-stop-text";
 import type { MatchedRow } from "@/domain/importing/match-animals";
 import type { SheetAnimal } from "@/domain/importing/parse-animals";
 import { formatProblem, PROBLEM_SEVERITIES, type Severity } from "@/domain/importing/problems";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { joinTextParts } from "@/utils/join-text";
 
 const SEVERITY_STYLES: Record<Severity, { icon: IconName; tone: Tone }> = {
   error: { icon: "error", tone: "danger" },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
@@ -11,12 +11,12 @@ import { ScreenList } from "@/components/ui/screen/screen-list";
 import { SectionHeader } from "@/components/ui/section";
 import { Column } from "@/components/ui/stack";
 import { SPACING } from "@/constants/theme";
-import { formatNameList } from "@/domain/collection/route-stop-text";
 import type { MatchedRow } from "@/domain/importing/match-animals";
-import { type ImportPreviewState, useImportPreview } from "@/hooks/importing/use-import-preview";
+import { useImportPreview, type ImportPreviewState } from "@/hooks/importing/use-import-preview";
 import type { SheetDraft, SheetFile } from "@/hooks/importing/use-sheet-file";
 import type { ImportResult } from "@/state/importing/import-animals";
 import { formatNumber } from "@/utils/format-number";
+import { formatNameList } from "@/utils/join-text";
 
 import { FileRow } from "./file-row";
 import { ImportSheet } from "./import-sheet";
