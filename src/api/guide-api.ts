@@ -7,8 +7,13 @@ export async function fetchSpeciesSummaries(client: AxiosInstance): Promise<Spec
   return (await client.get<SpeciesSummary[]>("/species/summaries")).data;
 }
 
-export async function fetchSpecies(client: AxiosInstance, speciesId: string): Promise<Species> {
-  return (await client.get<Species>(`/species/${encodeURIComponent(speciesId)}`)).data;
+/** The server counts each request without `prefetch` as a view. */
+export async function fetchSpecies(
+  client: AxiosInstance,
+  speciesId: string,
+  params?: { prefetch: true },
+): Promise<Species> {
+  return (await client.get<Species>(`/species/${encodeURIComponent(speciesId)}`, { params })).data;
 }
 
 export async function fetchSpeciesStatistics(client: AxiosInstance): Promise<SpeciesStatistics> {

@@ -4,6 +4,7 @@ import { describeJsonResponse, describeProblemResponse } from "../openapi/respon
 import {
   speciesListQuerySchema,
   speciesParametersSchema,
+  speciesQuerySchema,
   speciesSchema,
   speciesSearchQuerySchema,
   speciesStatisticsSchema,
@@ -58,9 +59,10 @@ export const speciesPaths: ZodOpenApiPathsObject = {
     get: {
       operationId: "getSpecies",
       summary: "Get one guide",
-      requestParams: { path: speciesParametersSchema },
+      requestParams: { path: speciesParametersSchema, query: speciesQuerySchema },
       responses: {
         200: describeJsonResponse("The guide.", speciesSchema),
+        400: describeProblemResponse("`prefetch` is invalid."),
         404: describeProblemResponse("No guide has this id."),
       },
     },

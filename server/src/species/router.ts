@@ -16,7 +16,12 @@ import {
   prepareFindGuideVersion,
   searchGuides,
 } from "./repository.ts";
-import { speciesIdSchema, speciesListQuerySchema, speciesSearchQuerySchema } from "./schemas.ts";
+import {
+  speciesIdSchema,
+  speciesListQuerySchema,
+  speciesQuerySchema,
+  speciesSearchQuerySchema,
+} from "./schemas.ts";
 import { serializeSpecies, serializeStatistics, serializeSummary } from "./serializers.ts";
 
 interface SpeciesRouterDependencies {
@@ -78,10 +83,11 @@ export function createSpeciesRouter({
 
   router.get("/species/:id", async (request, response) => {
     const { id } = request.params;
+    const { prefetch } = parseInput(speciesQuerySchema, request.query);
     const version = speciesIdSchema.safeParse(id).success ? await findGuideVersion(id) : undefined;
     if (!version) throw createNotFoundError(id);
 
-    guideViewCounter.recordView(id);
+    if (!prefetch) guideViewCounter.recordView(id);
     const publicUrl = getPublicUrl(config, request);
     await sendCachedJson(response, `guide ${id} ${version} ${publicUrl}`, async () => {
       const row = await findGuide(database, id);

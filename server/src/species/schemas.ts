@@ -154,6 +154,13 @@ export const speciesStatisticsSchema = z
   .meta({ id: "SpeciesStatistics" });
 
 export const speciesParametersSchema = z.object({ id: speciesIdSchema });
+export const speciesQuerySchema = z.object({
+  prefetch: z
+    .literal("true")
+    .optional()
+    .meta({ description: "The request fills a cache and is not counted as a view." }),
+});
+
 export const speciesListQuerySchema = z.object({
   updatedSince: z
     .union([z.iso.datetime({ offset: true }), z.iso.date()], "Expected an ISO 8601 date or instant")

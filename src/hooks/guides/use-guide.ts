@@ -6,5 +6,11 @@ import { useRemoteData, type RemoteData } from "./use-remote-data";
 
 export function useGuide(speciesId: string): RemoteData<Species> {
   const { apiClient } = useServices();
-  return useRemoteData(createGuideQuery(apiClient, speciesId));
+  // Each request counts as a view, so a guide that stays open is requested again only while it has not loaded.
+  const lacksData = ({ state }: { state: { data?: Species } }): boolean => state.data === undefined;
+  return useRemoteData({
+    ...createGuideQuery(apiClient, speciesId),
+    refetchOnWindowFocus: lacksData,
+    refetchOnReconnect: lacksData,
+  });
 }

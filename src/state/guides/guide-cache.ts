@@ -7,7 +7,7 @@ import type { AxiosInstance } from "axios";
 import type { Species, SpeciesSummary } from "@/api/generated-types";
 
 import { deserializeGuideCache, serializeGuideCache } from "./guide-cache-format";
-import { CATALOG_KEY, createGuideQuery, GUIDE_KEY } from "./guide-queries";
+import { CATALOG_KEY, createGuidePrefetchQuery, GUIDE_KEY } from "./guide-queries";
 
 export function createPersistOptions(
   getKeptSpeciesIds: () => string[],
@@ -48,7 +48,7 @@ export async function reconcileGuideCache({
       .flatMap(([, guide]) => (guide ? [[guide.id, guide] as const] : [])),
   );
   for (const speciesId of new Set([...keptSpeciesIds, ...cachedGuides.keys()])) {
-    const query = createGuideQuery(apiClient, speciesId);
+    const query = createGuidePrefetchQuery(apiClient, speciesId);
     const summary = speciesById.get(speciesId);
     if (!summary) queryClient.removeQueries({ queryKey: query.queryKey, type: "inactive" });
     else if (summary.updatedAt > (cachedGuides.get(speciesId)?.updatedAt ?? ""))

@@ -45,3 +45,11 @@ export function createStatisticsQuery(client: AxiosInstance): GuideQuery<Species
 export function createGuideQuery(client: AxiosInstance, speciesId: string): GuideQuery<Species> {
   return { queryKey: [GUIDE_KEY, speciesId], queryFn: () => fetchSpecies(client, speciesId) };
 }
+
+/** Fills the cache entry of `createGuideQuery` without counting as a view. */
+export function createGuidePrefetchQuery(client: AxiosInstance, speciesId: string): GuideQuery<Species> {
+  return {
+    queryKey: [GUIDE_KEY, speciesId],
+    queryFn: () => fetchSpecies(client, speciesId, { prefetch: true }),
+  };
+}

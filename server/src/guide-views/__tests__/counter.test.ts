@@ -20,6 +20,14 @@ it("stores only the UTC day, the species and the count of served guides", async 
   ]);
 });
 
+it("does not count a prefetch", async () => {
+  const { api, database, guideViewCounter } = await createTestApp();
+  await importContent(database);
+  await api.get("/species/python-regius?prefetch=true").expect(200);
+  await guideViewCounter.flushViews();
+  expect(await database.select().from(guideViewsTable)).toEqual([]);
+});
+
 it("sums every flush from the first day on", async () => {
   const { database, guideViewCounter } = await createTestApp();
   for (const day of ["2027-03-01", "2027-03-02", "2027-03-02", "2027-03-03"]) {
