@@ -3,6 +3,7 @@ import { useDeferredValue, useState } from "react";
 import type { SpeciesGroup, SpeciesSummary } from "@/api/generated-types";
 import { searchSpecies } from "@/domain/guides/species-search";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { saveSearch } from "@/state/guides/search-history";
 import { openGuide } from "@/utils/navigation";
 
@@ -24,6 +25,7 @@ export type SpeciesBrowser = {
 export function useSpeciesBrowser(): SpeciesBrowser {
   const { searchIndex, status, retry } = useCatalog();
   const store = useCollectionStore();
+  const { runWrite } = useWriteFeedback();
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<SpeciesGroup | null>(null);
   const deferredQuery = useDeferredValue(query);
@@ -42,7 +44,7 @@ export function useSpeciesBrowser(): SpeciesBrowser {
     results,
     openResult(speciesId) {
       openGuide(speciesId);
-      saveSearch(store, query);
+      runWrite(() => saveSearch(store, query));
     },
   };
 }

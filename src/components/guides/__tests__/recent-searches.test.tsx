@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { screen, waitFor } from "expo-router/testing-library";
 
 import { createTestStore } from "@dev/database/create-test-store";
@@ -10,6 +11,7 @@ async function renderWithSearch(query: string) {
   saveSearch(store, query);
   await renderApp("/guides", { store });
   await screen.findByText("Leopard Gecko");
+  return store;
 }
 
 it("saves a search when one of its results is opened, and not before", async () => {
@@ -34,4 +36,19 @@ it("clears the recent searches", async () => {
   await renderWithSearch("royal");
   await pressControl("Clear recent searches");
   expect(screen.queryByText("royal")).toBeNull();
+});
+
+it("opens the guide when the search cannot be saved", async () => {
+  const store = await renderWithSearch("gecko");
+  await typeSearch("Common or scientific name", "royal");
+  store.database.run(sql`PRAGMA query_only = ON`);
+  await pressControl("Ball Python, Python regius");
+  expect(await screen.findByText("One rodent every two weeks.")).toBeOnTheScreen();
+});
+
+it("shows an error when the searches cannot be cleared", async () => {
+  const store = await renderWithSearch("royal");
+  store.database.run(sql`PRAGMA query_only = ON`);
+  await pressControl("Clear recent searches");
+  expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
 });

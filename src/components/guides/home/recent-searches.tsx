@@ -8,11 +8,13 @@ import { SectionHeader } from "@/components/ui/section";
 import { Column } from "@/components/ui/stack";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { clearSearchHistory, listRecentSearches } from "@/state/guides/search-history";
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactElement | null {
   const { t } = useTranslation();
   const store = useCollectionStore();
+  const { runWrite } = useWriteFeedback();
   const queries = useCollectionQuery(["searchEntry"], listRecentSearches);
   if (queries.length === 0) return null;
   return (
@@ -24,7 +26,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
             variant="text"
             label={t("common.clear")}
             accessibilityLabel={t("account.searches.clear")}
-            onPress={() => clearSearchHistory(store)}
+            onPress={() => runWrite(() => clearSearchHistory(store))}
           />
         }
       />
