@@ -21,6 +21,21 @@ function findCompletedSchedule(store: CollectionStore, event: CareEvent): Schedu
   return schedule && isCompletedOn(schedule, toCalendarDate(event.at)) ? schedule : undefined;
 }
 
+/** Returns the `nextDue` that `event` sets when it is on `date`. */
+function getResultingDueDate(schedule: Schedule, event: CareEvent, date: CalendarDate): CalendarDate {
+  return getLaterDate(addCalendarDays(date, schedule.intervalDays), event.previousDue);
+}
+
+/** Returns whether a skip or an edit has replaced the `nextDue` that `event` set. */
+function isDueDateOverridden(schedule: Schedule, event: CareEvent): boolean {
+  const date = toCalendarDate(event.at);
+  const resultingDates = [
+    addCalendarDays(date, schedule.intervalDays),
+    getResultingDueDate(schedule, event, date),
+  ];
+  return !resultingDates.includes(schedule.nextDue);
+}
+
 /** Edits an event. When the last event of a task's latest completion moves to another day, `nextDue` follows. */
 export function updateEvent(
   store: CollectionStore,
@@ -33,8 +48,9 @@ export function updateEvent(
     const updatedEvent = updateRecord(store, "careEvent", eventId, { ...changes, at });
 
     const schedule = findCompletedSchedule(store, event);
-    if (date && schedule && listScheduleEventsOn(store, schedule, toCalendarDate(event.at)).length === 0) {
-      const nextDue = getLaterDate(addCalendarDays(date, schedule.intervalDays), event.previousDue);
+    if (!date || !schedule || isDueDateOverridden(schedule, event)) return updatedEvent;
+    if (listScheduleEventsOn(store, schedule, toCalendarDate(event.at)).length === 0) {
+      const nextDue = getResultingDueDate(schedule, event, date);
       updateRecord(store, "schedule", schedule.id, { nextDue, lastCompletedOn: date });
     }
     return updatedEvent;

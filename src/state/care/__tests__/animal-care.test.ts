@@ -3,7 +3,7 @@ import { detectRepeatedEvent, logAnimalEvent } from "../animal-care";
 import { listWeights, readAnimalTimeline } from "../event-queries";
 import { deleteEvent, reopenTask, updateEvent } from "../event-writes";
 import { createSchedule, pauseSchedules } from "../schedules";
-import { completeTasks } from "../task-actions";
+import { completeTasks, skipTask } from "../task-actions";
 import { createCareFixture } from "./care-test-helpers";
 
 describe("logAnimalEvent", () => {
@@ -133,6 +133,23 @@ describe("updateEvent", () => {
     const { event } = logAnimalEvent(store, animal.id, { kind: "fed" });
     updateEvent(store, event.id, { date: "2027-01-01" });
     expect(getNextDue()).toBe("2027-03-01");
+  });
+
+  it("follows a second correction of the same meal", () => {
+    const { store, animal, getNextDue } = createCareFixture();
+    const { event } = logAnimalEvent(store, animal.id, { kind: "fed" });
+    updateEvent(store, event.id, { date: "2027-01-01" });
+    updateEvent(store, event.id, { date: "2027-03-02" });
+    expect(getNextDue()).toBe("2027-03-09");
+  });
+
+  it("keeps a nextDue that a skip has set since the meal", () => {
+    const { store, animal, schedule, getNextDue } = createCareFixture();
+    const { event } = logAnimalEvent(store, animal.id, { kind: "fed" });
+    store.setNow("2027-03-10T12:00:00");
+    skipTask(store, schedule.id);
+    updateEvent(store, event.id, { date: "2027-03-02" });
+    expect(getNextDue()).toBe("2027-03-17");
   });
 
   it("keeps nextDue while another animal's meal stays on that day", () => {
