@@ -24,9 +24,10 @@ export function formatShortDate(date: string, today: string): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "dayMonth" : "dayMonthYear");
 }
 
-const TIME_FORMATTER = new Intl.DateTimeFormat(DEVICE_LOCALE, { timeStyle: "short" });
+// A formatter keeps the time zone that it was created in, and the device's zone can change while the app runs.
+const TIME_FORMATTER = new Intl.DateTimeFormat(DEVICE_LOCALE, { timeStyle: "short", timeZone: "UTC" });
 
 /** Formats the time of day of `instant` in the device's locale and time zone. */
 export function formatTime(instant: Date): string {
-  return TIME_FORMATTER.format(instant);
+  return TIME_FORMATTER.format(Date.UTC(2000, 0, 1, instant.getHours(), instant.getMinutes()));
 }
