@@ -5,11 +5,10 @@ import type { Task } from "./tasks";
 
 function formatAnimals({ enclosure: { animals }, schedule }: Task, unfedCount: number): string | undefined {
   const count = animals.length;
-  if (count <= 1) return animals[0]?.name;
-  const isPartlyFed = schedule.kind === "food" && unfedCount > 0 && unfedCount < count;
-  return isPartlyFed
-    ? i18n.t("today.task.partlyFed", { unfedCount, count })
-    : i18n.t("collection.animalCount", { count });
+  if (schedule.kind === "food" && unfedCount < count) {
+    return i18n.t(unfedCount === 0 ? "today.task.alreadyFed" : "today.task.partlyFed", { unfedCount, count });
+  }
+  return count <= 1 ? animals[0]?.name : i18n.t("collection.animalCount", { count });
 }
 
 /** Returns what to give and to whom, such as "Small rat · Nyx". */

@@ -16,7 +16,7 @@ import type { Animal, CalendarDate } from "@/domain/records";
 import { useCollectionLayout } from "@/hooks/collection/use-collection-layout";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useToday } from "@/hooks/database/use-today";
-import { listSharedEnclosureMealsOn } from "@/state/care/event-queries";
+import { listMealsOfDueEnclosures } from "@/state/care/event-queries";
 import { listSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
 
 export type TodayTasks = {
@@ -37,7 +37,7 @@ export function useTodayTasks(filter: TaskFilter): TodayTasks {
   // Separate queries, so that completing a task does not read the layout again.
   const layout = useCollectionLayout();
   const schedules = useCollectionQuery(SCHEDULE_TYPES, listSchedules);
-  const meals = useCollectionQuery(["animal", "careEvent"], listSharedEnclosureMealsOn, today);
+  const meals = useCollectionQuery(["animal", "schedule", "careEvent"], listMealsOfDueEnclosures, today);
 
   const allTasks = listTasks(layout, schedules);
   const tasks = filterTasks(allTasks, filter);

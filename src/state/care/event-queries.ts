@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, getTableColumns, gt, gte, inArray, lt, ne, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, getTableColumns, gte, inArray, lt, lte, ne, type SQL } from "drizzle-orm";
 
 import { addCalendarDays, parseCalendarDate } from "@/domain/calendar-date";
 import { isMeal } from "@/domain/care/meals";
@@ -6,7 +6,7 @@ import type { CalendarDate, CareEvent, CareEventKind, Instant } from "@/domain/r
 
 import type { CollectionStore } from "../database/collection-store";
 import { selectRows } from "../database/record-rows";
-import { animals, careEvents } from "../database/schema";
+import { animals, careEvents, schedules } from "../database/schema";
 
 export const TIMELINE_PAGE_SIZE = 30;
 
@@ -106,16 +106,15 @@ export function listScheduleEventsOn(
   );
 }
 
-/** Returns the meals of `date` of the animals that share an enclosure, whose food task can be partly done. */
-export function listSharedEnclosureMealsOn(store: CollectionStore, date: CalendarDate): CareEvent[] {
-  const sharedEnclosureIds = store.database
-    .select({ id: animals.enclosureId })
-    .from(animals)
-    .groupBy(animals.enclosureId)
-    .having(gt(count(), 1));
+/** Returns the meals of `date` of the animals whose enclosure still has a food task due on that date. */
+export function listMealsOfDueEnclosures(store: CollectionStore, date: CalendarDate): CareEvent[] {
+  const dueEnclosureIds = store.database
+    .select({ id: schedules.enclosureId })
+    .from(schedules)
+    .where(and(eq(schedules.kind, "food"), eq(schedules.deleted, false), lte(schedules.nextDue, date)));
   const animalIds = store.database
     .select({ id: animals.id })
     .from(animals)
-    .where(inArray(animals.enclosureId, sharedEnclosureIds));
+    .where(inArray(animals.enclosureId, dueEnclosureIds));
   return selectEventsOn(store, date, inArray(careEvents.animalId, animalIds)).filter(isMeal);
 }

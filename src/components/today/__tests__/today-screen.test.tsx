@@ -1,6 +1,8 @@
 import { sql } from "drizzle-orm";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
 
+import { updateAnimal } from "@/state/animals/animal-writes";
 import { logAnimalEvent } from "@/state/care/animal-care";
 import { readEnclosureTimeline } from "@/state/care/event-queries";
 import { deleteSchedules } from "@/state/care/schedules";
@@ -9,6 +11,7 @@ import { createTestEnclosure } from "@dev/database/create-test-enclosure";
 import { createTestStore } from "@dev/database/create-test-store";
 import { loadSampleCollection } from "@dev/sample-data/load-sample-collection";
 import { pressControl, renderApp, setOnline, typeText } from "@dev/testing/render-app";
+import { setTimeZone } from "@dev/testing/set-time-zone";
 
 const listTaskLabels = () => screen.queryAllByRole("checkbox").map((row) => row.props.accessibilityLabel);
 const advanceTime = (durationMs = 1000) => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -158,6 +161,26 @@ describe("listing", () => {
     store.setNow("2027-03-04T00:00:00");
     await advanceTime(2000);
     expect(listTaskLabels()).toHaveLength(1);
+  });
+
+  it("shows the tasks of a new time zone's date on returning to the foreground", async () => {
+    const addEventListener = jest.spyOn(AppState, "addEventListener");
+    addEventListener.mockClear();
+    await renderOneTask({ nextDue: "2027-03-04" }, "2027-03-03T18:00:00-08:00");
+    expect(listTaskLabels()).toEqual([]);
+    setTimeZone("Europe/Berlin");
+    await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
+    expect(listTaskLabels()).toHaveLength(1);
+  });
+
+  it("prepares no second meal for a fed animal whose unfed companion has left", async () => {
+    const { store, animals } = await renderOneTask({ itemName: "Chick", animalNames: ["Ada", "Bo"] });
+    await act(async () => {
+      logAnimalEvent(store, animals[0].id, { kind: "fed" });
+      updateAnimal(store, animals[1].id, { status: "sold" });
+    });
+    expect(listTaskLabels()).toEqual(["Vivarium, Chick · Already offered today"]);
+    expect(screen.queryByLabelText(/^To prepare/)).toBeNull();
   });
 
   it("leaves an animal that was fed on its own page out of the task and the food to prepare", async () => {

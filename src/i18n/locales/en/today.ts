@@ -10,6 +10,7 @@ export const today = {
     label: "Today’s progress",
   },
   task: {
+    alreadyFed: "Already offered today",
     partlyFed: "{{unfedCount}} of {{count}} to feed",
     overdue_one: "{{count}} day overdue",
     overdue_other: "{{count}} days overdue",
