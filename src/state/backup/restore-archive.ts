@@ -1,29 +1,22 @@
 import { chunk, difference } from "es-toolkit/array";
-import { Mutex } from "es-toolkit/promise";
 
 import type { CollectionStore } from "../database/collection-store";
 import { BATCH_SIZE } from "./archive-format";
 import type { CollectionStorage } from "./export-archive";
 import type { Archive } from "./open-archive";
 import { type AdvanceProgress, type ProgressOptions, trackProgress } from "./progress";
-import { commitRestore, countStagedBatches, emptyJournal, stageBatch } from "./restore-journal";
-
-/** The journal holds one restore at a time. */
-const journalMutex = new Mutex();
+import {
+  commitRestore,
+  countStagedBatches,
+  emptyJournal,
+  stageBatch,
+  withJournalLock,
+} from "./restore-journal";
 
 export type RestoreOptions = Pick<ProgressOptions, "onProgress"> & {
   /** Undeletes the archive's records that this device deleted after the archive's version of them. */
   revivesDeleted: boolean;
 };
-
-async function withJournalLock(operation: () => Promise<void>): Promise<void> {
-  await journalMutex.acquire();
-  try {
-    await operation();
-  } finally {
-    journalMutex.release();
-  }
-}
 
 async function stageArchive(
   { store, photoStorage }: CollectionStorage,

@@ -1,4 +1,5 @@
 import { and, count, eq, sql } from "drizzle-orm";
+import { Mutex } from "es-toolkit/promise";
 
 import type { SyncRecord } from "@/api/generated-types";
 
@@ -16,6 +17,18 @@ import { listRecordChanges } from "./record-changes";
 // A restore is atomic through a redo journal instead: it stages every record, commits by inserting one row,
 // and then applies the journal batch by batch. Before that row exists the collection is untouched. Once it
 // exists the journal is applied to its end, at the next launch if necessary.
+
+const journalMutex = new Mutex();
+
+/** Runs `operation` once no restore is in progress. The journal holds one restore at a time. */
+export async function withJournalLock(operation: () => Promise<void>): Promise<void> {
+  await journalMutex.acquire();
+  try {
+    await operation();
+  } finally {
+    journalMutex.release();
+  }
+}
 
 export function stageBatch(store: CollectionStore, records: SyncRecord[]): void {
   store.database

@@ -1,6 +1,7 @@
 import type { AccountApi } from "@/api/account-api";
 import { getResponseStatus } from "@/api/client";
 
+import { withJournalLock } from "../backup/restore-journal";
 import type { CollectionStore } from "../database/collection-store";
 import { hasCollectionRecords, removeAllRecords, removeSearchesAndTombstones } from "./local-collection";
 import type { Session, SessionStore } from "./session-store";
@@ -65,8 +66,11 @@ export function createAccountActions({
 
   async function eraseDevice(): Promise<void> {
     await signOut();
-    removeAllRecords(store);
-    await afterErase?.();
+    // A restore in progress would otherwise store its remaining records and photos after the erasure.
+    await withJournalLock(async () => {
+      removeAllRecords(store);
+      await afterErase?.();
+    });
   }
 
   return {

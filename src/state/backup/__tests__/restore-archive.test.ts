@@ -1,9 +1,12 @@
 import { sql } from "drizzle-orm";
 
+import { createAccountApi } from "@/api/account-api";
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
 import { createEventData } from "@dev/sample-data/create-event-data";
 import { generateCollection } from "@dev/sample-data/generate-collection";
 import { loadCompleteCollection, SAMPLE_PHOTO } from "@dev/sample-data/load-complete-collection";
+import { createFakeApiClient } from "@dev/testing/fake-api";
+import { createMemorySecureStorage } from "@dev/testing/memory-secure-storage";
 
 import { createAnimal, deleteAnimal, updateAnimal } from "../../animals/animal-writes";
 import { deleteContainer } from "../../collection/layout-deletion";
@@ -12,13 +15,21 @@ import { createEnclosures, createRoom, reorderItem } from "../../collection/layo
 import { findRecord, getRow, selectRows } from "../../database/record-rows";
 import { insertRecord, insertRecords, updateRecord } from "../../database/record-writes";
 import { restoreBatches } from "../../database/schema";
+import { createAccountClient } from "../../sync/account-client";
 import { removeAllRecords } from "../../sync/local-collection";
 import { mergeRecords } from "../../sync/sync-records";
 import { readSyncState, updateSyncState } from "../../sync/sync-state";
 import { countDirtyRecords } from "../../sync/upload-queue";
 import { BATCH_SIZE } from "../archive-format";
-import { recoverRestore } from "../restore-archive";
-import { createDevice, exportBytes, listAllRecords, previewBytes, restoreBytes } from "./backup-test-helpers";
+import { recoverRestore, restoreArchive } from "../restore-archive";
+import {
+  createDevice,
+  exportBytes,
+  listAllRecords,
+  openBytes,
+  previewBytes,
+  restoreBytes,
+} from "./backup-test-helpers";
 
 /** Returns a device with one animal, one day after its backup was made. */
 async function createBackedUpDevice() {
@@ -276,4 +287,19 @@ describe("an interrupted restore", () => {
 
     expect(listAllRecords(target.store)).toEqual([]);
   });
+});
+
+it("leaves no record when the device is erased while the archive is being read", async () => {
+  const [source, target] = [createDevice(), createDevice()];
+  await loadCompleteCollection(source);
+  const account = createAccountClient({
+    store: target.store,
+    api: createAccountApi(createFakeApiClient({})),
+    secureStorage: createMemorySecureStorage(),
+  });
+  const archive = await openBytes(await exportBytes(source));
+
+  await Promise.all([restoreArchive(target, archive, { revivesDeleted: false }), account.eraseDevice()]);
+
+  expect(listAllRecords(target.store)).toEqual([]);
 });
