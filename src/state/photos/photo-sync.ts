@@ -1,5 +1,6 @@
 import { difference, intersection } from "es-toolkit/array";
 
+import { getProblemCode } from "@/api/account-api";
 import { getResponseStatus } from "@/api/client";
 import type { PhotoApi } from "@/api/photo-api";
 import type { PhotoStorage } from "@/services/photo-storage";
@@ -7,8 +8,15 @@ import type { PhotoStorage } from "@/services/photo-storage";
 import type { CollectionStore } from "../database/collection-store";
 import { listReferencedPhotoIds } from "./photo-files";
 
-/** The photo was replaced meanwhile (404) or is not a JPEG (415). A retry cannot help, so the rest go on. */
-const SKIPPED_STATUSES: (number | undefined)[] = [404, 415];
+/** The photo was replaced meanwhile (404), is too large (413) or is not a JPEG (415). A retry cannot help. */
+const SKIPPED_STATUSES: (number | undefined)[] = [404, 413, 415];
+
+/** A full account also answers 413, but that concerns every photo and is reported to the keeper. */
+function isSkippable(error: unknown): boolean {
+  return (
+    SKIPPED_STATUSES.includes(getResponseStatus(error)) && getProblemCode(error) !== "photo_quota_reached"
+  );
+}
 
 async function transferEach(
   photoIds: string[],
@@ -16,7 +24,7 @@ async function transferEach(
 ): Promise<void> {
   for (const photoId of photoIds) {
     await transferPhoto(photoId).catch((error: unknown) => {
-      if (!SKIPPED_STATUSES.includes(getResponseStatus(error))) throw error;
+      if (!isSkippable(error)) throw error;
     });
   }
 }

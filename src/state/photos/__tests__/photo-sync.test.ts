@@ -62,11 +62,15 @@ describe("sync", () => {
     expect(await storage.listIds()).toEqual(["remote"]);
   });
 
-  it("uploads the rest when the server refuses one file", async () => {
+  it.each([
+    [415, "unsupported_photo"],
+    [413, "photo_too_large"],
+    [413, "payload_too_large"],
+  ])("uploads the rest when the server refuses one file with %i %s", async (status, code) => {
     const { runSync } = await createDevice(["corrupt", "valid"], ["corrupt", "valid"]);
     const upload = createUploadHandler();
     await runSync(["corrupt", "valid"], {
-      "PUT /photos/corrupt": () => ({ status: 415 }),
+      "PUT /photos/corrupt": () => ({ status, data: { code } }),
       "PUT /photos/valid": upload,
     });
     expect(upload).toHaveBeenCalledTimes(1);
@@ -74,7 +78,10 @@ describe("sync", () => {
 
   it("still downloads when the account has no room for an upload", async () => {
     const { runSync, storage } = await createDevice(["local", "remote"], ["local"]);
-    const routes = { "PUT /photos/local": () => ({ status: 413 }), "GET /photos/remote": sendPhoto };
+    const routes = {
+      "PUT /photos/local": () => ({ status: 413, data: { code: "photo_quota_reached" } }),
+      "GET /photos/remote": sendPhoto,
+    };
     await expect(runSync(["local"], routes)).rejects.toThrow("413");
     expect(await storage.listIds()).toContain("remote");
   });
