@@ -4,6 +4,7 @@ import { promisify } from "node:util";
 import { sql } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { createRoomRecord, createSearchRecord } from "../../../dev/record-factories.ts";
+import { countAllRows } from "../../../test/count-all-rows.ts";
 import { waitForLockWaiters } from "../../../test/lock-waiters.ts";
 import { signInTestAccount } from "../../../test/test-account.ts";
 import { createTestApp } from "../../../test/test-app.ts";
@@ -20,16 +21,6 @@ function advanceIdleTime(database: Database, dayCount: number) {
   return database
     .update(sessionsTable)
     .set({ lastUsedAt: sql`last_used_at - make_interval(days => ${dayCount})` });
-}
-
-async function countAllRows(database: Database) {
-  const { rows } = await database.execute<{ tablename: string }>(
-    sql`select tablename from pg_tables where schemaname = 'public'`,
-  );
-  const rowCounts = await Promise.all(
-    rows.map((row) => database.$count(sql`${sql.identifier(row.tablename)}`)),
-  );
-  return rowCounts.reduce((total, rowCount) => total + rowCount);
 }
 
 describe("sessions", () => {

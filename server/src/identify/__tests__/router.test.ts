@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 import sharp from "sharp";
 import { describe, expect, it, vi } from "vitest";
 import { createImage, createTemporaryDirectory, importContent } from "../../../test/content-fixtures.ts";
+import { countAllRows } from "../../../test/count-all-rows.ts";
 import { createTestApp } from "../../../test/test-app.ts";
 import { createLogger } from "../../logger.ts";
 import { MAX_PHOTO_BYTES } from "../../photos/validate-photo.ts";
@@ -36,6 +37,12 @@ describe("POST /identify", () => {
         isVenomous: false,
       },
     ]);
+  });
+
+  it("stores nothing of the photo", async () => {
+    const { database, uploadPhoto } = await createIdentifyApp();
+    await uploadPhoto().expect(200);
+    expect(await countAllRows(database)).toBe(0);
   });
 
   it("keeps a venomous species that has no guide", async () => {
