@@ -43,6 +43,7 @@ function createReport(filePath: string, answers: Answers): Report {
     today: toCalendarDate(new Date()),
     preferredWeightUnit: "g",
     findSpecies: createSpeciesFinder(loadContentSummaries()),
+    hasGuides: true,
   });
   const report: Report = {
     animals: rows.flatMap((row) => row.animal ?? []),

@@ -16,6 +16,7 @@ export function parseSheetText(text: string, options: Partial<ParseOptions> = {}
     today: "2027-03-03",
     preferredWeightUnit: "g",
     findSpecies: findTestSpecies,
+    hasGuides: true,
     ...options,
   });
 }

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Card, RowGroup } from "@/components/ui/card";
+import { CountFigure } from "@/components/ui/count-figure";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { Column } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
@@ -44,18 +44,12 @@ export function ContentCounts({ preview }: { preview: RestorePreview }): ReactEl
           const count = counts[type] ?? 0;
           const label = t(`backup.preview.contents.${type}`, { count });
           return (
-            <Column
+            <CountFigure
               key={type}
-              accessible
-              role="group"
-              aria-label={`${formatNumber(count)} ${label}`}
+              count={count}
+              label={label}
               style={{ width: hasLargeText ? "100%" : "33.3%" }}
-            >
-              <Text variant="figure" color={count > 0 ? "text" : "textSecondary"}>
-                {formatNumber(count)}
-              </Text>
-              <Text variant="caption">{label}</Text>
-            </Column>
+            />
           );
         })}
       </Card>

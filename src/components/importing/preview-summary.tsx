@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { CountFigure } from "@/components/ui/count-figure";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
-import { Column } from "@/components/ui/stack";
-import { Text } from "@/components/ui/text";
 import type { ImportPreviewState } from "@/hooks/importing/use-import-preview";
 import type { ImportCounts } from "@/state/importing/import-animals";
 import { formatNumber } from "@/utils/format-number";
@@ -21,20 +20,7 @@ function CreatedCounts({ counts }: { counts: ImportCounts }): ReactElement {
         {CREATED_TYPES.map((type) => {
           const count = counts[type];
           const label = t(`importing.preview.counts.${type}`, { count });
-          return (
-            <Column
-              key={type}
-              accessible
-              role="group"
-              aria-label={`${formatNumber(count)} ${label}`}
-              style={styles.count}
-            >
-              <Text variant="figure" color={count > 0 ? "text" : "textSecondary"}>
-                {formatNumber(count)}
-              </Text>
-              <Text variant="caption">{label}</Text>
-            </Column>
-          );
+          return <CountFigure key={type} count={count} label={label} style={styles.count} />;
         })}
       </Card>
     </Section>

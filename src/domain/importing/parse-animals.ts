@@ -28,11 +28,12 @@ export type SheetAnimal = LocationNames &
 /** `animal` is null when a problem keeps the row out. `label` names the row in either case. */
 export type ParsedRow = { rowNumber: number; label: string; animal: SheetAnimal | null; problems: Problem[] };
 export type ParsedSheet = { rows: ParsedRow[]; questions: Questions };
-export type ParseOptions = ConventionOptions & { findSpecies: FindSpecies };
+/** Without `hasGuides`, a species that `findSpecies` lacks may still have a guide, and is not reported. */
+export type ParseOptions = ConventionOptions & { findSpecies: FindSpecies; hasGuides: boolean };
 
 /** The cells of one row by field, with what is needed to read them and to report their problems. */
 type RowReader = SheetConventions &
-  Pick<ParseOptions, "today" | "findSpecies"> & {
+  Pick<ParseOptions, "today" | "findSpecies" | "hasGuides"> & {
     getText: (field: ImportField) => string | null;
     reportProblem: (code: ProblemCode, field: ImportField) => null;
   };
@@ -43,7 +44,8 @@ function readSpecies(reader: RowReader): Pick<Animal, "speciesId" | "speciesName
   const text = reader.getText("species");
   const [species, otherSpecies] = text ? reader.findSpecies(text) : [];
   if (species && !otherSpecies) return { speciesId: species.id, speciesName: species.commonName };
-  if (text) reader.reportProblem(species ? "ambiguousSpecies" : "unknownSpecies", "species");
+  if (text && reader.hasGuides)
+    reader.reportProblem(species ? "ambiguousSpecies" : "unknownSpecies", "species");
   return { speciesId: null, speciesName: text };
 }
 
@@ -126,7 +128,7 @@ function parseRow(
   options: ParseOptions,
   conventions: SheetConventions,
 ): ParsedRow {
-  const { mapping, today, findSpecies } = options;
+  const { mapping, today, findSpecies, hasGuides } = options;
   const problems: Problem[] = [];
   const texts: Partial<Record<ImportField, string>> = {};
   const noteCells: string[] = [];
@@ -155,7 +157,7 @@ function parseRow(
   }
 
   const getText = (field: ImportField): string | null => texts[field] || null;
-  const reader = { ...conventions, today, findSpecies, getText, reportProblem };
+  const reader = { ...conventions, today, findSpecies, hasGuides, getText, reportProblem };
   const animal = problems.length === 0 ? readAnimal(reader, name, notes) : null;
   const errors = problems.filter((problem) => hasSeverity(problem, "error"));
   const label = (name || texts.species || "").slice(0, MAX_NAME_LENGTH);

@@ -44,10 +44,11 @@ export function useImportPreview(
   const [isImporting, setIsImporting] = useState(false);
   const isWritePending = useRef(false);
 
+  const hasGuides = status === "ready";
   const findSpecies = useMemo(() => createSpeciesFinder(summaries), [summaries]);
   const { rows, questions } = useMemo(
-    () => parseAnimals(sheet, { mapping, answers, today, preferredWeightUnit, findSpecies }),
-    [sheet, mapping, answers, today, preferredWeightUnit, findSpecies],
+    () => parseAnimals(sheet, { mapping, answers, today, preferredWeightUnit, findSpecies, hasGuides }),
+    [sheet, mapping, answers, today, preferredWeightUnit, findSpecies, hasGuides],
   );
   const preview = useMemo(() => previewImport(target, rows, findSpecies), [target, rows, findSpecies]);
 

@@ -193,6 +193,10 @@ describe("species", () => {
     });
   });
 
+  it("does not report a species as unknown before the guides are downloaded", () => {
+    expect(parseColumn("Species", ["Python"], { hasGuides: false }).codes).toEqual([]);
+  });
+
   it("keeps an alias of two species as free text", () => {
     expect(parseColumn("Species", ["Racer"], { findSpecies })).toMatchObject({
       animal: { speciesId: null, speciesName: "Racer" },
