@@ -34,7 +34,8 @@ function buildDate(today: CalendarDate, [yearText = "", month, day]: string[]): 
   const date = new Date(Date.UTC(year, Number(month ?? 1) - 1, Number(day ?? 1)));
   if (year < MIN_YEAR || year > 9999 || date.getUTCMonth() + 1 !== Number(month ?? 1)) return undefined;
   if (date.getUTCDate() !== Number(day ?? 1)) return undefined;
-  return [String(year), month, day].flatMap((part) => part?.padStart(2, "0") ?? []).join("-");
+  const partCount = [yearText, month, day].filter(Boolean).length;
+  return date.toISOString().slice(0, 10).split("-", partCount).join("-");
 }
 
 /** Returns the year, month and day of a date with a month name, as far as it has them. */

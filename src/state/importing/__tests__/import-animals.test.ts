@@ -2,16 +2,20 @@ import { createTestStore } from "@dev/database/create-test-store";
 import { loadSampleCollection } from "@dev/sample-data/load-sample-collection";
 import { findTestSpecies, parseSheetText } from "@dev/testing/parse-sheet-text";
 import { sql } from "drizzle-orm";
+import { range } from "es-toolkit";
 
 import { listRackNodes, listRouteStops } from "@/domain/collection/layout";
 import { formatStopLocation } from "@/domain/collection/route-stop-text";
 import { createAnimal, updateAnimal } from "@/state/animals/animal-writes";
 import { listAnimals } from "@/state/animals/animal-queries";
+import { listAllRecords } from "@/state/backup/__tests__/backup-test-helpers";
 import { exportSpreadsheets } from "@/state/backup/export-spreadsheets";
+import { isValidRecord } from "@/state/backup/record-validation";
 import type { ZipWriter } from "@/state/backup/zip-writer";
 import { readLayout } from "@/state/collection/layout-queries";
 import type { CollectionStore } from "@/state/database/collection-store";
 import { selectRows } from "@/state/database/record-rows";
+import { createSeededRandom } from "@/utils/seeded-random";
 
 import { importAnimals } from "../import-animals";
 
@@ -181,4 +185,24 @@ describe("Scute's exported animals.csv", () => {
     updateAnimal(store, id, { name: "Hera" });
     expect(importLines(csv).counts).toMatchObject({ animals: 0, matched: 1 });
   });
+});
+
+it("writes only records that the server accepts, whatever the cells hold", () => {
+  const header = "Name,ID,Species,Morph,Sex,DOB,Acquired,Status,Date sold,Weight,Room,Rack,Tub,Notes";
+  const fragments = ["0", "7", "017", "2022", "99999", "Aug", "kg", "sold", " ", "/", ".", "\0", "🦎", "ß"];
+  const extremeCells = ["a".repeat(80), "🦎".repeat(40), "017 Aug 2022", "99999.9999", "0.0001"];
+  const { getInteger } = createSeededRandom(1);
+  const pickItem = (items) => items[getInteger(items.length)];
+  const createCell = () =>
+    getInteger(2)
+      ? pickItem(extremeCells)
+      : range(getInteger(6))
+          .map(() => pickItem(fragments))
+          .join("");
+  const lines = range(500).map(() => header.split(",").map(createCell).join());
+
+  const { counts } = importLines(header, ...lines);
+
+  expect(counts.animals).toBeGreaterThan(300);
+  expect(listAllRecords(store).filter((record) => !isValidRecord(record))).toEqual([]);
 });
