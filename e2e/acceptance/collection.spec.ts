@@ -23,7 +23,8 @@ async function dragFirstHandleDown(page: Page) {
   await dragWithTouch(handle, { x: 0, y: 80 }, LONG_PRESS_MS);
 }
 
-test("a fresh install shows the empty Collection and no sample data", async ({ page }) => {
+test("a fresh install shows the empty Collection and no sample data", async ({ page, context }) => {
+  await context.route(`${API_URL}/**`, (route) => route.abort());
   await page.goto("/collection");
   await expect(getVisibleText(page, "Add your first room")).toBeVisible();
 

@@ -6,6 +6,7 @@ import { findRouteStop, readLayout } from "@/state/collection/layout-queries";
 import { createEnclosure, createRoom, reorderRoom, updateRoom } from "@/state/collection/layout-writes";
 import { getRow, selectRows } from "@/state/database/record-rows";
 import { updateRecord } from "@/state/database/record-writes";
+import { getToday } from "@/state/database/store-clock";
 
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
 import { createDevicePair, readAllRows, readRoomNames, syncInOrder } from "./sync-test-helpers";
@@ -26,6 +27,14 @@ async function createSharedCollection(animalNames = ["Nyx"]) {
   }
   return { phone, tablet, converge, ...records };
 }
+
+it("delivers an animal added in the evening to the other device, with its hatch date", async () => {
+  const { phone, tablet } = await createDevicePair();
+  phone.setNow("2026-03-10T18:00:00");
+  const { id } = createAnimal(phone.store, { name: "Nyx", hatchDate: getToday(phone.store) });
+  await syncInOrder(phone, tablet);
+  expect(getRow(tablet.store, "animal", id)).toMatchObject({ name: "Nyx", hatchDate: "2026-03-10" });
+});
 
 describe("clocks", () => {
   it("keeps a later rename from a device whose clock is an hour slow", async () => {
