@@ -27,7 +27,7 @@ function createKey(...names: (string | null | undefined)[]): string {
 }
 
 /** Tubs named A1 to A4, B1 to B4 and so on stand in rows of four. Other racks get the default width. */
-export function chooseColumnCount(tubNames: readonly string[]): number {
+function chooseColumnCount(tubNames: readonly string[]): number {
   const positions = tubNames.map((name) => /^([a-z])-?(\d+)$/.exec(name.toLowerCase()));
   const rowLetters = new Set(positions.map((position) => position?.[1]));
   const gridWidth = positions.reduce((width, position) => Math.max(width, Number(position?.[2])), 1);

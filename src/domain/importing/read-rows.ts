@@ -11,6 +11,8 @@ import { recognizeColumns } from "./columns";
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_ROW_COUNT = 20_000;
+/** Empty rows included: Excel can save all of its rows as bare delimiters. */
+const MAX_ROW_NUMBER = 1_048_577;
 const MAX_COLUMN_COUNT = 256;
 /** The header is among this many non-empty rows at the start of a file. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
@@ -81,6 +83,7 @@ export function readRows(bytes: Uint8Array): SheetRow[] {
     newline: "\n",
     step({ data, errors }) {
       rowNumber += 1;
+      if (rowNumber > MAX_ROW_NUMBER) throw new SheetError("tooManyRows");
       if (errors.some((error) => error.type === "Quotes")) throw new SheetError("unclosedQuote", rowNumber);
       const cells = dropRightWhile(data, (cell) => cell.trim() === "");
       if (cells.length === 0 || (cells.length === 1 && MARKUP_PATTERN.test(cells[0]!))) return;
