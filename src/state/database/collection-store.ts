@@ -5,8 +5,12 @@ import type { RecordType } from "@/domain/records";
 /** Satisfied by Drizzle's expo-sqlite and better-sqlite3 drivers. */
 export type Database = BaseSQLiteDatabase<"sync", unknown>;
 
-/** Applied to every connection. In WAL mode, `NORMAL` keeps each commit across an application crash. */
-export const CONNECTION_PRAGMAS = "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;";
+/**
+ * Applied to every connection. In WAL mode, `NORMAL` keeps each commit across an application crash.
+ * `temp_store` keeps the statement journal of a multi-row write off the disk.
+ */
+export const CONNECTION_PRAGMAS =
+  "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;";
 
 export type StoreDependencies = {
   database: Database;

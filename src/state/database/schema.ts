@@ -127,8 +127,8 @@ export const careEvents = sqliteTable(
   },
   (table) => [
     index("care_events_dirty").on(table.isDirty),
-    index("care_events_animal_timeline").on(table.animalId, table.at),
-    index("care_events_animal_kind").on(table.animalId, table.kind, table.at),
+    // `kind` lets a query for one kind skip the other rows. An index of its own would slow every bulk write.
+    index("care_events_animal_timeline").on(table.animalId, table.at, table.kind),
     index("care_events_enclosure_timeline").on(table.enclosureId, table.at),
   ],
 );

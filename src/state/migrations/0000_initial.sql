@@ -40,8 +40,7 @@ CREATE TABLE `care_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `care_events_dirty` ON `care_events` (`is_dirty`);--> statement-breakpoint
-CREATE INDEX `care_events_animal_timeline` ON `care_events` (`animal_id`,`at`);--> statement-breakpoint
-CREATE INDEX `care_events_animal_kind` ON `care_events` (`animal_id`,`kind`,`at`);--> statement-breakpoint
+CREATE INDEX `care_events_animal_timeline` ON `care_events` (`animal_id`,`at`,`kind`);--> statement-breakpoint
 CREATE INDEX `care_events_enclosure_timeline` ON `care_events` (`enclosure_id`,`at`);--> statement-breakpoint
 CREATE TABLE `clutches` (
 	`id` text PRIMARY KEY NOT NULL,
