@@ -1,8 +1,6 @@
 import { AbortError } from "es-toolkit/error";
-import { delay } from "es-toolkit/promise";
 
-/** The time that an operation runs before it lets the event loop handle taps and draw. */
-const TIME_SLICE_MS = 25;
+import { createTimeSlicer } from "@/utils/time-slice";
 
 export type ProgressOptions = {
   /** Receives the completed fraction, from 0 to 1. */
@@ -18,15 +16,13 @@ export function trackProgress(
   { onProgress, signal }: ProgressOptions,
 ): AdvanceProgress {
   let completedStepCount = 0;
-  let sliceStartTime = performance.now();
+  const endStep = createTimeSlicer(() =>
+    onProgress?.(Math.min(1, completedStepCount / Math.max(1, totalStepCount))),
+  );
 
   return async (stepCount = 1) => {
     completedStepCount += stepCount;
-    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
-      onProgress?.(Math.min(1, completedStepCount / Math.max(1, totalStepCount)));
-      await delay(0);
-      sliceStartTime = performance.now();
-    }
+    await endStep();
     if (signal?.aborted) throw new AbortError();
   };
 }

@@ -1,15 +1,13 @@
-import { and, count, eq, sql } from "drizzle-orm";
+import { count, eq } from "drizzle-orm";
 import { Mutex } from "es-toolkit/promise";
 
 import type { SyncRecord } from "@/api/generated-types";
 
 import type { CollectionStore } from "../database/collection-store";
-import { RECORD_TABLES } from "../database/record-tables";
 import { getNextUpdatedAt } from "../database/record-writes";
 import { restoreBatches, restoreCommit } from "../database/schema";
 import { mergeRecords } from "../sync/sync-records";
-import { startFullResync } from "../sync/sync-state";
-import { BATCH_SIZE } from "./archive-format";
+import { prepareFullResync, startFullResync } from "../sync/sync-state";
 import type { AdvanceProgress } from "./progress";
 import { listRecordChanges } from "./record-changes";
 
@@ -74,30 +72,11 @@ function consumeBatch(store: CollectionStore): boolean {
   }, "remote");
 }
 
-/** Does the row updates of `startFullResync` in batches, which leaves that call little to do. */
-async function markRowsDirty(store: CollectionStore, advanceProgress: AdvanceProgress): Promise<void> {
-  for (const table of Object.values(RECORD_TABLES)) {
-    const lastRow = store.database
-      .select({ rowId: sql<number | null>`max(rowid)` })
-      .from(table)
-      .get();
-    for (let rowId = 1; rowId <= (lastRow?.rowId ?? 0); rowId += BATCH_SIZE) {
-      const isInBatch = sql`rowid BETWEEN ${rowId} AND ${rowId + BATCH_SIZE - 1}`;
-      store.database
-        .update(table)
-        .set({ isDirty: true })
-        .where(and(eq(table.isDirty, false), isInBatch))
-        .run();
-      await advanceProgress(0);
-    }
-  }
-}
-
 /** Applies a committed journal and starts a full resync, or discards a journal that has no commit. */
 export async function emptyJournal(store: CollectionStore, advanceProgress: AdvanceProgress): Promise<void> {
   while (consumeBatch(store)) await advanceProgress();
   if (!hasCommittedRestore(store)) return;
-  await markRowsDirty(store, advanceProgress);
+  await prepareFullResync(store);
   store.transact(() => {
     startFullResync(store);
     store.database.delete(restoreCommit).run();

@@ -5,7 +5,7 @@ import { withJournalLock } from "../backup/restore-journal";
 import type { CollectionStore } from "../database/collection-store";
 import { hasCollectionRecords, removeAllRecords, removeSearchesAndTombstones } from "./local-collection";
 import type { Session, SessionStore } from "./session-store";
-import { readSyncState, startFullResync, updateSyncState } from "./sync-state";
+import { prepareFullResync, readSyncState, startFullResync, updateSyncState } from "./sync-state";
 
 /** What happens to the records of the previous account when a different one signs in. */
 export type AccountChoice = "add" | "erase" | "cancel";
@@ -39,6 +39,7 @@ export function createAccountActions({
 }: AccountActionDependencies): AccountActions {
   /** The database is prepared first: a crash before the session is saved leaves the device signed out. */
   async function startSession(session: Session): Promise<void> {
+    await prepareFullResync(store);
     store.transact(() => {
       if (isDifferentAccount(session)) removeSearchesAndTombstones(store);
       startFullResync(store);
@@ -109,6 +110,7 @@ export function createAccountActions({
       }
       await sessions.clearSession({ hasExpired: false });
       // Every record now exists only here, and counts as unsynced in the warning before an erasure.
+      await prepareFullResync(store);
       startFullResync(store);
     },
   };
