@@ -7,6 +7,7 @@ import type { OutputFile } from "@/services/files";
 import type { PhotoStorage } from "@/services/photo-storage";
 
 import type { CollectionStore } from "../database/collection-store";
+import { decodeRecordRows } from "../database/record-rows";
 import { RECORD_TABLES, RECORD_TYPES, type RecordRow } from "../database/record-tables";
 import { listReferencedPhotoIds } from "../photos/photo-files";
 import { toSyncRecord } from "../sync/sync-records";
@@ -38,7 +39,7 @@ function* readRowBatches(store: CollectionStore, type: RecordType): Generator<Re
   let lastId = "";
   for (;;) {
     const query = store.database.select().from(table).where(gt(table.id, lastId));
-    const rows: RecordRow<RecordType>[] = query.orderBy(table.id).limit(BATCH_SIZE).all();
+    const rows = decodeRecordRows(type, query.orderBy(table.id).limit(BATCH_SIZE).values());
     const lastRow = rows.at(-1);
     if (!lastRow) return;
     yield rows;

@@ -1,12 +1,10 @@
-import { inArray } from "drizzle-orm";
 import { uniq } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 
 import type { SyncRecord } from "@/api/generated-types";
 
 import type { CollectionStore } from "../database/collection-store";
-import { selectRows } from "../database/record-rows";
-import { RECORD_TABLES } from "../database/record-tables";
+import { findRowsById } from "../database/record-rows";
 import { toSyncRecord } from "../sync/sync-records";
 
 /**
@@ -35,11 +33,10 @@ function classifyChange(record: SyncRecord, localRecord: SyncRecord | undefined)
 export function listRecordChanges(store: CollectionStore, records: SyncRecord[]): RecordChange[] {
   return uniq(records.map(({ type }) => type)).flatMap((type) => {
     const typeRecords = records.filter((record) => record.type === type);
-    const ids = typeRecords.map(({ id }) => id);
-    const rows = selectRows(store, type, inArray(RECORD_TABLES[type].id, ids));
-    const localRecords = new Map(rows.map((row) => [row.id, toSyncRecord(type, row)]));
+    const localRows = findRowsById(store, type, typeRecords);
     return typeRecords.map((record) => {
-      const localRecord = localRecords.get(record.id);
+      const localRow = localRows.get(record.id);
+      const localRecord = localRow && toSyncRecord(type, localRow);
       return { kind: classifyChange(record, localRecord), record, localRecord };
     });
   });

@@ -5,6 +5,7 @@ import { compareSchedules } from "@/domain/care/tasks";
 import type { CalendarDate, RecordType, Schedule } from "@/domain/records";
 
 import type { CollectionStore, Database } from "../database/collection-store";
+import { decodeRows } from "../database/decode-rows";
 import { definePreparedQuery } from "../database/prepared-query";
 import { findRecord, getRow } from "../database/record-rows";
 import { deleteRecord, insertRecords, runUndoable, type Undo, updateRecord } from "../database/record-writes";
@@ -19,13 +20,18 @@ export type ScheduleFields = Pick<Schedule, "kind" | "intervalDays" | "nextDue">
 
 type ScheduleQuery = { all: (parameters?: Record<string, unknown>) => ScheduleWithSnooze[] };
 
+const SCHEDULE_COLUMNS = { ...getTableColumns(schedules), snoozedUntil: scheduleSnoozes.snoozedUntil };
+
 function prepareScheduleQuery(database: Database, condition?: SQL): ScheduleQuery {
-  return database
-    .select({ ...getTableColumns(schedules), snoozedUntil: scheduleSnoozes.snoozedUntil })
+  const query = database
+    .select(SCHEDULE_COLUMNS)
     .from(schedules)
     .leftJoin(scheduleSnoozes, and(eq(scheduleSnoozes.id, schedules.id), eq(scheduleSnoozes.deleted, false)))
     .where(and(eq(schedules.deleted, false), condition))
     .prepare();
+  return {
+    all: (parameters) => decodeRows(SCHEDULE_COLUMNS, query.values(parameters)) as ScheduleWithSnooze[],
+  };
 }
 
 const getAllSchedulesQuery = definePreparedQuery(prepareScheduleQuery);

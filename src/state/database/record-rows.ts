@@ -1,10 +1,11 @@
-import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { eq, getTableColumns, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { chunk } from "es-toolkit/array";
 import { mapValues } from "es-toolkit/object";
 
 import type { RecordType } from "@/domain/records";
 
 import type { CollectionStore } from "./collection-store";
+import { decodeRows } from "./decode-rows";
 import { definePreparedQuery } from "./prepared-query";
 import { RECORD_TABLES, type RecordRow, type RecordTable } from "./record-tables";
 
@@ -43,6 +44,32 @@ const UPSERT_QUERIES = mapValues(RECORD_TABLES, (table: RecordTable) =>
   }),
 );
 
+/** `ids` is a JSON array, so one statement serves any id count. */
+const ROWS_BY_ID_QUERIES = mapValues(RECORD_TABLES, (table: RecordTable) =>
+  definePreparedQuery((database) =>
+    database
+      .select()
+      .from(table)
+      .where(matchIds(table, sql.placeholder("ids")))
+      .prepare(),
+  ),
+);
+
+/** Matches the rows of `table` whose id is in the JSON array `idsJson`. */
+export function matchIds(table: RecordTable, idsJson: string | Placeholder): SQL {
+  return sql`${table.id} IN (SELECT value FROM json_each(${idsJson}))`;
+}
+
+/** Converts the `values` of a query that selects every column of the table of `type`. */
+export function decodeRecordRows<Type extends RecordType>(
+  type: Type,
+  valueRows: unknown[][],
+): RecordRow<Type>[] {
+  const table: RecordTable = RECORD_TABLES[type];
+  // Drizzle cannot narrow a row by a generic table; RECORD_TABLES checks this correspondence.
+  return decodeRows(getTableColumns(table), valueRows) as RecordRow<Type>[];
+}
+
 /** Returns the rows of `type` that match `condition`, tombstones included. */
 export function selectRows<Type extends RecordType>(
   store: CollectionStore,
@@ -50,22 +77,18 @@ export function selectRows<Type extends RecordType>(
   condition?: SQL,
 ): RecordRow<Type>[] {
   const table: RecordTable = RECORD_TABLES[type];
-  const columns = Object.entries(getTableColumns(table));
-  // Drizzle's `all` inspects the class of each column again for every value, which dominates a large read.
-  const rows: object[] = store.database
-    .select()
-    .from(table)
-    .where(condition)
-    .values()
-    .map((values) => {
-      const row: Record<string, unknown> = {};
-      columns.forEach(([name, column], index) => {
-        row[name] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
-      });
-      return row;
-    });
-  // Drizzle cannot narrow a row by a generic table; RECORD_TABLES checks this correspondence.
-  return rows as RecordRow<Type>[];
+  return decodeRecordRows(type, store.database.select().from(table).where(condition).values());
+}
+
+/** Returns the rows of `type` that have the id of one of `records`, tombstones included, by id. */
+export function findRowsById<Type extends RecordType>(
+  store: CollectionStore,
+  type: Type,
+  records: readonly { id: string }[],
+): Map<string, RecordRow<Type>> {
+  const ids = JSON.stringify(records.map(({ id }) => id));
+  const rows = decodeRecordRows(type, ROWS_BY_ID_QUERIES[type](store).values({ ids }));
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** Returns the row with `id`, even when it is a tombstone. */

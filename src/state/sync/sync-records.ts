@@ -1,16 +1,11 @@
-import { inArray } from "drizzle-orm";
-import { chunk, groupBy } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
+import { groupBy } from "es-toolkit/array";
 
 import type { SyncRecord } from "@/api/generated-types";
 import type { RecordType } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";
-import { selectRows, upsertRows } from "../database/record-rows";
+import { findRowsById, matchIds, upsertRows } from "../database/record-rows";
 import { RECORD_TABLES, RECORD_TYPES, type RecordRow } from "../database/record-tables";
-
-/** Bounds the number of SQL parameters in one statement. */
-const MERGE_BATCH_SIZE = 500;
 
 export function toSyncRecord<Type extends RecordType>(type: Type, row: RecordRow<Type>): SyncRecord {
   const { id, updatedAt, deleted, isDirty, ...data } = row;
@@ -18,25 +13,30 @@ export function toSyncRecord<Type extends RecordType>(type: Type, row: RecordRow
   return { type, id, updatedAt, deleted, data } as unknown as SyncRecord;
 }
 
-function mergeBatch(store: CollectionStore, type: RecordType, records: SyncRecord[]): number {
+function hasSameContent(row: Record<string, unknown>, { updatedAt, deleted, data }: SyncRecord): boolean {
+  const hasSameData = Object.entries(data).every(([name, value]) => row[name] === value);
+  return hasSameData && row.updatedAt === updatedAt && row.deleted === deleted;
+}
+
+function mergeRecordsOfType(store: CollectionStore, type: RecordType, records: SyncRecord[]): number {
   const table = RECORD_TABLES[type];
-  const ids = records.map((record) => record.id);
-  const localRows = new Map(selectRows(store, type, inArray(table.id, ids)).map((row) => [row.id, row]));
+  const localRows = findRowsById(store, type, records);
   const changedRows: RecordRow<RecordType>[] = [];
   const acknowledgedIds: string[] = [];
 
-  for (const { id, updatedAt, deleted, data } of records) {
+  for (const record of records) {
+    const { id, updatedAt, deleted, data } = record;
     const localRow = localRows.get(id);
     if (localRow && localRow.updatedAt > updatedAt) continue;
-    const row = { ...data, id, updatedAt, deleted, isDirty: false };
-    if (localRow && isEqual(row, { ...localRow, isDirty: false })) acknowledgedIds.push(id);
-    else changedRows.push(row);
+    if (localRow && hasSameContent(localRow, record)) acknowledgedIds.push(id);
+    else changedRows.push({ ...data, id, updatedAt, deleted, isDirty: false });
   }
 
   upsertRows(store, type, changedRows);
   // Clearing only the flag changes nothing that a screen shows, so no query is refreshed.
   if (acknowledgedIds.length > 0) {
-    store.database.update(table).set({ isDirty: false }).where(inArray(table.id, acknowledgedIds)).run();
+    const isAcknowledged = matchIds(table, JSON.stringify(acknowledgedIds));
+    store.database.update(table).set({ isDirty: false }).where(isAcknowledged).run();
   }
   return changedRows.length;
 }
@@ -51,9 +51,8 @@ export function mergeRecords(store: CollectionStore, records: readonly SyncRecor
   return store.transact(() => {
     let changedCount = 0;
     for (const type of RECORD_TYPES) {
-      for (const batch of chunk(recordsByType[type] ?? [], MERGE_BATCH_SIZE)) {
-        changedCount += mergeBatch(store, type, batch);
-      }
+      const typeRecords = recordsByType[type];
+      if (typeRecords) changedCount += mergeRecordsOfType(store, type, typeRecords);
     }
     return changedCount;
   }, "remote");

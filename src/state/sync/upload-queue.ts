@@ -1,10 +1,13 @@
-import { eq, type SQL, sql } from "drizzle-orm";
+import { count, eq, type SQL, sql } from "drizzle-orm";
+import { sumBy } from "es-toolkit/math";
 
 import type { SyncRecord, SyncRejection } from "@/api/generated-types";
 import type { RecordType } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";
-import { RECORD_TABLES, RECORD_TYPES, type RecordRow } from "../database/record-tables";
+import { definePreparedQuery } from "../database/prepared-query";
+import { decodeRecordRows } from "../database/record-rows";
+import { RECORD_TABLES, RECORD_TYPES } from "../database/record-tables";
 import { toSyncRecord } from "./sync-records";
 
 const MAX_BATCH_RECORD_COUNT = 200;
@@ -19,20 +22,43 @@ export type UploadQueue = {
   countRejected: () => number;
 };
 
-function countRows(store: CollectionStore, getCondition: (type: RecordType) => SQL): number {
-  const subqueries = RECORD_TYPES.map(
-    (type) => sql`(SELECT count(*) FROM ${RECORD_TABLES[type]} WHERE ${getCondition(type)})`,
-  );
-  return store.database.get<{ total: number }>(sql`SELECT ${sql.join(subqueries, sql` + `)} AS total`).total;
-}
-
 function matchDirty(type: RecordType): SQL {
   return eq(RECORD_TABLES[type].isDirty, true);
 }
 
-export function countDirtyRecords(store: CollectionStore): number {
-  return countRows(store, matchDirty);
+/** The parameter `rejectedKeys` is a JSON array. */
+function matchRejected(type: RecordType): SQL {
+  const { id, updatedAt } = RECORD_TABLES[type];
+  const keys = sql.placeholder("rejectedKeys");
+  return sql`(${type} || ':' || ${id} || ':' || ${updatedAt}) IN (SELECT value FROM json_each(${keys}))`;
 }
+
+type CountRows = (store: CollectionStore, parameters?: Record<string, unknown>) => number;
+
+/** Returns a function that counts the matching rows of every record table. */
+function defineRowCount(getCondition: (type: RecordType) => SQL): CountRows {
+  const getQueries = definePreparedQuery((database) =>
+    RECORD_TYPES.map((type) =>
+      database.select({ rowCount: count() }).from(RECORD_TABLES[type]).where(getCondition(type)).prepare(),
+    ),
+  );
+  return (store, parameters) => sumBy(getQueries(store), (query) => query.get(parameters)?.rowCount ?? 0);
+}
+
+export const countDirtyRecords = defineRowCount(matchDirty);
+const countRejectedRecords = defineRowCount((type) => sql`${matchDirty(type)} AND ${matchRejected(type)}`);
+
+const getQueuedRowQueries = definePreparedQuery((database) =>
+  RECORD_TYPES.map((type) => ({
+    type,
+    query: database
+      .select()
+      .from(RECORD_TABLES[type])
+      .where(sql`${matchDirty(type)} AND NOT ${matchRejected(type)}`)
+      .limit(sql.placeholder("rowCount"))
+      .prepare(),
+  })),
+);
 
 /** Returns the longest prefix of `records` within `MAX_BATCH_BYTES`, and at least one record. */
 function limitByteCount(records: SyncRecord[]): SyncRecord[] {
@@ -48,22 +74,17 @@ export function createUploadQueue(store: CollectionStore): UploadQueue {
   /** Each key is `type:id:updatedAt`, so an edit of the record queues it again. */
   const rejectedKeys = new Set<string>();
 
-  function matchRejected(type: RecordType): SQL {
-    const { id, updatedAt } = RECORD_TABLES[type];
-    const keys = JSON.stringify([...rejectedKeys]);
-    return sql`(${type} || ':' || ${id} || ':' || ${updatedAt}) IN (SELECT value FROM json_each(${keys}))`;
-  }
+  const serializeRejectedKeys = (): string => JSON.stringify([...rejectedKeys]);
 
   return {
     readBatch() {
       const records: SyncRecord[] = [];
-      for (const type of RECORD_TYPES) {
-        const rows: RecordRow<RecordType>[] = store.database
-          .select()
-          .from(RECORD_TABLES[type])
-          .where(sql`${matchDirty(type)} AND NOT ${matchRejected(type)}`)
-          .limit(MAX_BATCH_RECORD_COUNT - records.length)
-          .all();
+      for (const { type, query } of getQueuedRowQueries(store)) {
+        const rowCount = MAX_BATCH_RECORD_COUNT - records.length;
+        const rows = decodeRecordRows(
+          type,
+          query.values({ rejectedKeys: serializeRejectedKeys(), rowCount }),
+        );
         records.push(...rows.map((row) => toSyncRecord(type, row)));
       }
       return limitByteCount(records);
@@ -75,8 +96,6 @@ export function createUploadQueue(store: CollectionStore): UploadQueue {
       }
     },
     countRejected: () =>
-      rejectedKeys.size === 0
-        ? 0
-        : countRows(store, (type) => sql`${matchDirty(type)} AND ${matchRejected(type)}`),
+      rejectedKeys.size === 0 ? 0 : countRejectedRecords(store, { rejectedKeys: serializeRejectedKeys() }),
   };
 }
