@@ -5,12 +5,15 @@ import type { RecordType } from "@/domain/records";
 /** Satisfied by Drizzle's expo-sqlite and better-sqlite3 drivers. */
 export type Database = BaseSQLiteDatabase<"sync", unknown>;
 
-/**
- * Applied to every connection. In WAL mode, `NORMAL` keeps each commit across an application crash.
- * `temp_store` keeps the statement journal of a multi-row write off the disk.
- */
-export const CONNECTION_PRAGMAS =
-  "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;";
+/** Applied to every connection. */
+export const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  -- In WAL mode, this keeps each commit across an application crash.
+  PRAGMA synchronous = NORMAL;
+  -- A checkpoint blocks the commit that triggers it, for a time that grows with this page count.
+  PRAGMA wal_autocheckpoint = 400;
+  -- Keeps the statement journal of a multi-row write off the disk.
+  PRAGMA temp_store = MEMORY;`;
 
 export type StoreDependencies = {
   database: Database;
