@@ -11,7 +11,7 @@ import { createPastDateRule } from "@/domain/input-rules";
 import type { CalendarDate } from "@/domain/records";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useToday } from "@/hooks/database/use-today";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { completeTasks } from "@/state/care/task-actions";
 import { formatShortDate } from "@/utils/format-date";
 
@@ -21,7 +21,7 @@ export function EarlierDayFormScreen({ scheduleIds }: { scheduleIds: string[] })
   const { t } = useTranslation();
   const store = useCollectionStore();
   const today = useToday();
-  const runUndoableWrite = useUndoableWrite();
+  const { offerUndo } = useWriteFeedback();
   const form = useForm({
     resolver: zodResolver(z.object({ date: createPastDateRule(today) })),
     defaultValues: { date: addCalendarDays(today, -1) },
@@ -33,7 +33,7 @@ export function EarlierDayFormScreen({ scheduleIds }: { scheduleIds: string[] })
       count: schedules.length,
       date: formatShortDate(date, today),
     });
-    runUndoableWrite(() => ({ message, undo }));
+    offerUndo(message, undo);
   }
 
   return (

@@ -15,7 +15,7 @@ import { SCHEDULE_KINDS, type CalendarDate } from "@/domain/records";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useToday } from "@/hooks/database/use-today";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { listSchedules, pauseSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
 import { formatShortDate } from "@/utils/format-date";
 
@@ -28,7 +28,7 @@ export function PauseFormScreen({ scheduleIds }: { scheduleIds: string[] }): Rea
   const { t } = useTranslation();
   const store = useCollectionStore();
   const today = useToday();
-  const runUndoableWrite = useUndoableWrite();
+  const { offerUndo } = useWriteFeedback();
   const form = useForm({
     resolver: zodResolver(
       z.object({ date: dateRule.refine((date) => date > today, t("validation.dateNotInFuture")) }),
@@ -49,10 +49,7 @@ export function PauseFormScreen({ scheduleIds }: { scheduleIds: string[] }): Rea
 
   function savePause({ date }: { date: CalendarDate }): void {
     const undo = pauseSchedules(store, selectedIds, date);
-    runUndoableWrite(() => ({
-      message: t("today.toast.paused", { date: formatShortDate(date, today) }),
-      undo,
-    }));
+    offerUndo(t("today.toast.paused", { date: formatShortDate(date, today) }), undo);
   }
 
   return (

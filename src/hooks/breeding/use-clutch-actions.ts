@@ -5,8 +5,8 @@ import { getNextClutchStage } from "@/domain/breeding/clutch-state";
 import { formatPairing, getStateKey } from "@/domain/breeding/clutch-text";
 import { countRemainingYoung } from "@/domain/breeding/young";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
 import { useConfirm } from "@/hooks/ui/use-confirm";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import type { MenuItem } from "@/services/native-controls";
 import type { ClutchDetail } from "@/state/breeding/clutch-queries";
 import { deleteClutch, setClutchFailed } from "@/state/breeding/clutch-writes";
@@ -20,7 +20,7 @@ export function useClutchActions({ clutch, young }: ClutchDetail): ClutchActions
   const { t } = useTranslation();
   const store = useCollectionStore();
   const confirm = useConfirm();
-  const runUndoableWrite = useUndoableWrite();
+  const { runUndoableWrite } = useWriteFeedback();
   const isFailed = clutch.state === "failed";
   const pairing = formatPairing(clutch);
 

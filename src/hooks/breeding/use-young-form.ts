@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -12,7 +12,7 @@ import {
 } from "@/domain/breeding/young";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { listAnimals } from "@/state/animals/animal-queries";
 import type { ClutchDetail } from "@/state/breeding/clutch-queries";
 import { addYoung } from "@/state/breeding/clutch-writes";
@@ -28,7 +28,7 @@ type YoungForm = {
 export function useYoungForm({ clutch, young }: ClutchDetail): YoungForm {
   const { t } = useTranslation();
   const store = useCollectionStore();
-  const runUndoableWrite = useUndoableWrite();
+  const { offerUndo } = useWriteFeedback();
   const existingNames = useCollectionQuery(["animal"], listAnimals).map((animal) => animal.name);
   const remainingCount = countRemainingYoung(clutch, young.length);
   const maxCount = Math.min(remainingCount, MAX_BATCH_SIZE);
@@ -48,7 +48,7 @@ export function useYoungForm({ clutch, young }: ClutchDetail): YoungForm {
 
   function saveBatch(batch: YoungBatch): void {
     const { undo } = addYoung(store, clutch.id, batch);
-    runUndoableWrite(() => ({ message: t("breeding.toast.youngAdded", { count: batch.count }), undo }));
+    offerUndo(t("breeding.toast.youngAdded", { count: batch.count }), undo);
   }
 
   return {

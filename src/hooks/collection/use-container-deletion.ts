@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
 import { useConfirm } from "@/hooks/ui/use-confirm";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { useServices } from "@/services/services";
 import {
   deleteContainer,
@@ -21,7 +21,7 @@ export function useContainerDeletion(): RequestDeletion {
   const { dialogs } = useServices();
   const store = useCollectionStore();
   const confirm = useConfirm();
-  const runWrite = useUndoableWrite();
+  const { runUndoableWrite } = useWriteFeedback();
 
   function explainBlocker(name: string, blocker: DeletionBlocker): void {
     const [first = "", second] = (["rackCount", "enclosureCount", "animalCount"] as const)
@@ -48,7 +48,7 @@ export function useContainerDeletion(): RequestDeletion {
     });
     if (!isConfirmed) return;
 
-    runWrite(() => {
+    runUndoableWrite(() => {
       // A sync can add contents while the dialog is open.
       const result = deleteContainer(store, type, id);
       if (result.status === "blocked") {
@@ -66,7 +66,7 @@ export function useEmptyTubDeletion(): (tubIds: readonly string[]) => Promise<vo
   const { t } = useTranslation();
   const store = useCollectionStore();
   const confirm = useConfirm();
-  const runWrite = useUndoableWrite();
+  const { runUndoableWrite } = useWriteFeedback();
 
   return async (tubIds) => {
     const isConfirmed = await confirm({
@@ -76,7 +76,7 @@ export function useEmptyTubDeletion(): (tubIds: readonly string[]) => Promise<vo
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    runWrite(() => {
+    runUndoableWrite(() => {
       const { deletedCount, undo } = deleteEmptyEnclosures(store, tubIds);
       return { message: t("collection.deletion.tubsDone", { count: deletedCount }), undo };
     });

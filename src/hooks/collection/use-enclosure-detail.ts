@@ -6,7 +6,7 @@ import type { RouteStop } from "@/domain/collection/layout";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useToday } from "@/hooks/database/use-today";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import type { MenuItem } from "@/services/native-controls";
 import { listEnclosureSchedules, SCHEDULE_TYPES } from "@/state/care/schedules";
 import { findRouteStop, LAYOUT_TYPES } from "@/state/collection/layout-queries";
@@ -26,7 +26,7 @@ type EnclosureDetail = {
 export function useEnclosureDetail(enclosureId: string): EnclosureDetail | undefined {
   const { t } = useTranslation();
   const store = useCollectionStore();
-  const runWrite = useUndoableWrite();
+  const { runUndoableWrite } = useWriteFeedback();
   const stop = useCollectionQuery(LAYOUT_TYPES, findRouteStop, enclosureId);
   const schedules = useCollectionQuery(SCHEDULE_TYPES, listEnclosureSchedules, enclosureId);
   const { listEnclosureActions } = useContainerMenus(getCareStatuses(schedules, useToday()));
@@ -37,7 +37,7 @@ export function useEnclosureDetail(enclosureId: string): EnclosureDetail | undef
     schedules,
     menuItems: listEnclosureActions(stop.enclosure),
     restoreEnclosure: () =>
-      runWrite(() => ({
+      runUndoableWrite(() => ({
         undo: runUndoable(store, () => updateEnclosure(store, enclosureId, {})).undo,
         message: t("collection.enclosure.kept", { name: stop.enclosure.name }),
       })),

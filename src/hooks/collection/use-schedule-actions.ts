@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
-import { useUndoableWrite } from "@/hooks/database/use-undoable-write";
+import { useWriteFeedback } from "@/hooks/ui/use-write-feedback";
 import { deleteSchedules, resumeSchedules } from "@/state/care/schedules";
 
 type ScheduleActions = {
@@ -12,15 +12,15 @@ type ScheduleActions = {
 export function useScheduleActions(): ScheduleActions {
   const { t } = useTranslation();
   const store = useCollectionStore();
-  const runWrite = useUndoableWrite();
+  const { runUndoableWrite } = useWriteFeedback();
   return {
     resumeSchedules: (scheduleIds) =>
-      runWrite(() => ({
+      runUndoableWrite(() => ({
         undo: resumeSchedules(store, scheduleIds),
         message: t("collection.pause.resumed", { count: scheduleIds.length }),
       })),
     deleteSchedule: (scheduleId) =>
-      runWrite(() => ({
+      runUndoableWrite(() => ({
         undo: deleteSchedules(store, [scheduleId]),
         message: t("collection.schedule.deleted"),
       })),

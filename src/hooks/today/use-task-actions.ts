@@ -7,7 +7,7 @@ import type { Task } from "@/domain/care/tasks";
 import type { TaskExit } from "@/domain/care/today-list-items";
 import type { Schedule } from "@/domain/records";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
-import { useUndoableWrite, type WriteReport } from "@/hooks/database/use-undoable-write";
+import { useWriteFeedback, type WriteReport } from "@/hooks/ui/use-write-feedback";
 import { completeTasks, skipTask, snoozeTask } from "@/state/care/task-actions";
 import { getToday } from "@/state/database/store-clock";
 import { formatShortDate } from "@/utils/format-date";
@@ -42,7 +42,7 @@ function getSubjectName({ enclosure, schedule }: Task): string {
 export function useTaskActions(): { actions: TaskActions; exits: ReadonlyMap<string, TaskExit> } {
   const { t } = useTranslation();
   const store = useCollectionStore();
-  const runUndoableWrite = useUndoableWrite();
+  const { runUndoableWrite } = useWriteFeedback();
   const [exits, setExits] = useState(NO_EXITS);
 
   useEffect(() => {
