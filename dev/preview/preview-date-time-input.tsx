@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { toCalendarDate } from "@/domain/calendar-date";
+import { parseCalendarDate, toCalendarDate, toClockTime } from "@/domain/calendar-date";
 import { useColors } from "@/hooks/ui/use-theme";
 import type { DateTimeInputProps } from "@/services/native-controls";
 
@@ -13,12 +13,12 @@ export function PreviewDateTimeInput({
   onChange,
 }: DateTimeInputProps): ReactElement {
   const colors = useColors();
-  const parts = { date: toCalendarDate(value), time: value.toTimeString().slice(0, 5) };
+  const parts = { date: toCalendarDate(value), time: toClockTime(value) };
 
   function handleChange(text: string): void {
     if (text === "") return;
     const nextParts = { ...parts, [mode]: text };
-    onChange(new Date(`${nextParts.date}T${nextParts.time}`));
+    onChange(parseCalendarDate(nextParts.date, nextParts.time));
   }
 
   return (

@@ -1,7 +1,7 @@
 import { chunk } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 
-import { addCalendarDays } from "@/domain/calendar-date";
+import { addCalendarDays, MILLISECONDS_PER_DAY } from "@/domain/calendar-date";
 import type { Animal, CareEventKind, Enclosure } from "@/domain/records";
 import { createAnimals } from "@/state/animals/animal-writes";
 import { createSchedule } from "@/state/care/schedules";
@@ -9,14 +9,14 @@ import { createEnclosures, createRack, createRoom } from "@/state/collection/lay
 import type { CollectionStore } from "@/state/database/collection-store";
 import { insertRecords } from "@/state/database/record-writes";
 import { getToday } from "@/state/database/store-clock";
+import { createSeededRandom, type SeededRandom } from "@/utils/seeded-random";
 
 import { createEventData } from "./create-event-data";
-import { createSeededRandom, type SeededRandom } from "@/utils/seeded-random";
 
 const TUBS_PER_RACK = 25;
 const RACKS_PER_ROOM = 4;
 const EVENT_BATCH_SIZE = 20_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
+
 const HISTORY_DURATION_MS = 3650 * MILLISECONDS_PER_DAY;
 const FOOD_ITEMS = ["Pinky mouse", "Adult mouse", "Small rat", "Medium rat"];
 /** Repeats set the share of each kind. */

@@ -2,7 +2,7 @@ import { act, waitFor } from "expo-router/testing-library";
 import type { ReactElement } from "react";
 import { TextInput } from "react-native";
 
-import { toCalendarDate } from "@/domain/calendar-date";
+import { parseCalendarDate, toCalendarDate, toClockTime } from "@/domain/calendar-date";
 import type { DialogRequest, DialogService } from "@/services/dialogs";
 import type { DateTimeInputProps } from "@/services/native-controls";
 
@@ -47,12 +47,14 @@ export function TestDateTimeInput({
   onChange,
 }: DateTimeInputProps): ReactElement {
   const date = toCalendarDate(value);
-  const time = value.toTimeString().slice(0, 5);
+  const time = toClockTime(value);
   return (
     <TextInput
       aria-label={accessibilityLabel}
       value={mode === "date" ? date : time}
-      onChangeText={(text) => onChange(new Date(mode === "date" ? `${text}T${time}` : `${date}T${text}`))}
+      onChangeText={(text) =>
+        onChange(mode === "date" ? parseCalendarDate(text, time) : parseCalendarDate(date, text))
+      }
     />
   );
 }

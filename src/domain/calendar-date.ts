@@ -1,6 +1,7 @@
 import type { CalendarDate, Instant } from "./records";
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 
 /** Returns the date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date | Instant): CalendarDate {
@@ -8,9 +9,15 @@ export function toCalendarDate(instant: Date | Instant): CalendarDate {
   return formatUtcDate(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
 
-/** Returns the start of `date` in the device's time zone. */
-export function parseCalendarDate(date: CalendarDate): Date {
-  return new Date(`${date}T00:00:00`);
+/** Returns the `HH:MM` time of `instant` in the device's time zone. */
+export function toClockTime(instant: Date | Instant): string {
+  const date = new Date(instant);
+  return [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, "0")).join(":");
+}
+
+/** Returns the instant of `date` at `clockTime` (`HH:MM`) in the device's time zone. */
+export function parseCalendarDate(date: CalendarDate, clockTime = "00:00"): Date {
+  return new Date(`${date}T${clockTime}:00`);
 }
 
 // `Date.parse` reads a date without a time as UTC, where every day has 24 hours.

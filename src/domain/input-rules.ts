@@ -5,8 +5,8 @@ import { i18n } from "@/i18n";
 
 import { getDisplayWeight, MAX_WEIGHT_GRAMS } from "./care/weights";
 import { cleanText } from "./clean-text";
-import { type DecimalSeparator, parseDecimal } from "./decimal-input";
-import { type CalendarDate, SCHEDULE_KINDS } from "./records";
+import { parseDecimal, type DecimalSeparator } from "./decimal-input";
+import type { CalendarDate } from "./records";
 import {
   convertFromCentimeters,
   convertFromGrams,
@@ -20,7 +20,7 @@ import {
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 5000;
-const MAX_INTERVAL_DAYS = 365;
+
 const MAX_DIMENSION_CM = 1000;
 
 export function createTextRule(maxLength: number): z.ZodString {
@@ -31,6 +31,9 @@ export const nameRule = createTextRule(MAX_NAME_LENGTH).min(1, i18n.t("validatio
 /** Parses blank text to null. */
 export const optionalNameRule = createTextRule(MAX_NAME_LENGTH).transform((text) => text || null);
 export const noteRule = createTextRule(MAX_NOTE_LENGTH).min(1, i18n.t("validation.noteRequired"));
+/** For a field that the form hides: parses any text to null. */
+export const ignoredTextRule = z.string().transform(() => null);
+
 export const dateRule = z.iso.date(i18n.t("validation.dateRequired"));
 
 export function createPastDateRule(today: CalendarDate): z.ZodType<CalendarDate, CalendarDate> {
@@ -115,10 +118,3 @@ export function createDimensionRule(
     message: i18n.t("validation.dimensionRange", { maximum, unit }),
   });
 }
-
-export const scheduleFormRule = z.object({
-  kind: z.enum(SCHEDULE_KINDS),
-  itemName: optionalNameRule,
-  intervalDays: createIntegerRule(1, MAX_INTERVAL_DAYS),
-  nextDue: dateRule,
-});

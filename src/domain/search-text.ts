@@ -10,3 +10,16 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\s\-‐–—.,()]+/g, " ")
     .trim();
 }
+
+/** Returns the `items` whose texts together contain every word of `query`. */
+export function filterByWords<Item>(
+  items: readonly Item[],
+  query: string,
+  getTexts: (item: Item) => (string | null | undefined)[],
+): Item[] {
+  const words = normalizeSearchText(query).split(" ");
+  return items.filter((item) => {
+    const text = normalizeSearchText(getTexts(item).join(" "));
+    return words.every((word) => text.includes(word));
+  });
+}

@@ -4,7 +4,7 @@ export const CODE_DIGIT_COUNT = 8;
 
 const EMAIL_MESSAGE = "account.email.invalid";
 
-export const emailFormSchema = z.object({
+export const emailFormRule = z.object({
   email: z.string().trim().toLowerCase().max(254, EMAIL_MESSAGE).check(z.email(EMAIL_MESSAGE)),
 });
 

@@ -2,10 +2,11 @@ import { getLocales } from "expo-localization";
 import { createMMKV } from "react-native-mmkv";
 
 import type { ColorScheme } from "@/constants/theme";
-import type { CalendarDate } from "@/domain/records";
 import type { LabelSize } from "@/domain/labels/label-stock";
 import { getDefaultPaperSize, type PaperSize } from "@/domain/printing/paper";
+import type { CalendarDate } from "@/domain/records";
 import type { LengthUnit, TemperatureUnit, WeightUnit } from "@/domain/units";
+import { createListenerSet } from "@/utils/listener-set";
 
 export type Settings = {
   temperatureUnit: TemperatureUnit;
@@ -47,7 +48,7 @@ function loadSettings(): Settings {
 
 // Every text element reads the appearance, so reads come from memory and not through the native bridge.
 let settings = loadSettings();
-const listeners = new Set<() => void>();
+const { subscribe, notifyListeners } = createListenerSet();
 
 export function getSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return settings[key];
@@ -56,10 +57,7 @@ export function getSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
 export function setSetting<Key extends keyof Settings>(key: Key, value: Settings[Key]): void {
   settings = { ...settings, [key]: value };
   storage.set(STORAGE_KEY, JSON.stringify(settings));
-  listeners.forEach((listener) => listener());
+  notifyListeners();
 }
 
-export function subscribeToSettings(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const subscribeToSettings = subscribe;

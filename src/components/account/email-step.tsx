@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/form/text-field";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { emailFormSchema } from "@/domain/sign-in-rules";
+import { emailFormRule } from "@/domain/sign-in-rules";
 import { useAccount } from "@/hooks/account/use-account";
 import { useAccountRequest } from "@/hooks/account/use-account-request";
 
@@ -19,7 +19,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const { t } = useTranslation();
   const account = useAccount();
   const { runRequest, isRunning, errorMessage } = useAccountRequest();
-  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: initialEmail } });
+  const form = useForm({ resolver: zodResolver(emailFormRule), defaultValues: { email: initialEmail } });
   const submitEmail = form.handleSubmit(({ email }) =>
     runRequest(async () => {
       await account.requestCode(email);

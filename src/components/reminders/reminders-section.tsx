@@ -8,6 +8,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { Switch } from "@/components/ui/switch";
+import { parseCalendarDate, toClockTime } from "@/domain/calendar-date";
 import { useToday } from "@/hooks/database/use-today";
 import { useReminderSetting } from "@/hooks/reminders/use-reminder-setting";
 import { useSetting } from "@/hooks/settings/use-setting";
@@ -40,8 +41,8 @@ export function RemindersSection(): ReactElement {
                 <DateTimeInput
                   mode="time"
                   accessibilityLabel={t("reminders.timeLabel")}
-                  value={new Date(`${today}T${time}:00`)}
-                  onChange={(date) => setSetting("reminderTime", date.toTimeString().slice(0, 5))}
+                  value={parseCalendarDate(today, time)}
+                  onChange={(date) => setSetting("reminderTime", toClockTime(date))}
                 />
               </View>
             }

@@ -6,7 +6,8 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import type { EventFormValues } from "@/domain/animals/form-rules";
 import { toCalendarDate } from "@/domain/calendar-date";
-import type { CareEvent, CareEventKind } from "@/domain/records";
+import { isMeal, MEAL_KINDS } from "@/domain/care/meals";
+import type { CareEvent } from "@/domain/records";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useInitialRecord } from "@/hooks/database/use-initial-record";
 import { useEventDeletion } from "@/hooks/timeline/use-event-deletion";
@@ -15,8 +16,6 @@ import { updateEvent } from "@/state/care/event-writes";
 import { pickChangedFields } from "@/utils/changed-fields";
 
 import { EventFields } from "./event-fields";
-
-const MEAL_KINDS: CareEventKind[] = ["fed", "refused"];
 
 function EditEventForm({ event }: { event: CareEvent }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +27,6 @@ function EditEventForm({ event }: { event: CareEvent }): ReactElement {
     editedAt: event.at,
   });
   const deleteEvent = useEventDeletion(event.id, form);
-  const isMeal = MEAL_KINDS.includes(event.kind);
 
   async function saveEvent(values: EventFormValues): Promise<boolean> {
     if (!(await confirmWeight(values.value))) return false;
@@ -38,13 +36,13 @@ function EditEventForm({ event }: { event: CareEvent }): ReactElement {
 
   return (
     <FormScreen
-      title={isMeal ? t("animals.eventForm.mealTitle") : t(`animals.eventKinds.${event.kind}`)}
+      title={isMeal(event) ? t("animals.eventForm.mealTitle") : t(`animals.eventKinds.${event.kind}`)}
       form={form}
       onSave={saveEvent}
     >
       <EventFields
         control={form.control}
-        kindOptions={isMeal ? MEAL_KINDS : []}
+        kindOptions={isMeal(event) ? MEAL_KINDS : []}
         referenceGrams={referenceGrams}
       />
       <Button variant="danger" icon="delete" label={t("animals.eventForm.delete")} onPress={deleteEvent} />

@@ -1,3 +1,4 @@
+import { scheduleFormRule } from "../care/form-rules";
 import {
   createDimensionRule,
   createOptionalRule,
@@ -6,7 +7,6 @@ import {
   nameRule,
   noteRule,
   optionalNameRule,
-  scheduleFormRule,
 } from "../input-rules";
 
 const getError = (rule, input) => rule.safeParse(input).error?.issues[0].message;

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { i18n } from "@/i18n";
 
-import { createPastDateRule, nameRule, noteRule, optionalNameRule } from "../input-rules";
+import { createPastDateRule, ignoredTextRule, nameRule, noteRule, optionalNameRule } from "../input-rules";
 import {
   CARE_EVENT_KINDS,
   DATE_PRECISIONS,
@@ -80,12 +80,11 @@ export function createEventFormRule(
   today: CalendarDate,
   weightRule: z.ZodType<number, string>,
 ): z.ZodType<EventFormValues, EventFormInput> {
-  const unusedRule = z.string().transform(() => null);
   return z.object({
     kind: z.enum(CARE_EVENT_KINDS),
     date: createPastDateRule(today),
-    value: kind === "weight" ? weightRule : unusedRule,
-    text: kind === "note" ? noteRule : unusedRule,
-    itemName: ITEM_EVENT_KINDS.includes(kind) ? optionalNameRule : unusedRule,
+    value: kind === "weight" ? weightRule : ignoredTextRule,
+    text: kind === "note" ? noteRule : ignoredTextRule,
+    itemName: ITEM_EVENT_KINDS.includes(kind) ? optionalNameRule : ignoredTextRule,
   });
 }

@@ -1,7 +1,6 @@
 import { toCalendarDate } from "../calendar-date";
+import type { WeightPoint } from "../care/weights";
 import type { CalendarDate, Instant } from "../records";
-
-type Weight = { at: Instant; grams: number };
 
 /** Both coordinates run from 0 to 1: `x` over the elapsed time, and `y` from the lowest weight to the highest. */
 export type PlotPoint = { x: number; y: number };
@@ -13,7 +12,7 @@ function normalizeValues(values: number[]): number[] {
   return values.map((value) => (range === 0 ? 0.5 : (value - minimum) / range));
 }
 
-export function plotWeights(weights: readonly Weight[]): PlotPoint[] {
+export function plotWeights(weights: readonly WeightPoint[]): PlotPoint[] {
   const yValues = normalizeValues(weights.map(({ grams }) => grams));
   return normalizeValues(weights.map(({ at }) => Date.parse(at))).map((x, index) => ({
     x,
@@ -28,7 +27,7 @@ export function listAxisDates(start: Instant, end: Instant): CalendarDate[] {
 }
 
 /** Returns the weight to check a new one on `date` against: the last until then, or else the first after it. */
-export function findReferenceGrams(weights: readonly Weight[], date: CalendarDate): number | null {
+export function findReferenceGrams(weights: readonly WeightPoint[], date: CalendarDate): number | null {
   const weight = weights.findLast(({ at }) => toCalendarDate(at) <= date) ?? weights[0];
   return weight?.grams ?? null;
 }

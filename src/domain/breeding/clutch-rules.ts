@@ -10,6 +10,7 @@ import {
   createOptionalRule,
   createPastDateRule,
   dateRule,
+  ignoredTextRule,
 } from "../input-rules";
 import type { CalendarDate } from "../records";
 import { convertFromCelsius, convertToCelsius, type TemperatureUnit } from "../units";
@@ -116,7 +117,7 @@ export function createClutchRule(options: ClutchRuleOptions): z.ZodType<ClutchFi
     hatchedOn: pastDateRule.nullable(),
     hatchlingCount: createOptionalRule(createIntegerRule(1, MAX_EGG_COUNT)),
   });
-  const ignoredTextRule = z.string().transform(() => null);
+
   const ignoredDateRule = z
     .string()
     .nullable()

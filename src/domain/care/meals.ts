@@ -1,11 +1,17 @@
-import type { Animal, CalendarDate, CareEvent, Schedule } from "../records";
+import type { Animal, CalendarDate, CareEvent, Schedule, ScheduleKind } from "../records";
 import { isPaused } from "./due-dates";
 
 /** A refused meal completes a food task just as an eaten one does. */
-export type MealKind = "fed" | "refused";
+export const MEAL_KINDS = ["fed", "refused"] as const;
+export type MealKind = (typeof MEAL_KINDS)[number];
 
 export function isMeal({ kind }: Pick<CareEvent, "kind">): boolean {
-  return kind === "fed" || kind === "refused";
+  return MEAL_KINDS.some((mealKind) => mealKind === kind);
+}
+
+/** Food and supplements have an `itemName`, and are for the animals and not for the enclosure itself. */
+export function isDietKind(kind: ScheduleKind): kind is "food" | "supplement" {
+  return kind === "food" || kind === "supplement";
 }
 
 /** Returns the schedule that a meal counts toward: the unpaused food schedule that is due first. */

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit/math";
 
-import { addCalendarDays, toCalendarDate } from "../calendar-date";
+import { addCalendarDays, parseCalendarDate, toCalendarDate } from "../calendar-date";
 import { SCHEDULE_KINDS, type ScheduleKind } from "../records";
 import { getFirstVisibleDate } from "./due-dates";
 import type { Task } from "./tasks";
@@ -24,7 +24,7 @@ export function planReminders(tasks: readonly Task[], now: Date, time: string): 
   return range(REMINDER_DAY_COUNT)
     .map((dayOffset) => addCalendarDays(toCalendarDate(now), dayOffset))
     .map((date) => ({
-      deliverAt: new Date(`${date}T${time}:00`),
+      deliverAt: parseCalendarDate(date, time),
       kindCounts: firstDatesByKind
         .map(({ kind, firstDates }) => ({
           kind,

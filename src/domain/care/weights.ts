@@ -1,6 +1,9 @@
 import { round } from "es-toolkit/math";
 
+import type { Instant } from "../records";
 import { convertFromGrams, type WeightUnit } from "../units";
+
+export type WeightPoint = { at: Instant; grams: number };
 
 /** Exclusive. */
 export const MAX_WEIGHT_GRAMS = 100_000;

@@ -1,6 +1,6 @@
 import { joinTextParts } from "@/utils/join-text";
 
-import { normalizeSearchText } from "../search-text";
+import { filterByWords } from "../search-text";
 import type { RouteStop } from "./layout";
 
 /** Returns "Rack A · A2" for an enclosure in a rack, and otherwise the enclosure's name. */
@@ -15,10 +15,7 @@ export function formatStopLocation(stop: RouteStop): string {
 
 /** Returns the stops whose room, rack, enclosure and animal names together contain every word of `query`. */
 export function filterRouteStops(stops: readonly RouteStop[], query: string): RouteStop[] {
-  const words = normalizeSearchText(query).split(" ");
-  return stops.filter(({ room, rack, enclosure }) => {
-    const names = [room, rack, enclosure, ...enclosure.animals].map((record) => record?.name);
-    const text = normalizeSearchText(names.join(" "));
-    return words.every((word) => text.includes(word));
-  });
+  return filterByWords(stops, query, ({ room, rack, enclosure }) =>
+    [room, rack, enclosure, ...enclosure.animals].map((record) => record?.name),
+  );
 }

@@ -1,14 +1,14 @@
 import type { EnclosureType, SpeciesSummary } from "@/api/generated-types";
 
 export type EnclosureSize = { lengthCm: number; widthCm: number; heightCm: number };
-export type Enclosure = EnclosureSize & { type: EnclosureType };
+type FinderEnclosure = EnclosureSize & { type: EnclosureType };
 export type FitOrder = "mostRoom" | "closestFit";
 
 /** `volumeRatio` is the enclosure's volume divided by the species' minimum volume. */
 export type SpeciesFit = { species: SpeciesSummary; volumeRatio: number };
 export type FinderResult = { matches: SpeciesFit[]; nearMisses: SpeciesFit[] };
 
-const PALUDARIUM_MIN_HUMIDITY_PERCENT = 60;
+const MIN_PALUDARIUM_HUMIDITY_PERCENT = 60;
 /** A near miss has at least this fraction of the minimum in every dimension. */
 const NEAR_MISS_FRACTION = 0.85;
 
@@ -31,7 +31,7 @@ export function isTypeCompatible(type: EnclosureType, species: SpeciesSummary): 
   return (
     type === "paludarium" &&
     species.enclosureType === "terrarium" &&
-    species.humidityMin >= PALUDARIUM_MIN_HUMIDITY_PERCENT
+    species.humidityMin >= MIN_PALUDARIUM_HUMIDITY_PERCENT
   );
 }
 
@@ -44,7 +44,7 @@ export function getMinimumSize(
 /** Returns the species that fit `enclosure` in `order`, and apart from them those that almost fit. */
 export function findFittingSpecies(
   summaries: readonly SpeciesSummary[],
-  enclosure: Enclosure,
+  enclosure: FinderEnclosure,
   order: FitOrder,
 ): FinderResult {
   const volume = enclosure.lengthCm * enclosure.widthCm * enclosure.heightCm;

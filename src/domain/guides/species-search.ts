@@ -2,14 +2,14 @@ import type { SpeciesSummary } from "@/api/generated-types";
 
 import { normalizeSearchText } from "../search-text";
 
-type SearchEntry = {
+type IndexEntry = {
   species: SpeciesSummary;
   /** Normalized names with a space on each side, so that word boundaries are plain substrings. */
   names: string[];
   compactNames: string;
 };
 
-export type SpeciesSearchIndex = SearchEntry[];
+export type SpeciesSearchIndex = IndexEntry[];
 
 /** Lower is better. */
 const MATCH_RANKS = { wholeName: 0, wholeWords: 1, wordStart: 2, allWords: 3, substring: 4 };
@@ -26,7 +26,7 @@ export function createSpeciesSearchIndex(summaries: readonly SpeciesSummary[]): 
     .sort((first, second) => first.species.keepingRank - second.species.keepingRank);
 }
 
-function rankMatch({ names }: SearchEntry, phrase: string, words: string[]): number {
+function rankMatch({ names }: IndexEntry, phrase: string, words: string[]): number {
   if (names.includes(` ${phrase} `)) return MATCH_RANKS.wholeName;
   if (names.some((name) => name.includes(` ${phrase} `))) return MATCH_RANKS.wholeWords;
   if (names.some((name) => name.includes(` ${phrase}`))) return MATCH_RANKS.wordStart;

@@ -5,6 +5,7 @@ import { joinTextParts } from "@/utils/join-text";
 import { formatAge, formatPartialDate } from "../animals/animal-text";
 import { plotWeights } from "../animals/weight-series";
 import { toCalendarDate } from "../calendar-date";
+import type { WeightPoint } from "../care/weights";
 import type { RouteStop } from "../collection/layout";
 import { formatStopLocation } from "../collection/route-stop-text";
 import type { Animal, CalendarDate, CareEvent, Instant } from "../records";
@@ -16,8 +17,6 @@ import { createReportStyles, getReportHeightMm, renderReportPage } from "./repor
 /** The number of weights and of care events that the page lists, at most. */
 export const RECORD_ROW_COUNT = 18;
 
-type Weight = { at: Instant; grams: number };
-
 export type AnimalRecord = {
   animal: Animal;
   location: RouteStop | null;
@@ -26,7 +25,7 @@ export type AnimalRecord = {
   lastFed: CareEvent | null;
   lastShed: CareEvent | null;
   /** Oldest first. */
-  weights: Weight[];
+  weights: WeightPoint[];
   /** Newest first, without weights. */
   recentEvents: CareEvent[];
 };
@@ -100,7 +99,7 @@ function renderTiles({ weights, lastFed, lastShed }: AnimalRecord, { formatWeigh
   </dl>`;
 }
 
-function renderWeightChart(weights: Weight[]): Html {
+function renderWeightChart(weights: WeightPoint[]): Html {
   const { width, height, padding } = CHART;
   const points = plotWeights(weights).map(({ x, y }) => ({ x: x * width, y: (1 - y) * height }));
   return html`<svg viewBox="${-padding} ${-padding} ${width + 2 * padding} ${height + 2 * padding}">

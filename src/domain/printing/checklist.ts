@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import { i18n } from "@/i18n";
 
-import { addCalendarDays, countCalendarDays } from "../calendar-date";
+import { addCalendarDays, countCalendarDays, DAYS_PER_WEEK } from "../calendar-date";
 import { projectDueDates } from "../care/due-dates";
 import type { Task } from "../care/tasks";
 import type { RouteStop } from "../collection/layout";
@@ -13,7 +13,6 @@ import type { CalendarDate, Schedule } from "../records";
 
 const MAX_CHECKLIST_DAY_COUNT = 56;
 const MAX_CHECKLIST_NOTE_LENGTH = 500;
-export const DAYS_PER_WEEK = 7;
 
 export type DateRange = { startDate: CalendarDate; endDate: CalendarDate };
 export type ChecklistFields = DateRange & { note: string };

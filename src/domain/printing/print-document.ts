@@ -1,4 +1,4 @@
-import { FONT_FAMILIES } from "@/constants/theme";
+import { COLORS, FONT_FAMILIES } from "@/constants/theme";
 
 import { html, type Html } from "./html";
 import { PAPER_DIMENSIONS, type PaperSize } from "./paper";
@@ -19,9 +19,9 @@ export type PrintFontUrls = { title: string; mono: string };
 export const PRINT_COLORS = {
   paper: "#FFFFFF",
   ink: "#000000",
-  text: "#22281C",
-  secondary: "#5C6350",
-  accent: "#35602F",
+  text: COLORS.light.text,
+  secondary: COLORS.light.textSecondary,
+  accent: COLORS.light.primary,
   tint: "#F1F5EA",
   rule: "#CFCDBE",
 } as const;

@@ -4,9 +4,10 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
+import { scheduleFormRule } from "@/domain/care/form-rules";
+import { isDietKind } from "@/domain/care/meals";
 import { planSchedules, type CareScope, type SchedulePlan } from "@/domain/collection/care-scope";
-import { scheduleFormRule } from "@/domain/input-rules";
-import type { Schedule, ScheduleKind } from "@/domain/records";
+import type { Schedule } from "@/domain/records";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useToday } from "@/hooks/database/use-today";
@@ -30,13 +31,9 @@ type NewScheduleForm = ScheduleForm & {
   isPlanRejected: boolean;
 };
 
-export function hasItemName(kind: ScheduleKind): kind is "food" | "supplement" {
-  return kind === "food" || kind === "supplement";
-}
-
 /** Drops an `itemName` that was typed before the kind changed to one without that field. */
 function clearHiddenItemName(values: ScheduleFormValues): ScheduleFormValues {
-  return hasItemName(values.kind) ? values : { ...values, itemName: null };
+  return isDietKind(values.kind) ? values : { ...values, itemName: null };
 }
 
 export function useNewScheduleForm(initialScope: CareScope): NewScheduleForm {

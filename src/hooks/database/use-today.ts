@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from "@/domain/calendar-date";
 import type { CalendarDate } from "@/domain/records";
 import type { CollectionStore } from "@/state/database/collection-store";
+import { getToday } from "@/state/database/store-clock";
 
 import { useCollectionStore } from "./use-collection-store";
 
@@ -37,5 +38,5 @@ function subscribeToDateChange(store: CollectionStore, notify: () => void): () =
 export function useToday(): CalendarDate {
   const store = useCollectionStore();
   const subscribe = useCallback((notify: () => void) => subscribeToDateChange(store, notify), [store]);
-  return useSyncExternalStore(subscribe, () => toCalendarDate(store.getNow()));
+  return useSyncExternalStore(subscribe, () => getToday(store));
 }

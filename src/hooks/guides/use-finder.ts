@@ -4,6 +4,7 @@ import { useForm, useFormState, useWatch, type UseFormReturn } from "react-hook-
 import { z } from "zod";
 
 import type { EnclosureType, SpeciesGroup } from "@/api/generated-types";
+import type { SizeInput } from "@/domain/collection/form-rules";
 import {
   findFittingSpecies,
   type EnclosureSize,
@@ -17,8 +18,6 @@ import { DECIMAL_SEPARATOR } from "@/utils/format-number";
 
 import { useCatalog } from "./use-catalog";
 import type { RemoteStatus } from "./use-remote-data";
-
-type SizeInput = Record<keyof EnclosureSize, string>;
 
 /** A common terrarium, so that the screen opens with results. */
 const INITIAL_SIZES: Record<LengthUnit, SizeInput> = {

@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 
-import { addCalendarDays } from "@/domain/calendar-date";
+import { addCalendarDays, DAYS_PER_WEEK } from "@/domain/calendar-date";
 import {
   countChecklistTasks,
   createChecklistRule,
-  DAYS_PER_WEEK,
   listChecklistWeeks,
   type ChecklistFields,
 } from "@/domain/printing/checklist";

@@ -10,7 +10,7 @@ import {
 
 const LARGE_FONT_SCALE = 1.3;
 
-export type Layout = {
+type WindowLayout = {
   isTablet: boolean;
   /** True when side-by-side text should stack instead. */
   hasLargeText: boolean;
@@ -21,7 +21,7 @@ export type Layout = {
   sidebarWidth: number;
 };
 
-export function useLayout(maxContentWidth: number = MAX_CONTENT_WIDTH): Layout {
+export function useLayout(maxContentWidth: number = MAX_CONTENT_WIDTH): WindowLayout {
   const { width, fontScale } = useWindowDimensions();
   const isTablet = width >= MIN_TABLET_WIDTH;
   const horizontalMargin = Math.max(isTablet ? SPACING.xl : SPACING.lg, (width - maxContentWidth) / 2);

@@ -1,10 +1,11 @@
 import { and, count, eq, ne } from "drizzle-orm";
 
+import type { WeightPoint } from "@/domain/care/weights";
 import type { RouteStop } from "@/domain/collection/layout";
 import type { Animal, CareEvent, RecordType } from "@/domain/records";
 
-import { findLatestEvent, listWeights, type WeightPoint } from "../care/event-queries";
-import { findRouteStop, LAYOUT_TYPES } from "../collection/layout-queries";
+import { findLatestEvent, listWeights } from "../care/event-queries";
+import { findRouteStop, IS_ACTIVE_ANIMAL, LAYOUT_TYPES } from "../collection/layout-queries";
 import type { CollectionStore } from "../database/collection-store";
 import { findRecord, selectRows } from "../database/record-rows";
 import { animals } from "../database/schema";
@@ -56,7 +57,7 @@ export function listKeptSpeciesIds(store: CollectionStore): string[] {
   return store.database
     .selectDistinct({ speciesId: animals.speciesId })
     .from(animals)
-    .where(and(eq(animals.deleted, false), eq(animals.status, "active")))
+    .where(IS_ACTIVE_ANIMAL)
     .all()
     .flatMap(({ speciesId }) => speciesId ?? []);
 }

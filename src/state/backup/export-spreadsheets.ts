@@ -1,8 +1,8 @@
-import { and, eq, isNull, sql, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import { chunk, sortBy } from "es-toolkit/array";
 import Papa from "papaparse";
 
-import { toCalendarDate } from "@/domain/calendar-date";
+import { toCalendarDate, toClockTime } from "@/domain/calendar-date";
 import type { Animal, CareEvent, Clutch, RecordType } from "@/domain/records";
 import { i18n } from "@/i18n";
 import type { backup } from "@/i18n/locales/en/backup";
@@ -62,7 +62,7 @@ function createAnimalColumns(find: Lookups): Columns<Animal> {
 function createEventColumns(find: Lookups): Columns<CareEvent> {
   return {
     date: (event) => toCalendarDate(event.at),
-    time: (event) => formatLocalTime(new Date(event.at)),
+    time: (event) => toClockTime(event.at),
     animal: (event) => find.animal(event.animalId)?.name,
     event: (event) => event.kind,
     item: (event) => event.itemName,
@@ -88,10 +88,6 @@ function createClutchColumns(find: Lookups): Columns<Clutch> {
     hatchlingCount: (clutch) => clutch.hatchlingCount,
     clutchId: (clutch) => clutch.id,
   };
-}
-
-function formatLocalTime(date: Date): string {
-  return [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, "0")).join(":");
 }
 
 function formatCsvLines(rows: Cell[][]): string {

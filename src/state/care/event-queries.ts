@@ -2,7 +2,8 @@ import { and, asc, desc, eq, getTableColumns, gte, inArray, lt, lte, ne, type SQ
 
 import { addCalendarDays, parseCalendarDate } from "@/domain/calendar-date";
 import { isMeal } from "@/domain/care/meals";
-import type { CalendarDate, CareEvent, CareEventKind, Instant } from "@/domain/records";
+import type { WeightPoint } from "@/domain/care/weights";
+import type { CalendarDate, CareEvent, CareEventKind } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";
 import { selectRows } from "../database/record-rows";
@@ -12,7 +13,6 @@ export const TIMELINE_PAGE_SIZE = 30;
 
 export type TimelineEvent = CareEvent & { animalName: string | null };
 export type Timeline = { events: TimelineEvent[]; hasMore: boolean };
-export type WeightPoint = { at: Instant; grams: number };
 
 const IS_LIVE_EVENT = eq(careEvents.deleted, false);
 

@@ -1,6 +1,7 @@
-import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 
 import { isPaused, type ScheduleWithSnooze } from "@/domain/care/due-dates";
+import { isDietKind } from "@/domain/care/meals";
 import { compareSchedules } from "@/domain/care/tasks";
 import type { CalendarDate, RecordType, Schedule } from "@/domain/records";
 
@@ -8,7 +9,7 @@ import type { CollectionStore, Database } from "../database/collection-store";
 import { decodeRows } from "../database/decode-rows";
 import { definePreparedQuery } from "../database/prepared-query";
 import { findRecord, getRow } from "../database/record-rows";
-import { deleteRecord, insertRecords, runUndoable, type Undo, updateRecord } from "../database/record-writes";
+import { deleteRecord, insertRecords, runUndoable, updateRecord, type Undo } from "../database/record-writes";
 import { schedules, scheduleSnoozes } from "../database/schema";
 import { getToday } from "../database/store-clock";
 
@@ -47,11 +48,8 @@ export function listEnclosureSchedules(store: CollectionStore, enclosureId: stri
   return getEnclosureSchedulesQuery(store).all({ enclosureId }).sort(compareSchedules);
 }
 
-/** Returns the food and supplement schedules, which are for the animals and not for the enclosure itself. */
 export function listDietSchedules(store: CollectionStore, enclosureId: string): ScheduleWithSnooze[] {
-  return listEnclosureSchedules(store, enclosureId).filter(
-    ({ kind }) => kind === "food" || kind === "supplement",
-  );
+  return listEnclosureSchedules(store, enclosureId).filter(({ kind }) => isDietKind(kind));
 }
 
 /** Adds the same schedule to each of `enclosureIds`. */

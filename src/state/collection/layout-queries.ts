@@ -12,7 +12,7 @@ import { animals, enclosures } from "../database/schema";
 /** The record types that the queries of this module read. */
 export const LAYOUT_TYPES = ["room", "rack", "enclosure", "animal"] as const satisfies RecordType[];
 
-const IS_ACTIVE_ANIMAL = and(eq(animals.deleted, false), eq(animals.status, "active"));
+export const IS_ACTIVE_ANIMAL = and(eq(animals.deleted, false), eq(animals.status, "active"));
 
 const getEnclosureAnimalsQuery = definePreparedQuery((database) =>
   database

@@ -6,9 +6,8 @@ import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
-import { getWeightChangePercent } from "@/domain/care/weights";
+import { getWeightChangePercent, type WeightPoint } from "@/domain/care/weights";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
-import type { WeightPoint } from "@/state/care/event-queries";
 
 import { WeightChart } from "./weight-chart";
 

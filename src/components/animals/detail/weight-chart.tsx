@@ -8,11 +8,11 @@ import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { listAxisDates, plotWeights } from "@/domain/animals/weight-series";
 import { toCalendarDate } from "@/domain/calendar-date";
+import type { WeightPoint } from "@/domain/care/weights";
 import { useToday } from "@/hooks/database/use-today";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { useColors } from "@/hooks/ui/use-theme";
-import type { WeightPoint } from "@/state/care/event-queries";
 import { formatDate, formatShortDate } from "@/utils/format-date";
 
 const PHONE_HEIGHT = 84;

@@ -17,6 +17,7 @@ import { getMinimumSize, isTypeCompatible, meetsMinimumSize } from "@/domain/gui
 import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
+import { openGuide } from "@/utils/navigation";
 
 type SpeciesNeedsProps = { enclosure: EnclosureNode; species: SpeciesSummary };
 
@@ -66,7 +67,7 @@ function SpeciesNeedsCard({ enclosure, species }: SpeciesNeedsProps): ReactEleme
           variant="text"
           label={t("collection.enclosure.viewGuide")}
           accessibilityLabel={`${t("collection.enclosure.viewGuide")}: ${species.commonName}`}
-          onPress={() => router.push(`/species/${species.id}`)}
+          onPress={() => openGuide(species.id)}
         />
       </Row>
       <Row wraps gap="md" style={styles.figures}>

@@ -9,10 +9,10 @@ import { FormScreen } from "@/components/ui/form/form-screen";
 import { TextField } from "@/components/ui/form/text-field";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import { Column } from "@/components/ui/stack";
+import { isDietKind } from "@/domain/care/meals";
 import type { CareScope, SchedulePlan } from "@/domain/collection/care-scope";
 import { SCHEDULE_KINDS, type Schedule } from "@/domain/records";
 import {
-  hasItemName,
   useEditScheduleForm,
   useNewScheduleForm,
   type ScheduleFormInput,
@@ -42,7 +42,7 @@ function ScheduleFields({
         label={t("collection.schedule.kind")}
         options={SCHEDULE_KINDS.map((value) => ({ value, label: t(`collection.scheduleKinds.${value}`) }))}
       />
-      {hasItemName(kind) && (
+      {isDietKind(kind) && (
         <TextField
           control={control}
           name="itemName"
@@ -74,7 +74,7 @@ function ScheduleFields({
   );
 }
 
-function describePlan({ enclosureIds, emptyCount, duplicateCount }: SchedulePlan): string {
+function formatPlan({ enclosureIds, emptyCount, duplicateCount }: SchedulePlan): string {
   return joinSentences([
     enclosureIds.length > 0
       ? i18n.t("collection.schedule.plan", { count: enclosureIds.length })
@@ -92,8 +92,8 @@ function NewScheduleForm({ initialScope }: { initialScope: CareScope }): ReactEl
       <ScopeField
         scope={scope}
         onChange={setScope}
-        hint={scope.enclosureId ? undefined : describePlan(plan)}
-        errorMessage={isPlanRejected ? describePlan(plan) : undefined}
+        hint={scope.enclosureId ? undefined : formatPlan(plan)}
+        errorMessage={isPlanRejected ? formatPlan(plan) : undefined}
       />
       <ScheduleFields control={form.control} />
     </FormScreen>

@@ -9,15 +9,15 @@ import { FieldErrorText } from "@/components/ui/form/field";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { FONT_FAMILIES, MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import { DIMENSION_NAMES } from "@/domain/collection/form-rules";
 import type { EnclosureSize } from "@/domain/guides/enclosure-fit";
+import { ENCLOSURE_TYPES } from "@/domain/records";
 import type { Finder } from "@/hooks/guides/use-finder";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { EnclosureDiagram } from "./enclosure-diagram";
 
-const DIMENSIONS = ["lengthCm", "widthCm", "heightCm"] as const;
-const ENCLOSURE_TYPES = ["terrarium", "paludarium", "aquaterrarium"] as const;
 const UNKNOWN_SIZE: EnclosureSize = { lengthCm: 3, widthCm: 1.5, heightCm: 2 };
 
 export function FinderForm({ finder }: { finder: Finder }): ReactElement {
@@ -42,7 +42,7 @@ export function FinderForm({ finder }: { finder: Finder }): ReactElement {
         }}
       />
       <InputGroup gap="sm">
-        {DIMENSIONS.map((dimension) => (
+        {DIMENSION_NAMES.map((dimension) => (
           <Column key={dimension} isFlexible={!hasLargeText}>
             <DimensionInput finder={finder} dimension={dimension} />
           </Column>
