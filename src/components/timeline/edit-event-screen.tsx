@@ -4,41 +4,24 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form/form-screen";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
-import type { EventFormValues } from "@/domain/animals/form-rules";
-import { toCalendarDate } from "@/domain/calendar-date";
 import { isMeal, MEAL_KINDS } from "@/domain/care/meals";
 import type { CareEvent } from "@/domain/records";
-import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useInitialRecord } from "@/hooks/database/use-initial-record";
 import { useEventDeletion } from "@/hooks/timeline/use-event-deletion";
-import { useEventForm } from "@/hooks/timeline/use-event-form";
-import { updateEvent } from "@/state/care/event-writes";
-import { pickChangedFields } from "@/utils/changed-fields";
+import { useEditEventForm } from "@/hooks/timeline/use-event-form";
 
 import { EventFields } from "./event-fields";
 
 function EditEventForm({ event }: { event: CareEvent }): ReactElement {
   const { t } = useTranslation();
-  const store = useCollectionStore();
-  const initialValues = { ...event, date: toCalendarDate(event.at) };
-  const { form, referenceGrams, confirmWeight } = useEventForm({
-    initialValues,
-    animalId: event.animalId,
-    editedAt: event.at,
-  });
+  const { form, onSave, referenceGrams } = useEditEventForm(event);
   const deleteEvent = useEventDeletion(event.id, form);
-
-  async function saveEvent(values: EventFormValues): Promise<boolean> {
-    if (!(await confirmWeight(values.value))) return false;
-    updateEvent(store, event.id, pickChangedFields(initialValues, values));
-    return true;
-  }
 
   return (
     <FormScreen
       title={isMeal(event) ? t("animals.eventForm.mealTitle") : t(`animals.eventKinds.${event.kind}`)}
       form={form}
-      onSave={saveEvent}
+      onSave={onSave}
     >
       <EventFields
         control={form.control}

@@ -1,20 +1,37 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm, type UseFormReturn } from "react-hook-form";
+import { useForm, useFormState, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 
-import { type ClutchInput, createClutchRule } from "@/domain/breeding/clutch-rules";
+import { createClutchRule, type ClutchInput } from "@/domain/breeding/clutch-rules";
 import {
+  createPairingFields,
+  getDefaultExpectedHatch,
   type ClutchFields,
   type RecordedStage,
-  getDefaultExpectedHatch,
 } from "@/domain/breeding/clutch-state";
-import type { CalendarDate } from "@/domain/records";
+import type { CalendarDate, Clutch } from "@/domain/records";
 import { convertFromCelsius, type TemperatureUnit } from "@/domain/units";
+import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { useToday } from "@/hooks/database/use-today";
 import { useUnits } from "@/hooks/settings/use-units";
+import type { FormSubmissionOptions } from "@/hooks/ui/use-form-submission";
+import { useShowToast } from "@/hooks/ui/use-toast";
+import { createClutch, updateClutch } from "@/state/breeding/clutch-writes";
+import { pickChangedFields } from "@/utils/changed-fields";
 import { DECIMAL_SEPARATOR, formatNumberInput } from "@/utils/format-number";
 
+import { openClutch } from "./clutch-navigation";
+
 export type ClutchFormHandle = UseFormReturn<ClutchInput, unknown, ClutchFields>;
+
+const STAGE_FIELD_NAMES: Record<RecordedStage, string[]> = {
+  laid: ["laidOn", "eggCount", "fertileCount", "expectedHatch"],
+  incubating: ["incubationTempC", "expectedHatch"],
+  hatched: ["hatchedOn", "hatchlingCount"],
+} satisfies Record<RecordedStage, (keyof ClutchFields)[]>;
+
+type ClutchForm = FormSubmissionOptions<ClutchInput, ClutchFields>;
 
 function formatClutchInput(clutch: ClutchFields, temperatureUnit: TemperatureUnit): ClutchInput {
   const { incubationTempC } = clutch;
@@ -43,7 +60,7 @@ function prefillStage(
 }
 
 /** `initialFields` is `clutch` as it was when the form opened, so that a save can write only what changed. */
-export function useClutchForm(
+function useClutchForm(
   clutch: ClutchFields,
   stage?: RecordedStage,
 ): { form: ClutchFormHandle; initialFields: ClutchFields } {
@@ -63,4 +80,46 @@ export function useClutchForm(
     defaultValues: formatClutchInput(prefillStage(initialFields, stage, today), temperatureUnit),
   });
   return { form, initialFields };
+}
+
+/** Starts a clutch, with the pairing of `previous` when that is given. */
+export function usePairingForm(previous: ClutchFields | undefined): ClutchForm {
+  const { t } = useTranslation();
+  const store = useCollectionStore();
+  const today = useToday();
+  const showToast = useShowToast();
+  const { form } = useClutchForm(createPairingFields(previous ?? { femaleId: "", matedOn: today }));
+
+  function savePairing(fields: ClutchFields): void {
+    const { id } = createClutch(store, fields);
+    showToast({
+      message: t("breeding.toast.created"),
+      action: { label: t("breeding.actions.open"), onPress: () => openClutch(id) },
+    });
+  }
+
+  return { form, onSave: savePairing };
+}
+
+/** `visibleStage` is undefined while the form shows every field. */
+export function useEditClutchForm(
+  clutch: Clutch,
+  stage: RecordedStage | undefined,
+): ClutchForm & { initialFields: ClutchFields; visibleStage: RecordedStage | undefined } {
+  const store = useCollectionStore();
+  const { form, initialFields } = useClutchForm(clutch, stage);
+  const { errors } = useFormState({ control: form.control });
+
+  // A change can invalidate a field of another stage. The form then expands, so that the error is visible.
+  const [visibleStage, setVisibleStage] = useState(stage);
+  if (visibleStage && Object.keys(errors).some((name) => !STAGE_FIELD_NAMES[visibleStage].includes(name))) {
+    setVisibleStage(undefined);
+  }
+
+  return {
+    form,
+    onSave: (fields) => void updateClutch(store, clutch.id, pickChangedFields(initialFields, fields)),
+    initialFields,
+    visibleStage,
+  };
 }

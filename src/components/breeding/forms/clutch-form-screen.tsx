@@ -1,33 +1,24 @@
-import { type ReactElement, useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/ui/form/form-screen";
 import { SectionHeader } from "@/components/ui/section";
 import {
-  type ClutchFields,
-  type RecordedStage,
   getClutchStage,
   getNextClutchStage,
+  type ClutchFields,
+  type RecordedStage,
 } from "@/domain/breeding/clutch-state";
 import { getStateKey } from "@/domain/breeding/clutch-text";
 import type { Clutch } from "@/domain/records";
-import { type ClutchFormHandle, useClutchForm } from "@/hooks/breeding/use-clutch-form";
+import { useEditClutchForm, type ClutchFormHandle } from "@/hooks/breeding/use-clutch-form";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
-import { useCollectionStore } from "@/hooks/database/use-collection-store";
 import { BREEDING_TYPES, findClutch } from "@/state/breeding/clutch-queries";
-import { updateClutch } from "@/state/breeding/clutch-writes";
-import { pickChangedFields } from "@/utils/changed-fields";
 
 import { ClutchNotFoundScreen } from "../clutch-not-found-screen";
 import { PairingFields } from "./pairing-fields";
 import { EggFields, ExpectedHatchField, HatchFields, TemperatureField } from "./stage-fields";
-
-const STAGE_FIELD_NAMES: Record<RecordedStage, string[]> = {
-  laid: ["laidOn", "eggCount", "fertileCount", "expectedHatch"],
-  incubating: ["incubationTempC", "expectedHatch"],
-  hatched: ["hatchedOn", "hatchlingCount"],
-} satisfies Record<RecordedStage, (keyof ClutchFields)[]>;
 
 function AllFields({ form, clutch }: { form: ClutchFormHandle; clutch: ClutchFields }): ReactElement {
   const { t } = useTranslation();
@@ -62,15 +53,7 @@ function StageFields({ form, stage }: { form: ClutchFormHandle; stage: RecordedS
 
 function ClutchFormContent({ clutch, stage }: { clutch: Clutch; stage?: RecordedStage }): ReactElement {
   const { t } = useTranslation();
-  const store = useCollectionStore();
-  const { form, initialFields } = useClutchForm(clutch, stage);
-  const { errors } = useFormState({ control: form.control });
-
-  // A change can invalidate a field of another stage. The form then expands, so that the error is visible.
-  const [visibleStage, setVisibleStage] = useState(stage);
-  if (visibleStage && Object.keys(errors).some((name) => !STAGE_FIELD_NAMES[visibleStage].includes(name))) {
-    setVisibleStage(undefined);
-  }
+  const { form, onSave, initialFields, visibleStage } = useEditClutchForm(clutch, stage);
 
   return (
     <FormScreen
@@ -80,7 +63,7 @@ function ClutchFormContent({ clutch, stage }: { clutch: Clutch; stage?: Recorded
           : t("breeding.actions.edit")
       }
       form={form}
-      onSave={(fields) => void updateClutch(store, clutch.id, pickChangedFields(initialFields, fields))}
+      onSave={onSave}
     >
       {visibleStage ? (
         <StageFields form={form} stage={visibleStage} />
