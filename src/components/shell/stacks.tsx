@@ -5,9 +5,12 @@ import { Platform } from "react-native";
 /** `Screen` draws its own app bar wherever the native header is hidden. */
 const SCREEN_OPTIONS = { headerShown: Platform.OS === "ios" };
 
-/** Android's form sheet cannot hold a header, so forms open there as full-screen dialogs. */
+/**
+ * A form is a page sheet on iOS and a full-screen dialog on Android. "formSheet" suits neither: on iOS it
+ * forces the scroll view to the sheet's frame, header included, and on Android it cannot hold a header.
+ */
 const FORM_OPTIONS = Platform.select({
-  ios: { ...SCREEN_OPTIONS, presentation: "formSheet", sheetGrabberVisible: true } as const,
+  ios: { ...SCREEN_OPTIONS, presentation: "modal" } as const,
   default: { ...SCREEN_OPTIONS, animation: "slide_from_bottom" } as const,
 });
 

@@ -1,4 +1,6 @@
+import { use } from "react";
 import { useWindowDimensions } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import {
   COLUMN_GAP,
@@ -14,7 +16,7 @@ type WindowLayout = {
   isTablet: boolean;
   /** True when side-by-side text should stack instead. */
   hasLargeText: boolean;
-  /** The margin that centers content of `contentWidth` in the window. */
+  /** The margin that centers content of `contentWidth` in the window, clear of a cutout in landscape. */
   horizontalMargin: number;
   contentWidth: number;
   /** The part of `contentWidth` that the sidebar of `ScreenColumns` takes. */
@@ -24,7 +26,11 @@ type WindowLayout = {
 export function useLayout(maxContentWidth: number = MAX_CONTENT_WIDTH): WindowLayout {
   const { width, fontScale } = useWindowDimensions();
   const isTablet = width >= MIN_TABLET_WIDTH;
-  const horizontalMargin = Math.max(isTablet ? SPACING.xl : SPACING.lg, (width - maxContentWidth) / 2);
+  // Null outside the router, where the start-up error is shown.
+  const insets = use(SafeAreaInsetsContext);
+  const sideInset = insets ? Math.max(insets.left, insets.right) : 0;
+  const minMargin = sideInset + (isTablet ? SPACING.xl : SPACING.lg);
+  const horizontalMargin = Math.max(minMargin, (width - maxContentWidth) / 2);
   const contentWidth = width - 2 * horizontalMargin;
   return {
     isTablet,

@@ -68,6 +68,7 @@ export function PickerSheet({
             keyExtractor={(option) => option.key}
             keyboardShouldPersistTaps="handled"
             automaticallyAdjustKeyboardInsets
+            keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom: insets.bottom + SPACING.xl }}
             ListEmptyComponent={

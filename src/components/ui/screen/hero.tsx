@@ -7,6 +7,8 @@ import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { useColors } from "@/hooks/ui/use-theme";
 
+const SCRIM_HEIGHT_RATIO = 2.5;
+
 /** A full-width image area that fades into the page, first in the content of a "hero" screen. */
 export function Hero({ isCompact, children }: PropsWithChildren<{ isCompact?: boolean }>): ReactElement {
   const { background } = useColors();
@@ -18,6 +20,11 @@ export function Hero({ isCompact, children }: PropsWithChildren<{ isCompact?: bo
   return (
     <View style={{ height, marginHorizontal: -horizontalMargin, marginBottom: -SPACING.lg }}>
       {children}
+      {/* Keeps the status bar and the native back button legible over a photo. */}
+      <LinearGradient
+        colors={[`${background}CC`, `${background}00`]}
+        style={[styles.scrim, { height: insets.top * SCRIM_HEIGHT_RATIO }]}
+      />
       <LinearGradient
         colors={[`${background}00`, `${background}B3`, background]}
         locations={[0, 0.6, 1]}
@@ -28,5 +35,6 @@ export function Hero({ isCompact, children }: PropsWithChildren<{ isCompact?: bo
 }
 
 const styles = StyleSheet.create({
+  scrim: { position: "absolute", left: 0, right: 0, top: 0, pointerEvents: "none" },
   fade: { position: "absolute", left: 0, right: 0, bottom: -1, height: "26%", pointerEvents: "none" },
 });

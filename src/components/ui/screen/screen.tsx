@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
@@ -46,11 +46,17 @@ export function Screen({
   const isHero = variant === "hero";
   // Android's tab bar takes the bottom inset for the screens inside it; on iOS they extend under the bar.
   const bottomInset = Platform.OS === "ios" || variant === "sheet" ? insets.bottom : 0;
-  const adjustsInsets = Platform.OS === "ios" && !isHero;
+  // Only a large title or a search bar needs the system's insets, under which a growing child overflows.
+  const adjustsInsets = Platform.OS === "ios" && (variant === "large" || header.search !== undefined);
+  // An iPad's sheet is narrower than the window that `horizontalMargin` is derived from.
+  const horizontalStyle: ViewStyle =
+    Platform.OS === "ios" && variant === "sheet"
+      ? { alignSelf: "center", width: "100%", maxWidth: maxContentWidth, paddingHorizontal: SPACING.lg }
+      : { paddingHorizontal: horizontalMargin };
   const scrollProps: ScreenScrollProps = {
     contentInsetAdjustmentBehavior: adjustsInsets ? "automatic" : "never",
     contentContainerStyle: {
-      paddingHorizontal: horizontalMargin,
+      ...horizontalStyle,
       paddingTop: isHero ? 0 : SPACING.xs,
       paddingBottom: SPACING.xxl + (footer ? footerHeight : 0) + (adjustsInsets ? 0 : bottomInset),
     },
@@ -63,7 +69,8 @@ export function Screen({
   };
 
   return (
-    <View style={styles.screen}>
+    // UIKit finds the scroll view through first subviews. Flattened, this view would be an empty first sibling.
+    <View collapsable={false} style={styles.screen}>
       <Header {...header} variant={variant} isCollapsed={isCollapsed} />
       <ScreenScrollContext value={scrollProps}>{children}</ScreenScrollContext>
       {footer ? (
