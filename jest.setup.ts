@@ -13,6 +13,11 @@ jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+// On Android the date picker requires its four native modules when it is imported.
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
 // Jest has no layout engine, so FlashList gets fixed sizes: a tall viewport and 100-point rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const viewport = { x: 0, y: 0, width: 400, height: 3000 };
