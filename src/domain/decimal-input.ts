@@ -1,4 +1,5 @@
-export type DecimalSeparator = "." | ",";
+export const DECIMAL_SEPARATORS = [".", ","] as const;
+export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
 /** One separator that could be a thousands separator: "1,250" or "12.500", but not "0,125". */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;

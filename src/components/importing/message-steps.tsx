@@ -16,7 +16,7 @@ import { ImportSheet } from "./import-sheet";
 
 const FACTS = [
   { key: "columns", icon: "spreadsheet", accent: "supplement" },
-  { key: "places", icon: "rack", accent: "food" },
+  { key: "locations", icon: "rack", accent: "food" },
   { key: "preview", icon: "search", accent: "water" },
 ] as const;
 
@@ -84,7 +84,7 @@ export function ResultStep({ counts, onUndo }: { counts: ImportCounts; onUndo: (
         <EmptyState
           scene={{ habitat: "rainforest", silhouette: "chameleon" }}
           title={t("importing.result.title", { count: animals, total: formatNumber(animals) })}
-          message={sentences.filter(Boolean).join(" ")}
+          message={joinSentences(sentences)}
           action={{ label: t("importing.result.action"), icon: "collection", onPress: openCollection }}
           secondaryAction={{ label: t("importing.result.undo"), icon: "undo", onPress: onUndo }}
         />

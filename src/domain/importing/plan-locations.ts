@@ -36,7 +36,7 @@ function chooseColumnCount(tubNames: readonly string[]): number {
   return clamp(minimumWidth, clamp(tubNames.length, 1, DEFAULT_COLUMN_COUNT), MAX_RACK_COLUMN_COUNT);
 }
 
-/** Returns a function that adds the room and rack that a row omits, where only one place in `layout` fits. */
+/** Returns a function that adds the room and rack that a row omits, where only one location in `layout` fits. */
 function createLocationCompleter(layout: Layout): (location: LocationNames) => LocationNames {
   const parentsByKey = new Map<string, Omit<LocationNames, "enclosure"> | null>();
   function addCandidate(key: string, room: string, rack: string | null): void {
@@ -66,10 +66,10 @@ function arrangeRacks({ racks, enclosures }: LocationPlan): void {
     if (!tubsByRackId.has(enclosure.rackId)) tubsByRackId.set(enclosure.rackId, []);
     tubsByRackId.get(enclosure.rackId)?.push(enclosure);
   }
-  const collator = new Intl.Collator(undefined, { numeric: true });
+
   for (const tubs of tubsByRackId.values()) {
     const routeIndexes = tubs.map((tub) => tub.routeIndex);
-    tubs.sort((first, second) => collator.compare(first.name, second.name));
+    tubs.sort(compareNames);
     tubs.forEach((tub, index) => (tub.routeIndex = routeIndexes[index]!));
   }
   for (const rack of racks) {

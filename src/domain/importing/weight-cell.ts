@@ -6,7 +6,6 @@ import { convertToGrams } from "../units";
 import { indexSpellings, normalizeKeyword } from "./cell-text";
 import type { Readings } from "./conventions";
 
-export const DECIMAL_SEPARATORS = [".", ","] as const;
 export const SHEET_WEIGHT_UNITS = ["g", "kg", "mg", "oz", "lb"] as const;
 export type SheetWeightUnit = (typeof SHEET_WEIGHT_UNITS)[number];
 

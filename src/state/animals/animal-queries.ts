@@ -36,10 +36,7 @@ export function findAnimalDetail(store: CollectionStore, animalId: string): Anim
 
 /** Returns the animals of every status, ordered by name. */
 export function listAnimals(store: CollectionStore): Animal[] {
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  return selectRows(store, "animal", eq(animals.deleted, false)).sort((first, second) =>
-    collator.compare(first.name, second.name),
-  );
+  return selectRows(store, "animal", eq(animals.deleted, false)).sort(compareNames);
 }
 
 /** Returns the sold and deceased animals, ordered by name. */
@@ -48,8 +45,7 @@ export function listArchivedAnimals(store: CollectionStore): Animal[] {
 }
 
 export function countArchivedAnimals(store: CollectionStore): number {
-  const isArchived = and(eq(animals.deleted, false), ne(animals.status, "active"));
-  return store.database.select({ count: count() }).from(animals).where(isArchived).get()?.count ?? 0;
+  return countRows(store, animals, and(eq(animals.deleted, false), ne(animals.status, "active")));
 }
 
 /** Returns the distinct guide ids of the active animals. */

@@ -29,10 +29,6 @@ const SPREADSHEET_TYPES: RecordType[] = ["animal", "careEvent", "clutch"];
 /** Where a device keeps what an archive holds. */
 export type CollectionStorage = { store: CollectionStore; photoStorage: PhotoStorage };
 
-function countRows(store: CollectionStore, type: RecordType): number {
-  return store.database.select({ rowCount: count() }).from(RECORD_TABLES[type]).get()?.rowCount ?? 0;
-}
-
 /** Pages by id, which no edit changes, so a write during the export neither skips nor repeats a record. */
 function* readRowBatches(store: CollectionStore, type: RecordType): Generator<RecordRow<RecordType>[]> {
   const table = RECORD_TABLES[type];
@@ -76,7 +72,7 @@ export async function exportArchive(
   const photoIds = intersection(await photoStorage.listIds(), listReferencedPhotoIds(store));
   const rowCount = sumBy(
     RECORD_TYPES,
-    (type) => countRows(store, type) * (SPREADSHEET_TYPES.includes(type) ? 2 : 1),
+    (type) => countRows(store, RECORD_TABLES[type]) * (SPREADSHEET_TYPES.includes(type) ? 2 : 1),
   );
   const advanceProgress = trackProgress(rowCount + photoIds.length * BATCH_SIZE, options);
   const zip = createZipWriter(output);

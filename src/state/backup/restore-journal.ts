@@ -36,7 +36,7 @@ export function stageBatch(store: CollectionStore, records: SyncRecord[]): void 
 }
 
 export function countStagedBatches(store: CollectionStore): number {
-  return store.database.select({ batchCount: count() }).from(restoreBatches).get()?.batchCount ?? 0;
+  return countRows(store, restoreBatches);
 }
 
 export function commitRestore(store: CollectionStore, revivesDeleted: boolean): void {

@@ -43,7 +43,7 @@ export function listClutchesNearHatch(store: CollectionStore, today: CalendarDat
 }
 
 export function countActiveClutches(store: CollectionStore): number {
-  return store.database.select({ count: count() }).from(clutches).where(IS_ACTIVE_CLUTCH).get()?.count ?? 0;
+  return countRows(store, clutches, IS_ACTIVE_CLUTCH);
 }
 
 export function findClutch(store: CollectionStore, clutchId?: string | null): ClutchWithParents | undefined {

@@ -92,15 +92,23 @@ export function updateSchedule(
   });
 }
 
+function changeSchedules(
+  store: CollectionStore,
+  scheduleIds: readonly string[],
+  changes: RecordChanges<"schedule">,
+): Undo {
+  return runUndoable(store, () => {
+    for (const id of scheduleIds) updateRecord(store, "schedule", id, changes);
+  }).undo;
+}
+
 /** Hides the tasks until `pausedUntil`. */
 export function pauseSchedules(
   store: CollectionStore,
   scheduleIds: readonly string[],
   pausedUntil: CalendarDate,
 ): Undo {
-  return runUndoable(store, () => {
-    for (const id of scheduleIds) updateRecord(store, "schedule", id, { pausedUntil });
-  }).undo;
+  return changeSchedules(store, scheduleIds, { pausedUntil });
 }
 
 /** Ends a pause today, so that the paused days do not count as overdue. */
@@ -115,13 +123,9 @@ export function moveSchedules(
   scheduleIds: readonly string[],
   enclosureId: string,
 ): Undo {
-  return runUndoable(store, () => {
-    for (const id of scheduleIds) updateRecord(store, "schedule", id, { enclosureId });
-  }).undo;
+  return changeSchedules(store, scheduleIds, { enclosureId });
 }
 
 export function deleteSchedules(store: CollectionStore, scheduleIds: readonly string[]): Undo {
-  return runUndoable(store, () => {
-    for (const id of scheduleIds) deleteRecord(store, "schedule", id);
-  }).undo;
+  return changeSchedules(store, scheduleIds, { deleted: true });
 }

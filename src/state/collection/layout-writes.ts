@@ -107,12 +107,18 @@ export function moveEnclosure(store: CollectionStore, enclosureId: string, paren
   });
 }
 
-export function reorderRoom(store: CollectionStore, roomId: string, targetIndex: number): void {
+function saveRouteIndexes<Item extends RoutePosition>(
+  store: CollectionStore,
+  items: readonly Item[],
+  getType: (item: Item) => "room" | "rack" | "enclosure" | "animal",
+): void {
   store.transact(() => {
-    for (const { id, routeIndex } of planReorder(readLayout(store).rooms, roomId, targetIndex)) {
-      updateRecord(store, "room", id, { routeIndex });
-    }
+    for (const item of items) updateRecord(store, getType(item), item.id, { routeIndex: item.routeIndex });
   });
+}
+
+export function reorderRoom(store: CollectionStore, roomId: string, targetIndex: number): void {
+  saveRouteIndexes(store, planReorder(readLayout(store).rooms, roomId, targetIndex), () => "room");
 }
 
 /** Moves a rack or an enclosure to `targetIndex` among the items of `parent`. */
@@ -122,15 +128,11 @@ export function reorderItem(
   itemId: string,
   targetIndex: number,
 ): void {
-  store.transact(() => {
-    for (const { nodeType, id, routeIndex } of planReorder(
-      listSiblings(store, parent),
-      itemId,
-      targetIndex,
-    )) {
-      updateRecord(store, nodeType, id, { routeIndex });
-    }
-  });
+  saveRouteIndexes(
+    store,
+    planReorder(listSiblings(store, parent), itemId, targetIndex),
+    (item) => item.nodeType,
+  );
 }
 
 export function reorderAnimal(
@@ -139,13 +141,6 @@ export function reorderAnimal(
   animalId: string,
   targetIndex: number,
 ): void {
-  store.transact(() => {
-    for (const { id, routeIndex } of planReorder(
-      listEnclosureAnimals(store, enclosureId),
-      animalId,
-      targetIndex,
-    )) {
-      updateRecord(store, "animal", id, { routeIndex });
-    }
-  });
+  const siblings = listEnclosureAnimals(store, enclosureId);
+  saveRouteIndexes(store, planReorder(siblings, animalId, targetIndex), () => "animal");
 }

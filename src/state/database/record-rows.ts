@@ -1,4 +1,5 @@
-import { eq, getTableColumns, type Placeholder, type SQL, sql } from "drizzle-orm";
+import { count, eq, getTableColumns, type Placeholder, type SQL, sql } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import { chunk } from "es-toolkit/array";
 import { mapValues } from "es-toolkit/object";
 
@@ -89,6 +90,10 @@ export function findRowsById<Type extends RecordType>(
   const ids = JSON.stringify(records.map(({ id }) => id));
   const rows = decodeRecordRows(type, ROWS_BY_ID_QUERIES[type](store).values({ ids }));
   return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function countRows(store: CollectionStore, table: SQLiteTable, condition?: SQL): number {
+  return store.database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }
 
 /** Returns the row with `id`, even when it is a tombstone. */

@@ -87,14 +87,13 @@ function formatUnreadValues(problems: readonly Problem[]): string {
     .join("\n");
 }
 
-function listEvents(row: ParsedRow, animal: Animal, at: string): RecordData["careEvent"][] {
-  const event = { animalId: animal.id, enclosureId: animal.enclosureId, at, value: null, text: null };
-  const baseEvent = { ...event, itemName: null, scheduleId: null, previousDue: null };
+function listEvents(row: ParsedRow, animal: Animal, at: Instant): RecordData["careEvent"][] {
+  const fields = { animalId: animal.id, enclosureId: animal.enclosureId, at };
   const notes = [row.animal?.notes, formatUnreadValues(row.problems)];
   const value = row.animal?.weightGrams;
   return [
-    ...(value ? [{ ...baseEvent, kind: "weight" as const, value }] : []),
-    ...notes.flatMap((text) => (text ? { ...baseEvent, kind: "note" as const, text } : [])),
+    ...(value ? [createEventData({ ...fields, kind: "weight", value })] : []),
+    ...notes.flatMap((text) => (text ? createEventData({ ...fields, kind: "note", text }) : [])),
   ];
 }
 

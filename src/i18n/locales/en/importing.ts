@@ -14,7 +14,7 @@ export const importing = {
         title: "Your own columns",
         text: "Name, species, morph, sex, hatch date, weight and notes, in any order. MorphMarket exports work too.",
       },
-      places: {
+      locations: {
         title: "Rooms, racks and tubs",
         text: "Name them in the sheet, and Scute sets them up with each animal in its place.",
       },

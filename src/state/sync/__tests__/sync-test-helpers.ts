@@ -57,13 +57,8 @@ export function readRoomNames({ store }: TestDevice) {
 }
 
 export function insertNotes({ store }: TestDevice, noteCount: number, text = "Basking") {
-  const references = { animalId: null, enclosureId: null, scheduleId: null, previousDue: null };
-  const note = { ...references, kind: "note" as const, value: null, itemName: null, text };
-  return insertRecords(
-    store,
-    "careEvent",
-    Array(noteCount).fill({ ...note, at: store.getNow().toISOString() }),
-  );
+  const note = createEventData({ kind: "note", text, at: store.getNow().toISOString() });
+  return insertRecords(store, "careEvent", Array(noteCount).fill(note));
 }
 
 export function getSession({ account }: TestDevice) {

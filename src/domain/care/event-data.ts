@@ -1,4 +1,4 @@
-import type { RecordData } from "@/domain/records";
+import type { RecordData } from "../records";
 
 type EventData = RecordData["careEvent"];
 
