@@ -19,7 +19,7 @@ const EVENT_BATCH_SIZE = 20_000;
 
 const HISTORY_DURATION_MS = 3650 * MILLISECONDS_PER_DAY;
 const FOOD_ITEMS = ["Pinky mouse", "Adult mouse", "Small rat", "Medium rat"];
-/** Repeats set the share of each kind. */
+/** Repeats set the fraction of each kind. */
 const EVENT_KINDS: CareEventKind[] = [
   "fed",
   "fed",

@@ -36,7 +36,7 @@ const PYTHONS = [
   { name: "Olive", sex: "unknown", morph: "Pied", grams: 410, foodDueOffset: 4, waterDueOffset: 1 },
 ] as const;
 
-/** Days before today, and the share of the current weight on that day. */
+/** Days before today, and the fraction of the current weight on that day. */
 const GROWTH_CURVE = [
   [315, 0.72],
   [262, 0.77],
@@ -88,8 +88,8 @@ function addAnimal(
     ...range(12).map((week) =>
       createEvent(week === 4 ? "refused" : "fed", daysSinceMeal + week * 7, { itemName }),
     ),
-    ...GROWTH_CURVE.map(([daysAgo, share]) =>
-      createEvent("weight", daysAgo, { value: Math.round(grams * share * 10) / 10 }),
+    ...GROWTH_CURVE.map(([daysAgo, fraction]) =>
+      createEvent("weight", daysAgo, { value: Math.round(grams * fraction * 10) / 10 }),
     ),
     ...[24, 71, 118].map((daysAgo) => createEvent("shed", daysAgo)),
     createEvent("note", 27, { text: "Colours dull, a shed is coming. Raised the humidity." }),
@@ -100,7 +100,7 @@ function addAnimal(
 function addPythonRack(store: CollectionStore, roomId: string): void {
   const parent = { roomId, rackId: createRack(store, { roomId, name: "Rack A", columnCount: 3 }).id };
   const size = { lengthCm: 120, widthCm: 60, heightCm: 45, type: "terrarium" } as const;
-  const [sire, dam] = PYTHONS.map(({ grams, foodDueOffset, waterDueOffset, ...fields }, index) => {
+  const [male, female] = PYTHONS.map(({ grams, foodDueOffset, waterDueOffset, ...fields }, index) => {
     const tub = createEnclosure(store, parent, { name: `A${index + 1}`, ...size });
     const itemName = grams > 800 ? "Small rat" : "Adult mouse";
     const history = { grams, itemName, daysSinceMeal: 7 - foodDueOffset };
@@ -112,8 +112,8 @@ function addPythonRack(store: CollectionStore, roomId: string): void {
   });
   createEnclosure(store, parent, { name: "A6", ...size });
   insertRecord(store, "clutch", {
-    femaleId: dam!.id,
-    maleId: sire!.id,
+    femaleId: female!.id,
+    maleId: male!.id,
     matedOn: getDate(store, -100),
     laidOn: getDate(store, -41),
     eggCount: 8,

@@ -11,7 +11,7 @@ const MAX_ATTEMPT_COUNT = 3;
 const DEFAULT_RETRY_DELAY_MS = 10_000;
 const RETRYABLE_STATUSES = [429, 503];
 
-/** Returns a fetch for sequential use that starts requests `intervalMs` apart and honours Retry-After. */
+/** Returns a fetch for sequential use that starts requests `intervalMs` apart and honors Retry-After. */
 export function createThrottledFetch(intervalMs: number): FetchUrl {
   let nextRequestTime = 0;
 

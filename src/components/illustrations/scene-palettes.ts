@@ -46,17 +46,17 @@ const HABITAT_COLORS: Record<Habitat, HabitatColors> = {
 export const ACCENT_COUNT = 4;
 
 /** Each period has `ACCENT_COUNT` horizon colors, which also tint the disc and the distant land. */
-const PERIOD_COLORS: Record<ActivityPeriod, { accents: string[]; disc: string; skyShare: number }> = {
-  diurnal: { accents: ["#FBEFC0", "#FCDDBC", "#E6F2CC", "#DCF0E6"], disc: "#FFFCEA", skyShare: 0 },
-  crepuscular: { accents: ["#FBC57C", "#F8AE8C", "#F9D98C", "#F5B3A8"], disc: "#FFF0C4", skyShare: 0.2 },
-  nocturnal: { accents: ["#86AFC4", "#A395CC", "#7FA6D6", "#CF9FA6"], disc: "#FBF6DC", skyShare: 0.5 },
+const PERIOD_COLORS: Record<ActivityPeriod, { accents: string[]; disc: string; skyFraction: number }> = {
+  diurnal: { accents: ["#FBEFC0", "#FCDDBC", "#E6F2CC", "#DCF0E6"], disc: "#FFFCEA", skyFraction: 0 },
+  crepuscular: { accents: ["#FBC57C", "#F8AE8C", "#F9D98C", "#F5B3A8"], disc: "#FFF0C4", skyFraction: 0.2 },
+  nocturnal: { accents: ["#86AFC4", "#A395CC", "#7FA6D6", "#CF9FA6"], disc: "#FBF6DC", skyFraction: 0.5 },
 };
 
-/** Mixes two `#RRGGBB` colors; a `share` of 1 returns `otherColor`. */
-function mixColors(color: string, otherColor: string, share: number): string {
+/** Mixes two `#RRGGBB` colors; a `fraction` of 1 returns `otherColor`. */
+function mixColors(color: string, otherColor: string, fraction: number): string {
   const channels = [1, 3, 5].map((offset) => {
     const readChannel = (hex: string): number => parseInt(hex.slice(offset, offset + 2), 16);
-    const value = Math.round(readChannel(color) * (1 - share) + readChannel(otherColor) * share);
+    const value = Math.round(readChannel(color) * (1 - fraction) + readChannel(otherColor) * fraction);
     return value.toString(16).padStart(2, "0");
   });
   return `#${channels.join("")}`;
@@ -64,15 +64,15 @@ function mixColors(color: string, otherColor: string, share: number): string {
 
 export function createPalette(habitat: Habitat, period: ActivityPeriod, accentIndex: number): Palette {
   const { sky, land, ground, ink } = HABITAT_COLORS[habitat];
-  const { accents, disc, skyShare } = PERIOD_COLORS[period];
+  const { accents, disc, skyFraction } = PERIOD_COLORS[period];
   const horizon = accents[accentIndex]!;
   return {
     zenith: mixColors(sky[period], horizon, 0.1),
     horizon,
     disc: mixColors(disc, horizon, 0.12),
     far: mixColors(mixColors(horizon, sky[period], 0.25), land, 0.4),
-    middle: mixColors(mixColors(horizon, land, 0.8), sky[period], skyShare),
-    near: mixColors(ground, sky[period], skyShare),
+    middle: mixColors(mixColors(horizon, land, 0.8), sky[period], skyFraction),
+    near: mixColors(ground, sky[period], skyFraction),
     ink,
   };
 }

@@ -14,16 +14,16 @@ export function CollapsibleRow({
   children,
 }: PropsWithChildren<{ isCollapsed: boolean }>): ReactElement {
   const contentHeight = useSharedValue(0);
-  const visibleShare = useSharedValue(1);
+  const visibleFraction = useSharedValue(1);
 
   useEffect(() => {
     const duration = TASK_EXIT_DURATION_MS - COLLAPSE_DELAY_MS;
-    visibleShare.set(isCollapsed ? withDelay(COLLAPSE_DELAY_MS, withTiming(0, { duration })) : 1);
-  }, [isCollapsed, visibleShare]);
+    visibleFraction.set(isCollapsed ? withDelay(COLLAPSE_DELAY_MS, withTiming(0, { duration })) : 1);
+  }, [isCollapsed, visibleFraction]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: visibleShare.get(),
-    maxHeight: visibleShare.get() === 1 ? UNLIMITED_HEIGHT : contentHeight.get() * visibleShare.get(),
+    opacity: visibleFraction.get(),
+    maxHeight: visibleFraction.get() === 1 ? UNLIMITED_HEIGHT : contentHeight.get() * visibleFraction.get(),
   }));
 
   return (

@@ -26,12 +26,12 @@ const CIRCLE = {
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-function ProgressRing({ doneShare }: { doneShare: number }): ReactElement {
+function ProgressRing({ doneFraction }: { doneFraction: number }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const drawnShare = useSharedValue(doneShare);
-  useEffect(() => drawnShare.set(withTiming(doneShare)), [doneShare, drawnShare]);
-  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - drawnShare.get()) }));
+  const drawnFraction = useSharedValue(doneFraction);
+  useEffect(() => drawnFraction.set(withTiming(doneFraction)), [doneFraction, drawnFraction]);
+  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - drawnFraction.get()) }));
 
   return (
     <View
@@ -40,7 +40,7 @@ function ProgressRing({ doneShare }: { doneShare: number }): ReactElement {
       aria-label={t("today.progress.label")}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(doneShare * 100)}
+      aria-valuenow={Math.round(doneFraction * 100)}
       style={styles.ring}
     >
       <View style={styles.arc}>
@@ -49,14 +49,14 @@ function ProgressRing({ doneShare }: { doneShare: number }): ReactElement {
           <AnimatedCircle
             {...CIRCLE}
             stroke={colors.primary}
-            strokeOpacity={doneShare > 0 ? 1 : 0}
+            strokeOpacity={doneFraction > 0 ? 1 : 0}
             strokeLinecap="round"
             strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
             animatedProps={arcProps}
           />
         </Svg>
       </View>
-      {doneShare === 1 && <Icon name="check" size={24} color="primary" />}
+      {doneFraction === 1 && <Icon name="check" size={24} color="primary" />}
     </View>
   );
 }
@@ -72,7 +72,7 @@ export function ProgressSummary({ progress }: { progress: DayProgress }): ReactE
   ];
   return (
     <Row gap="lg" style={styles.summary}>
-      <ProgressRing doneShare={doneCount / (doneCount + remainingCount)} />
+      <ProgressRing doneFraction={doneCount / (doneCount + remainingCount)} />
       <Column isFlexible>
         <Text variant="title">
           {remainingCount > 0

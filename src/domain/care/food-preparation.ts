@@ -8,7 +8,7 @@ export type FoodTotal = { itemName: string | null; portionCount: number };
 export type FoodPreparation = { today: FoodTotal[]; tomorrow: FoodTotal[] };
 
 /** Totals portions by item, largest first. Spellings that differ only in case or spacing are one item. */
-function totalPortions(tasks: readonly Task[], listAnimalsToFeed: (task: Task) => Animal[]): FoodTotal[] {
+function sumPortions(tasks: readonly Task[], listAnimalsToFeed: (task: Task) => Animal[]): FoodTotal[] {
   const totalsByItem = new Map<string, FoodTotal>();
   for (const task of tasks) {
     const { itemName } = task.schedule;
@@ -35,7 +35,7 @@ export function getFoodPreparation(
         schedule.kind === "food" && projectDueOffsets(schedule, today, dayOffset).includes(dayOffset),
     );
   return {
-    today: totalPortions(listFoodTasksOn(0), listUnfedAnimals),
-    tomorrow: totalPortions(listFoodTasksOn(1), (task) => task.enclosure.animals),
+    today: sumPortions(listFoodTasksOn(0), listUnfedAnimals),
+    tomorrow: sumPortions(listFoodTasksOn(1), (task) => task.enclosure.animals),
   };
 }

@@ -5,7 +5,7 @@ import type { LabelSize, LabelStock } from "./label-stock";
 
 export const LABEL_LINE_HEIGHT = 1.2;
 
-/** The average width of a title character, as a share of the font size. */
+/** The average width of a title character, as a fraction of the font size. */
 const TITLE_CHARACTER_WIDTH = 0.6;
 
 /** `paddingMm` is also the QR code's quiet zone of four modules. */

@@ -72,14 +72,14 @@ function renderTerm(term: string, value: string | null | undefined, className = 
 
 function renderFacts({ animal, location, mother, father }: AnimalRecord, today: CalendarDate): Html {
   const { status, statusChangedOn, hatchDate, hatchDatePrecision, acquiredOn, externalId } = animal;
-  const describeParent = (parent: Animal | null): string => joinTextParts([parent?.name, parent?.morph]);
+  const formatParent = (parent: Animal | null): string => joinTextParts([parent?.name, parent?.morph]);
   const locationText = location && formatStopLocation(location);
   return html`<dl class="facts">
     ${renderTerm(i18n.t("printing.record.sex"), i18n.t(`animals.sexes.${animal.sex}`))}
     ${renderTerm(i18n.t("printing.record.morph"), animal.morph)}
     ${renderTerm(i18n.t("printing.record.hatched"), joinTextParts([hatchDate && formatPartialDate(hatchDate, hatchDatePrecision), formatAge(animal, today)]))}
-    ${renderTerm(i18n.t("printing.record.mother"), describeParent(mother))}
-    ${renderTerm(i18n.t("printing.record.father"), describeParent(father))}
+    ${renderTerm(i18n.t("printing.record.mother"), formatParent(mother))}
+    ${renderTerm(i18n.t("printing.record.father"), formatParent(father))}
     ${renderTerm(i18n.t("printing.record.acquired"), acquiredOn && formatDate(acquiredOn))}
     ${
       status === "active"
@@ -150,7 +150,7 @@ export function createAnimalRecordDocument(record: AnimalRecord, options: Record
   const { scientificName, paperSize, today } = options;
   const { name, speciesName } = record.animal;
   const page = renderReportPage({
-    kicker: i18n.t("printing.record.kicker"),
+    overline: i18n.t("printing.record.overline"),
     title: name,
     subtitle: html`${speciesName} ${scientificName && html`· <i>${scientificName}</i>`}`,
     content: html`${renderFacts(record, today)}${renderTiles(record, options)}${renderHistory(record, options)}`,

@@ -35,7 +35,7 @@ const STYLES = `
 
 type ChecklistOptions = { note: string; paperSize: PaperSize; today: CalendarDate };
 
-function describeOccupants({ enclosure: { animals } }: ChecklistStop): string {
+function formatStopOccupants({ enclosure: { animals } }: ChecklistStop): string {
   return joinTextParts([
     formatNameList(animals.map((animal) => animal.name)),
     formatNameList(uniq(animals.flatMap((animal) => animal.speciesName ?? []))),
@@ -50,7 +50,7 @@ function estimateStopHeightMm(stop: ChecklistStop): number {
   const spacingMm = 2 * CELL_PADDING_MM + 0.7;
   const nameHeightMm =
     estimateTextHeightMm(formatStopName(stop), CHARACTERS_PER_LINE.stopName) +
-    estimateTextHeightMm(describeOccupants(stop), CHARACTERS_PER_LINE.occupants);
+    estimateTextHeightMm(formatStopOccupants(stop), CHARACTERS_PER_LINE.occupants);
   const rowsHeightMm = sumBy(
     stop.rows,
     ({ schedule }) =>
@@ -66,7 +66,7 @@ function estimateNoteHeightMm(note: string): number {
   return 10 + sumBy(note.split("\n"), (line) => estimateTextHeightMm(line || " ", CHARACTERS_PER_LINE.note));
 }
 
-function startsRoom(stop: ChecklistStop, previousStop: ChecklistStop | undefined): boolean {
+function isFirstInRoom(stop: ChecklistStop, previousStop: ChecklistStop | undefined): boolean {
   return !previousStop || previousStop.room?.id !== stop.room?.id;
 }
 
@@ -80,7 +80,7 @@ function paginateWeeks(
   for (const { dates, stops } of weeks) {
     for (const [index, stop] of stops.entries()) {
       const stopHeightMm = estimateStopHeightMm(stop);
-      remainingMm -= stopHeightMm + (startsRoom(stop, stops[index - 1]) ? ROOM_HEIGHT_MM : 0);
+      remainingMm -= stopHeightMm + (isFirstInRoom(stop, stops[index - 1]) ? ROOM_HEIGHT_MM : 0);
       if (index === 0 || remainingMm < 0) {
         const noteHeightMm = pages.length === 0 ? estimateNoteHeightMm(note) : 0;
         remainingMm =
@@ -111,10 +111,10 @@ function renderStop(
   </tr>`;
   const nameCell = html`<th class="stop" rowspan="${stop.rows.length}">
     <b>${formatStopName(stop)}</b>
-    <p class="secondary">${describeOccupants(stop)}</p>
+    <p class="secondary">${formatStopOccupants(stop)}</p>
   </th>`;
   return html`<tbody>
-    ${startsRoom(stop, previousStop) && roomRow}
+    ${isFirstInRoom(stop, previousStop) && roomRow}
     ${stop.rows.map(
       (row, index) =>
         html`<tr>
@@ -156,7 +156,7 @@ export function createChecklistDocument(
     styles: createReportStyles(paperSize) + STYLES,
     pages: pages.map((page, index) =>
       renderReportPage({
-        kicker: i18n.t("printing.checklist.documentTitle"),
+        overline: i18n.t("printing.checklist.documentTitle"),
         title: uniq([page.dates[0]!, page.dates.at(-1)!])
           .map((date) => formatShortDate(date, today))
           .join(" – "),

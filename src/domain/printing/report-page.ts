@@ -10,7 +10,7 @@ const MARGIN_MM = 14;
 const FOOTER_HEIGHT_MM = 10;
 
 type ReportPage = {
-  kicker: string;
+  overline: string;
   title: string;
   subtitle: Html | string;
   content: Html;
@@ -44,7 +44,7 @@ const LONG_TITLE_LENGTH = 36;
 
 /** Puts the header and footer of the checklist and the animal record around `content`. */
 export function renderReportPage({
-  kicker,
+  overline,
   title,
   subtitle,
   content,
@@ -53,7 +53,7 @@ export function renderReportPage({
 }: ReportPage): Html {
   return html`<main>
       <header>
-        <p class="caps">${kicker}</p>
+        <p class="caps">${overline}</p>
         <h1 class="${title.length > LONG_TITLE_LENGTH && "long"}">${title}</h1>
         <p>${subtitle}</p>
       </header>

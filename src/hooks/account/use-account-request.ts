@@ -15,7 +15,7 @@ const EXPLAINED_PROBLEM_CODES = [
   "unauthorized",
 ] as const;
 
-type Refusal = (typeof EXPLAINED_PROBLEM_CODES)[number] | "unreachable" | "unexpected";
+type Failure = (typeof EXPLAINED_PROBLEM_CODES)[number] | "unreachable" | "unexpected";
 
 export type AccountRequest = {
   /** Runs `action`, and turns its failure into `errorMessage`. */
@@ -25,7 +25,7 @@ export type AccountRequest = {
   clearError: () => void;
 };
 
-function classifyRefusal(error: unknown): Refusal {
+function classifyFailure(error: unknown): Failure {
   const problemCode = EXPLAINED_PROBLEM_CODES.find((code) => code === getProblemCode(error));
   return problemCode ?? (isAxiosError(error) && !error.response ? "unreachable" : "unexpected");
 }
@@ -34,21 +34,21 @@ export function useAccountRequest(): AccountRequest {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
   const [isRunning, setIsRunning] = useState(false);
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
 
   return {
     async runRequest(action) {
       if (isRunning) return;
       setIsRunning(true);
-      setRefusal(null);
+      setFailure(null);
       await action().catch((error: unknown) => {
         if (!isAxiosError(error)) crashReporter.reportError(error);
-        setRefusal(classifyRefusal(error));
+        setFailure(classifyFailure(error));
       });
       setIsRunning(false);
     },
     isRunning,
-    errorMessage: refusal && t(`account.refusals.${refusal}`),
-    clearError: () => setRefusal(null),
+    errorMessage: failure && t(`account.failures.${failure}`),
+    clearError: () => setFailure(null),
   };
 }

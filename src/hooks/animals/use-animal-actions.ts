@@ -14,7 +14,7 @@ export type AnimalActions = {
   setStatus: (status: AnimalStatus) => void;
   setPhoto: (photoId: string | null) => void;
   /** Asks first, then closes the screen. */
-  removeAnimal: () => void;
+  requestDeletion: () => void;
 };
 
 /** Each action ends in a toast with Undo, or with an error. */
@@ -29,7 +29,7 @@ export function useAnimalActions({ id, name, enclosureId: currentEnclosureId }: 
     runWrite(async () => offerUndo(message, await offerLeftoverSchedules(updateAnimal(store, id, changes))));
   }
 
-  async function removeAnimal(): Promise<void> {
+  async function requestDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("animals.deletion.title", { name }),
       message: t("animals.deletion.message"),
@@ -49,6 +49,6 @@ export function useAnimalActions({ id, name, enclosureId: currentEnclosureId }: 
     },
     setStatus: (status) => changeAnimal({ status }, t(`animals.changed.${status}`, { name })),
     setPhoto: (photoId) => changeAnimal({ photoId }, t(photoId ? "photos.saved" : "photos.removed")),
-    removeAnimal: () => runWrite(removeAnimal),
+    requestDeletion: () => runWrite(requestDeletion),
   };
 }

@@ -23,7 +23,7 @@ export function useContainerDeletion(): RequestDeletion {
   const confirm = useConfirm();
   const { runUndoableWrite } = useWriteFeedback();
 
-  function explainBlocker(name: string, blocker: DeletionBlocker): void {
+  function showBlockerDialog(name: string, blocker: DeletionBlocker): void {
     const [first = "", second] = (["rackCount", "enclosureCount", "animalCount"] as const)
       .filter((field) => blocker[field] > 0)
       .map((field) => t(`collection.${field}`, { count: blocker[field] }));
@@ -38,7 +38,7 @@ export function useContainerDeletion(): RequestDeletion {
 
   return async (type, { id, name }, onDeleted) => {
     const blocker = findDeletionBlocker(store, type, id);
-    if (blocker) return explainBlocker(name, blocker);
+    if (blocker) return showBlockerDialog(name, blocker);
 
     const isConfirmed = await confirm({
       title: t("collection.deletion.title", { name }),
@@ -52,7 +52,7 @@ export function useContainerDeletion(): RequestDeletion {
       // A sync can add contents while the dialog is open.
       const result = deleteContainer(store, type, id);
       if (result.status === "blocked") {
-        explainBlocker(name, result.blocker);
+        showBlockerDialog(name, result.blocker);
         return null;
       }
       onDeleted?.();

@@ -8,7 +8,7 @@ import { type AdvanceProgress, type ProgressOptions, trackProgress } from "./pro
 import {
   commitRestore,
   countStagedBatches,
-  emptyJournal,
+  flushJournal,
   stageBatch,
   withJournalLock,
 } from "./restore-journal";
@@ -38,7 +38,7 @@ async function stageArchive(
 
 /** Completes or discards the restore that a crash or a full disk interrupted, if there is one. */
 export function recoverRestore(store: CollectionStore, options: ProgressOptions = {}): Promise<void> {
-  return withJournalLock(() => emptyJournal(store, trackProgress(countStagedBatches(store), options)));
+  return withJournalLock(() => flushJournal(store, trackProgress(countStagedBatches(store), options)));
 }
 
 /**
@@ -53,13 +53,13 @@ export function restoreArchive(
   const { store } = storage;
   const { recordFiles, photoIds } = archive.manifest;
   return withJournalLock(async () => {
-    await emptyJournal(store, trackProgress(0, {}));
+    await flushJournal(store, trackProgress(0, {}));
     const advanceProgress = trackProgress(2 * recordFiles.length + photoIds.length, { onProgress });
     try {
       await stageArchive(storage, archive, advanceProgress);
       commitRestore(store, revivesDeleted);
     } finally {
-      await emptyJournal(store, advanceProgress);
+      await flushJournal(store, advanceProgress);
     }
   });
 }

@@ -73,7 +73,7 @@ function consumeBatch(store: CollectionStore): boolean {
 }
 
 /** Applies a committed journal and starts a full resync, or discards a journal that has no commit. */
-export async function emptyJournal(store: CollectionStore, advanceProgress: AdvanceProgress): Promise<void> {
+export async function flushJournal(store: CollectionStore, advanceProgress: AdvanceProgress): Promise<void> {
   while (consumeBatch(store)) await advanceProgress();
   if (!hasCommittedRestore(store)) return;
   await prepareFullResync(store);

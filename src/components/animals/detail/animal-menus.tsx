@@ -42,7 +42,7 @@ export function AnimalMenus({ animal, actions, onMove }: AnimalMenusProps): Reac
     },
     { label: t("printing.record.action"), icon: "document", onSelect: shareRecord },
     ...(animal.status === "active" ? activeItems : archivedItems),
-    { label: t("common.delete"), icon: "delete", isDestructive: true, onSelect: actions.removeAnimal },
+    { label: t("common.delete"), icon: "delete", isDestructive: true, onSelect: actions.requestDeletion },
   ];
 
   return (

@@ -6,7 +6,7 @@ import type { CareStatus } from "@/domain/collection/care-status";
 import { i18n } from "@/i18n";
 
 /** Returns the markers of `CareMarkers` as text for an accessibility label. */
-export function describeCareStatus(status: CareStatus | undefined): string[] {
+export function formatCareStatus(status: CareStatus | undefined): string[] {
   if (!status) return [];
   const dueTexts = status.dueKinds.map((kind) =>
     i18n.t(status.overdueKinds.includes(kind) ? "collection.list.overdue" : "collection.list.due", {

@@ -12,7 +12,7 @@ import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { joinTextParts } from "@/utils/join-text";
 
 import { EnclosureThumbnail } from "../enclosure-thumbnail";
-import { CareMarkers, describeCareStatus } from "./care-markers";
+import { CareMarkers, formatCareStatus } from "./care-markers";
 
 type EnclosureRowProps = { enclosure: EnclosureNode; careStatus: CareStatus | undefined };
 
@@ -24,7 +24,7 @@ export function EnclosureRow({ enclosure, careStatus }: EnclosureRowProps): Reac
     <ListRow
       title={enclosure.name}
       subtitle={subtitle}
-      accessibilityLabel={[enclosure.name, subtitle, ...describeCareStatus(careStatus)].join(", ")}
+      accessibilityLabel={[enclosure.name, subtitle, ...formatCareStatus(careStatus)].join(", ")}
       leading={<EnclosureThumbnail enclosure={enclosure} />}
       trailing={
         <Row gap="xs">

@@ -17,7 +17,7 @@ import { formatOccupants } from "@/domain/collection/occupant-text";
 import { useContainerMenus } from "@/hooks/collection/use-container-menus";
 
 import { Tub, TUB_GAP } from "../tub";
-import { CareMarkers, describeCareStatus, hasCareMarkers } from "./care-markers";
+import { CareMarkers, formatCareStatus, hasCareMarkers } from "./care-markers";
 
 const MIN_TUB_WIDTH = 54;
 const NARROW_TUB_WIDTH = 92;
@@ -87,7 +87,7 @@ export function RackCard({
                 rack.name,
                 name,
                 formatOccupants(animals),
-                ...describeCareStatus(careStatuses[id]),
+                ...formatCareStatus(careStatuses[id]),
               ].join(", ")}
               onPress={() => router.push(`/enclosures/${id}`)}
               style={{ width: tubWidth }}

@@ -17,7 +17,7 @@ import { i18n } from "@/i18n";
 
 import { SortableScrollView } from "./sortable-scroll-view";
 
-function describeItem(item: ReorderItem): string | null {
+function formatItemContents(item: ReorderItem): string | null {
   if ("items" in item) return i18n.t("collection.enclosureCount", { count: listRoomEnclosures(item).length });
   if ("enclosures" in item) return i18n.t("collection.enclosureCount", { count: item.enclosures.length });
   return "animals" in item ? formatOccupants(item.animals) : item.speciesName;
@@ -28,7 +28,7 @@ type ReorderRowProps = { item: ReorderItem; index: number; isLast: boolean; onMo
 function ReorderRow({ item, index, isLast, onMove }: ReorderRowProps): ReactElement {
   const { t } = useTranslation();
   const { id, name } = item;
-  const description = describeItem(item);
+  const description = formatItemContents(item);
   return (
     <CardSegment isFirst isLast>
       <Row style={styles.row}>

@@ -156,7 +156,7 @@ function FitRow({
   const { t } = useTranslation();
   const { formatMinimumSize } = useMeasurementFormat();
   const requirement = t("guides.finder.needs", { size: formatMinimumSize(getMinimumSize(species), unit) });
-  const verdict = isNearMiss
+  const fitText = isNearMiss
     ? t("guides.finder.tooSmall")
     : t("guides.finder.room", { ratio: formatNumber(volumeRatio, 1) });
   return (
@@ -170,8 +170,8 @@ function FitRow({
         <SpeciesRow
           species={species}
           subtitle={requirement}
-          accessibilityLabel={`${species.commonName}, ${requirement}, ${verdict}`}
-          trailing={<Badge label={verdict} tone={isNearMiss ? "warning" : "primary"} />}
+          accessibilityLabel={`${species.commonName}, ${requirement}, ${fitText}`}
+          trailing={<Badge label={fitText} tone={isNearMiss ? "warning" : "primary"} />}
         />
       </CardSegment>
     </>

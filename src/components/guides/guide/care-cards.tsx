@@ -139,7 +139,7 @@ export function UvbCard({ guide: { uvbZone, uvbIndexMax, provenance } }: GuidePr
       <Text>
         {t("guides.uvb.summary", {
           zone: uvbZone,
-          behaviour: t(`guides.uvb.zones.zone${uvbZone}`),
+          behavior: t(`guides.uvb.zones.zone${uvbZone}`),
           index: formatNumber(uvbIndexMax, 1),
         })}
       </Text>

@@ -52,7 +52,7 @@ export function WeatherCard({ guide }: { guide: Species }): ReactElement {
       style={styles.card}
     >
       <Text role="heading" variant="label" style={styles.text}>
-        {t("guides.weather.title", { place: guide.rangeLabel })}
+        {t("guides.weather.title", { rangeLabel: guide.rangeLabel })}
       </Text>
       {rangeWeather.status === "ready" ? (
         <CurrentWeather weather={rangeWeather.weather} localTime={rangeWeather.localTime} />

@@ -98,7 +98,7 @@ function TaxonRow({
 
 function Breadcrumbs({ path, depth }: { path: Taxon[]; depth: number }): ReactElement {
   const { t } = useTranslation();
-  const crumbs = [{ id: undefined, name: t("guides.taxonomy.root") }, ...path];
+  const breadcrumbs = [{ id: undefined, name: t("guides.taxonomy.root") }, ...path];
 
   function openAncestor(taxonId: string | undefined, levelCount: number): void {
     if (levelCount <= depth) router.dismiss(levelCount);
@@ -113,13 +113,13 @@ function Breadcrumbs({ path, depth }: { path: Taxon[]; depth: number }): ReactEl
       aria-label={t("guides.taxonomy.breadcrumbs")}
       style={styles.breadcrumbs}
     >
-      {crumbs.slice(0, -1).map(({ id, name }, index) => (
+      {breadcrumbs.slice(0, -1).map(({ id, name }, index) => (
         <Fragment key={name}>
           <Button variant="text" label={name} onPress={() => openAncestor(id, path.length - index)} />
           <Icon name="chevronRight" size={14} color="textSecondary" />
         </Fragment>
       ))}
-      <Text variant="strong">{crumbs.at(-1)?.name}</Text>
+      <Text variant="strong">{breadcrumbs.at(-1)?.name}</Text>
     </Row>
   );
 }

@@ -20,7 +20,7 @@ export function NativeTabNavigator(): ReactElement {
       disableTransparentOnScrollEdge
     >
       {TAB_NAMES.map((name) => (
-        // On iOS each Screen sets its own inset behaviour, so that a hero image can extend under the header.
+        // On iOS each Screen sets its own inset behavior, so that a hero image can extend under the header.
         <NativeTabs.Trigger
           key={name}
           name={`(${name})`}

@@ -46,7 +46,7 @@ export const account = {
     resent: "A new code is on its way. Only the newest one works.",
     changeEmail: "Use another address",
   },
-  refusals: {
+  failures: {
     code_incorrect: "That code is not right. Check the newest e-mail and try again.",
     code_expired: "That code has expired or was tried too often. Send a new one.",
     code_limit_reached: "This address has had 5 codes in the past hour. Try again later.",

@@ -78,7 +78,7 @@ export const guides = {
   humidity: { air: "Air" },
   enclosure: { caption: "{{type}} for one adult, length × width × height" },
   uvb: {
-    summary: "Ferguson zone {{zone}}, {{behaviour}}\nUV index up to {{index}}",
+    summary: "Ferguson zone {{zone}}, {{behavior}}\nUV index up to {{index}}",
     zones: {
       zone1: "shade dweller",
       zone2: "occasional basker",
@@ -102,7 +102,7 @@ export const guides = {
     appendix: "Appendix {{appendix}}",
   },
   weather: {
-    title: "Now in the wild · {{place}}",
+    title: "Now in the wild · {{rangeLabel}}",
     loading: "Checking the weather…",
     unavailable: "Weather unavailable",
     humidity: "{{percent}} % humidity",

@@ -28,7 +28,7 @@ export const printing = {
   },
   record: {
     action: "Share record (PDF)",
-    kicker: "Animal record",
+    overline: "Animal record",
     documentTitle: "{{name}} record",
     sex: "Sex",
     morph: "Morph",
