@@ -10,7 +10,6 @@ const DATE_FORMATTERS = {
     timeZone: "UTC",
   }),
   monthYear: new Intl.DateTimeFormat(DEVICE_LOCALE, { month: "short", year: "numeric", timeZone: "UTC" }),
-  month: new Intl.DateTimeFormat(DEVICE_LOCALE, { month: "short", timeZone: "UTC" }),
   weekday: new Intl.DateTimeFormat(DEVICE_LOCALE, { weekday: "short", timeZone: "UTC" }),
 };
 

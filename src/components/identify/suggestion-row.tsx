@@ -43,7 +43,7 @@ export function SuggestionRow({ suggestion }: { suggestion: Suggestion }): React
   const { speciesId, speciesName, scientificName, confidenceLabel, isVenomous } = suggestion;
   const confidenceText = t(`identify.results.labels.${confidenceLabel}`);
   const venomText = isVenomous && t("identify.results.venomous");
-  const guideText = t(speciesId ? "identify.results.viewGuide" : "identify.results.noGuide");
+  const guideText = t(speciesId ? "guides.viewGuide" : "identify.results.noGuide");
   const guideNote = (
     <Text variant={speciesId ? "captionStrong" : "caption"} color={speciesId ? "primary" : "textSecondary"}>
       {guideText}

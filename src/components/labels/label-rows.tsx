@@ -33,7 +33,7 @@ type GroupRowProps = { group: LabelGroupRow; selectedIds: ReadonlySet<string>; o
 export function GroupRow({ group, selectedIds, onToggle }: GroupRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const name = group.name ?? t("labels.unplaced");
+  const name = group.name ?? t("collection.list.unplaced");
   const totalCount = group.enclosureIds.length;
   const selectedCount = group.enclosureIds.filter((id) => selectedIds.has(id)).length;
   const isSelected = selectedCount === totalCount;

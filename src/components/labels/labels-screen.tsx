@@ -33,7 +33,7 @@ function EmptyLabelsScreen(): ReactElement {
           title={t("labels.empty.title")}
           message={t("labels.empty.message")}
           action={{
-            label: t("labels.empty.action"),
+            label: t("collection.add.enclosure"),
             icon: "add",
             onPress: () => router.push("/forms/enclosure"),
           }}

@@ -29,7 +29,7 @@ export function TimelineRow({ event, today, showsAnimalName }: TimelineRowProps)
   const { formatWeight } = useMeasurementFormat();
   const { hasLargeText } = useLayout();
   const date = toCalendarDate(event.at);
-  const dateText = date === today ? t("animals.today") : formatShortDate(date, today);
+  const dateText = date === today ? t("common.today") : formatShortDate(date, today);
   const title = t(`animals.eventKinds.${event.kind}`);
   const details = [
     showsAnimalName && event.animalName,

@@ -71,7 +71,7 @@ export function DueTaskRow({ item, today, unfedCount, actions }: DueTaskRowProps
   const title = formatStopName(task);
   const detail = formatTaskDetail(task, unfedCount);
   const overdueDays = countOverdueDays(task.schedule, today);
-  const overdueText = overdueDays > 0 ? t("today.task.overdue", { count: overdueDays }) : null;
+  const overdueText = overdueDays > 0 ? t("collection.schedule.overdue", { count: overdueDays }) : null;
   const isChecked = exit === "completed";
 
   function handlePress(event: GestureResponderEvent): void {

@@ -60,7 +60,7 @@ export function FoodPreparationRow({ preparation }: { preparation: FoodPreparati
       </Touchable>
       {isExpanded && (
         <Row gap="lg" style={styles.days}>
-          <DayTotals title={t("today.prepare.today")} totals={preparation.today} />
+          <DayTotals title={t("common.today")} totals={preparation.today} />
           <DayTotals title={t("today.prepare.tomorrow")} totals={preparation.tomorrow} />
         </Row>
       )}

@@ -21,7 +21,7 @@ export function NoSchedulesState({ layout }: { layout: Layout }): ReactElement {
         action={
           hasEnclosures
             ? {
-                label: t("today.empty.addSchedule"),
+                label: t("collection.add.schedule"),
                 icon: "add",
                 onPress: () => router.push("/forms/schedule"),
               }

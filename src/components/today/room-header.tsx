@@ -16,7 +16,7 @@ import { joinTextParts } from "@/utils/join-text";
 export function RoomHeader({ item, actions }: { item: RoomHeaderItem; actions: TaskActions }): ReactElement {
   const { t } = useTranslation();
   const { room, routeNumber, tasks } = item;
-  const name = room?.name ?? t("today.room.unplaced");
+  const name = room?.name ?? t("collection.list.unplaced");
   const menuItems: MenuItem[] = [
     ...groupTasksByRack(tasks).map(({ rack, tasks: rackTasks }): MenuItem => ({
       label: t("today.room.completeRack", { name: rack.name }),

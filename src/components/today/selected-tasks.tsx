@@ -29,7 +29,7 @@ export function SelectedTasks({ scheduleIds }: { scheduleIds: string[] }): React
         />
       ))}
       {hiddenCount > 0 && (
-        <ListRow title={t("today.moreTasks", { count: hiddenCount })} titleColor="textSecondary" />
+        <ListRow title={t("common.andMore", { count: hiddenCount })} titleColor="textSecondary" />
       )}
     </RowGroup>
   );

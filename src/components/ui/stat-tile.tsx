@@ -1,27 +1,21 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { IconName } from "@/constants/icons";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
 
 import { Card } from "./card";
-import { Icon } from "./icon";
-import { Column, Row } from "./stack";
+import { Column } from "./stack";
 import { Text } from "./text";
 
-type StatTileProps = PropsWithChildren<{ label: string; value: string; caption?: string; icon?: IconName }>;
+type StatTileProps = { label: string; value: string; caption?: string };
 
-export function StatTile({ label, value, caption, icon, children }: StatTileProps): ReactElement {
+export function StatTile({ label, value, caption }: StatTileProps): ReactElement {
   return (
     <Card style={styles.tile}>
-      <Row gap="xs">
-        {icon && <Icon name={icon} size={15} color="textSecondary" />}
-        <Text variant="label">{label}</Text>
-      </Row>
+      <Text variant="label">{label}</Text>
       <Text variant="figure">{value}</Text>
       {caption ? <Text variant="caption">{caption}</Text> : null}
-      {children}
     </Card>
   );
 }

@@ -28,12 +28,12 @@ export function formatAge(
     return i18n.t(months > 0 ? "animals.age.yearsMonths" : "animals.age.years", { years, months });
   if (months > 0) return i18n.t("animals.age.months", { months });
   return hatchDatePrecision === "day"
-    ? i18n.t("animals.age.days", { count: totalDays })
+    ? i18n.t("common.days", { count: totalDays })
     : i18n.t("animals.age.underMonth");
 }
 
 /** Returns "Today", "Yesterday" or "9 days ago". */
 export function formatDaysAgo(date: CalendarDate, today: CalendarDate): string {
   const dayCount = countCalendarDays(date, today);
-  return dayCount <= 0 ? i18n.t("animals.today") : i18n.t("animals.daysAgo", { count: dayCount });
+  return dayCount <= 0 ? i18n.t("common.today") : i18n.t("animals.daysAgo", { count: dayCount });
 }

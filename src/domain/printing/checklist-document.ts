@@ -107,7 +107,7 @@ function renderStop(
   dates: CalendarDate[],
 ): Html {
   const roomRow = html`<tr class="room">
-    <th colspan="${dates.length + 2}"><h2>${stop.room?.name ?? i18n.t("labels.unplaced")}</h2></th>
+    <th colspan="${dates.length + 2}"><h2>${stop.room?.name ?? i18n.t("collection.list.unplaced")}</h2></th>
   </tr>`;
   const nameCell = html`<th class="stop" rowspan="${stop.rows.length}">
     <b>${formatStopName(stop)}</b>

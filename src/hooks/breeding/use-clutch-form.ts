@@ -94,7 +94,7 @@ export function usePairingForm(previous: ClutchFields | undefined): ClutchForm {
     const { id } = createClutch(store, fields);
     showToast({
       message: t("breeding.toast.created"),
-      action: { label: t("breeding.actions.open"), onPress: () => openClutch(id) },
+      action: { label: t("common.open"), onPress: () => openClutch(id) },
     });
   }
 

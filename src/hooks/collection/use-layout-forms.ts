@@ -119,7 +119,7 @@ export function useEnclosureForm(
       showToast({
         message: t("collection.forms.added", { name }),
         action: {
-          label: t("collection.forms.open"),
+          label: t("common.open"),
           onPress() {
             showToast(null);
             router.push(`/enclosures/${id}`);

@@ -20,7 +20,7 @@ export function AnimalMenus({ animal, actions, onMove }: AnimalMenusProps): Reac
   const photoItems = usePhotoMenuItems(animal.photoId, actions.setPhoto);
 
   const swapItem: MenuItem = {
-    label: t("animals.actions.swap"),
+    label: t("collection.swap.menu"),
     icon: "swap",
     onSelect: () => router.push({ pathname: "/forms/swap", params: { animalId: animal.id } }),
   };

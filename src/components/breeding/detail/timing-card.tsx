@@ -69,7 +69,7 @@ export function TimingCard({ clutch, today }: { clutch: Clutch; today: CalendarD
 
   if (hatchedOn !== null) {
     const date = formatShortDate(hatchedOn, today);
-    const duration = t("breeding.days", { count: countCalendarDays(laidOn ?? matedOn, hatchedOn) });
+    const duration = t("common.days", { count: countCalendarDays(laidOn ?? matedOn, hatchedOn) });
     return (
       <HeadlineCard
         label={t(`breeding.states.${getStateKey(clutch, "hatched")}`)}
@@ -88,7 +88,7 @@ export function TimingCard({ clutch, today }: { clutch: Clutch; today: CalendarD
   return (
     <HeadlineCard
       label={t(dayCount > 0 ? "breeding.detail.sinceMating" : "breeding.states.mated")}
-      headline={dayCount > 0 ? t("breeding.days", { count: dayCount }) : t("animals.today")}
+      headline={dayCount > 0 ? t("common.days", { count: dayCount }) : t("common.today")}
       date={formatShortDate(matedOn, today)}
     />
   );

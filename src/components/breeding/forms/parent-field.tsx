@@ -49,7 +49,7 @@ function ParentPicker({ sex, selectedId, partnerId, onSelect, onClose }: ParentP
       title={t(`breeding.form.${sex}`)}
       options={sex === "male" ? [noMaleOption, ...options] : options}
       emptyMessage={t("breeding.form.noCandidates")}
-      search={{ placeholder: t("breeding.form.searchParents"), value: query, onChangeText: setQuery }}
+      search={{ placeholder: t("collection.search.placeholder"), value: query, onChangeText: setQuery }}
       onClose={onClose}
     />
   );

@@ -83,7 +83,7 @@ export function ExpectedHatchField({ form }: StageFieldsProps): ReactElement | n
   if (laidOn === null) return null;
 
   const defaultDate = getDefaultExpectedHatch(laidOn);
-  const formatDays = (count: number): { duration: string } => ({ duration: t("breeding.days", { count }) });
+  const formatDays = (count: number): { duration: string } => ({ duration: t("common.days", { count }) });
   const options = [
     guideDays !== DEFAULT_INCUBATION_DAYS && {
       value: defaultDate,

@@ -50,7 +50,7 @@ function YoungFormContent({ detail }: { detail: ClutchDetail }): ReactElement {
             ))}
             {previewNames.length > MAX_PREVIEW_COUNT && (
               <Text variant="caption">
-                {t("breeding.youngForm.previewRest", { count: previewNames.length - MAX_PREVIEW_COUNT })}
+                {t("common.andMore", { count: previewNames.length - MAX_PREVIEW_COUNT })}
               </Text>
             )}
           </Row>

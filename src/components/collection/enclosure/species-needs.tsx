@@ -65,8 +65,8 @@ function SpeciesNeedsCard({ enclosure, species }: SpeciesNeedsProps): ReactEleme
         </Text>
         <Button
           variant="text"
-          label={t("collection.enclosure.viewGuide")}
-          accessibilityLabel={`${t("collection.enclosure.viewGuide")}: ${species.commonName}`}
+          label={t("guides.viewGuide")}
+          accessibilityLabel={`${t("guides.viewGuide")}: ${species.commonName}`}
           onPress={() => openGuide(species.id)}
         />
       </Row>

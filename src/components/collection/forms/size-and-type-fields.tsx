@@ -22,7 +22,7 @@ export function SizeAndTypeFields({ sizeHint }: { sizeHint: string }): ReactElem
             key={name}
             control={control}
             name={`size.${name}`}
-            label={t(`collection.forms.${name}`)}
+            label={t(`common.dimensions.${name}`)}
             unit={t(`common.units.${unit}`)}
             inputMode="decimal"
             hidesErrorText

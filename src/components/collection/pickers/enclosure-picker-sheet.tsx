@@ -11,7 +11,6 @@ import { joinTextParts } from "@/utils/join-text";
 type EnclosurePickerSheetProps = {
   title: string;
   selectedId?: string | null;
-  excludedId?: string | null;
   onSelect: (enclosureId: string) => void;
   /** Adds a "No enclosure" option. */
   onSelectNone?: () => void;
@@ -22,14 +21,13 @@ type EnclosurePickerSheetProps = {
 export function EnclosurePickerSheet({
   title,
   selectedId,
-  excludedId,
   onSelect,
   onSelectNone,
   onClose,
 }: EnclosurePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const stops = listRouteStops(useCollectionLayout()).filter((stop) => stop.enclosure.id !== excludedId);
+  const stops = listRouteStops(useCollectionLayout());
 
   const options = filterRouteStops(stops, query).map((stop): PickerOption => ({
     key: stop.enclosure.id,

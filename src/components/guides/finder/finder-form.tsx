@@ -69,7 +69,7 @@ function DimensionInput({
   const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ control: finder.form.control, name: dimension });
-  const label = t(`guides.finder.${dimension}`);
+  const label = t(`common.dimensions.${dimension}`);
   return (
     <View style={[styles.tile, fieldState.invalid && styles.invalidTile]}>
       <Text variant="caption">{label}</Text>

@@ -1,12 +1,9 @@
 export const animals = {
-  today: "Today",
   daysAgo_one: "Yesterday",
   daysAgo_other: "{{count, number}} days ago",
   sexes: { male: "Male", female: "Female", unknown: "Unsexed" },
   statuses: { active: "In your care", sold: "Sold", deceased: "Deceased" },
   age: {
-    days_one: "{{count}} day",
-    days_other: "{{count}} days",
     months: "{{months}} mo",
     years: "{{years}} yr",
     yearsMonths: "{{years}} yr {{months}} mo",
@@ -82,7 +79,6 @@ export const animals = {
     refused: "Log a refused meal",
     move: "Move",
     moveTitle: "Move {{name}}",
-    swap: "Swap with another animal",
     sold: "Mark as sold",
     deceased: "Mark as deceased",
     active: "Restore to collection",

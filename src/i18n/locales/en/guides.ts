@@ -3,6 +3,7 @@ export const guides = {
   mostKeptFirst: "Most kept first",
   bestMatchFirst: "Best match first",
   allGroups: "All",
+  viewGuide: "View guide",
   addToCollection: "Add to collection",
   relatedSpecies: "Related species",
   alsoKnownAs: "Also known as {{names}}",
@@ -170,9 +171,6 @@ export const guides = {
   finder: {
     title: "Enclosure finder",
     tagline: "What fits your tank",
-    lengthCm: "Length",
-    widthCm: "Width",
-    heightCm: "Height",
     type: "Enclosure type",
     unit: "Unit",
     prompt: "Enter the length, width and height to see which species can live in it as adults.",

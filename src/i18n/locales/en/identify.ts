@@ -30,7 +30,6 @@ export const identify = {
   },
   results: {
     title: "Suggestions",
-    viewGuide: "View guide",
     noGuide: "no care guide",
     venomous: "Venomous",
     venomWarning:

@@ -1,7 +1,6 @@
 export const labels = {
   title: "Labels",
   documentTitle: "Scute labels",
-  unplaced: "Unplaced",
   labelSize: "Label size",
   labelSizes: { tub: "Tub", vivarium: "Vivarium" },
   selectAll: "Select all",
@@ -26,7 +25,6 @@ export const labels = {
   empty: {
     title: "No enclosures to label",
     message: "Every enclosure that you add gets a label with its own QR code.",
-    action: "Add an enclosure",
   },
   scan: {
     title: "Scan a label",

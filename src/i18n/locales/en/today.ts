@@ -12,8 +12,6 @@ export const today = {
   task: {
     alreadyFed: "Already offered today",
     partlyFed: "{{unfedCount}} of {{count}} to feed",
-    overdue_one: "{{count}} day overdue",
-    overdue_other: "{{count}} days overdue",
     tomorrow: "Tomorrow",
     menu: "More for {{name}}",
     snooze: "Snooze until tomorrow",
@@ -24,7 +22,6 @@ export const today = {
     open: "Open {{name}}",
   },
   room: {
-    unplaced: "Unplaced",
     complete: "Mark all done",
     completeLabel: "Mark all done in {{name}}",
     completeRack: "Mark {{name}} done",
@@ -51,13 +48,11 @@ export const today = {
       "Add a room and an enclosure, give it a schedule, and its care shows here in the order you walk.",
     openCollection: "Set up your collection",
     noSchedules: "Add a schedule for water, food or supplements, and each task shows here on its day.",
-    addSchedule: "Add a schedule",
     allDone: "No more care is due today.",
     filtered: "No task of this kind is due today.",
   },
   prepare: {
     title: "To prepare",
-    today: "Today",
     tomorrow: "Tomorrow",
     portion: "{{count}} × {{name}}",
     unnamed: "Unnamed food",
@@ -71,7 +66,6 @@ export const today = {
     day_one: "{{date}}, {{count}} task",
     day_other: "{{date}}, {{count}} tasks",
   },
-  moreTasks: "and {{count}} more",
   earlierForm: {
     title: "Done earlier",
     date: "Done on",
