@@ -1,18 +1,20 @@
 import { readFileSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
+
 import { mapValues } from "es-toolkit/object";
 import { z } from "zod";
 
 import { toCalendarDate } from "@/domain/calendar-date";
+import { DECIMAL_SEPARATORS } from "@/domain/decimal-input";
 import { DATE_ORDERS } from "@/domain/importing/date-cell";
 import { parseAnimals, type SheetAnimal } from "@/domain/importing/parse-animals";
 import { formatProblem, PROBLEM_SEVERITIES } from "@/domain/importing/problems";
 import { checkFileSize, readRows, SheetError } from "@/domain/importing/read-rows";
 import { createSheet } from "@/domain/importing/sheet";
-import { type Answers, listOpenQuestions } from "@/domain/importing/sheet-conventions";
+import { listOpenQuestions, type Answers } from "@/domain/importing/sheet-conventions";
 import { createSpeciesFinder } from "@/domain/importing/species-names";
-import { DECIMAL_SEPARATORS, SHEET_WEIGHT_UNITS } from "@/domain/importing/weight-cell";
+import { SHEET_WEIGHT_UNITS } from "@/domain/importing/weight-cell";
 
 import { loadContentSummaries } from "../content/load-content-summaries";
 

@@ -2,6 +2,7 @@ import { chunk } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 
 import { addCalendarDays, MILLISECONDS_PER_DAY } from "@/domain/calendar-date";
+import { createEventData } from "@/domain/care/event-data";
 import type { Animal, CareEventKind, Enclosure } from "@/domain/records";
 import { createAnimals } from "@/state/animals/animal-writes";
 import { createSchedule } from "@/state/care/schedules";
@@ -10,8 +11,6 @@ import type { CollectionStore } from "@/state/database/collection-store";
 import { insertRecords } from "@/state/database/record-writes";
 import { getToday } from "@/state/database/store-clock";
 import { createSeededRandom, type SeededRandom } from "@/utils/seeded-random";
-
-import { createEventData } from "./create-event-data";
 
 const TUBS_PER_RACK = 25;
 const RACKS_PER_ROOM = 4;

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit/math";
 
 import { addCalendarDays, moveInstantToDate } from "@/domain/calendar-date";
+import { createEventData } from "@/domain/care/event-data";
 import type {
   Animal,
   CalendarDate,
@@ -9,15 +10,13 @@ import type {
   RecordData,
   ScheduleKind,
 } from "@/domain/records";
-import { type AnimalFields, createAnimal } from "@/state/animals/animal-writes";
+import { createAnimal, type AnimalFields } from "@/state/animals/animal-writes";
 import { createSchedule } from "@/state/care/schedules";
 import { completeTasks } from "@/state/care/task-actions";
 import { createEnclosure, createRack, createRoom } from "@/state/collection/layout-writes";
 import type { CollectionStore } from "@/state/database/collection-store";
 import { insertRecord, insertRecords } from "@/state/database/record-writes";
 import { getToday } from "@/state/database/store-clock";
-
-import { createEventData } from "./create-event-data";
 
 const BALL_PYTHON = { speciesId: "python-regius", speciesName: "Ball Python" };
 const LEOPARD_GECKO = { speciesId: "eublepharis-macularius", speciesName: "Leopard Gecko" };

@@ -10,6 +10,7 @@ import type { SheetError } from "@/domain/importing/read-rows";
 import type { SheetFile } from "@/hooks/importing/use-sheet-file";
 import type { ImportCounts } from "@/state/importing/import-animals";
 import { formatNumber } from "@/utils/format-number";
+import { joinSentences } from "@/utils/join-text";
 import { openCollection } from "@/utils/navigation";
 
 import { ImportSheet } from "./import-sheet";

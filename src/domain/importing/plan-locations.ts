@@ -2,9 +2,10 @@ import { clamp } from "es-toolkit/math";
 
 import { i18n } from "@/i18n";
 
-import { type Layout, listRouteStops, type RoomItem } from "../collection/layout";
+import { listRouteStops, type Layout, type RoomItem } from "../collection/layout";
 import { MAX_RACK_COLUMN_COUNT, MAX_RACK_ROW_COUNT } from "../collection/rack-plan";
 import { getNextRouteIndex, ROUTE_INDEX_GAP } from "../collection/route-order";
+import { compareNames } from "../name-order";
 import type { Enclosure, Rack, Room } from "../records";
 import type { LocationNames } from "./parse-animals";
 

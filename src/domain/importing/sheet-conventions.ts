@@ -1,16 +1,16 @@
 import { uniq } from "es-toolkit/array";
 
-import type { DecimalSeparator } from "../decimal-input";
+import { DECIMAL_SEPARATORS, type DecimalSeparator } from "../decimal-input";
 import { MAX_NAME_LENGTH } from "../input-rules";
 import type { CalendarDate } from "../records";
 import type { WeightUnit } from "../units";
 import { collapseWhitespace } from "./cell-text";
 import type { ColumnMapping, ImportField } from "./columns";
-import { type Ambiguity, resolveConvention } from "./conventions";
-import { DATE_ORDERS, type DateOrder, listDateReadings, type PartialDate } from "./date-cell";
+import { resolveConvention, type Ambiguity } from "./conventions";
+import { DATE_ORDERS, listDateReadings, type DateOrder, type PartialDate } from "./date-cell";
 import { parseSexCounts } from "./keyword-cells";
 import type { Sheet } from "./sheet";
-import { DECIMAL_SEPARATORS, findWeightUnit, listWeightReadings, type SheetWeightUnit } from "./weight-cell";
+import { findWeightUnit, listWeightReadings, type SheetWeightUnit } from "./weight-cell";
 
 export type Answers = {
   dateOrder?: DateOrder;

@@ -1,7 +1,7 @@
 import { round } from "es-toolkit/math";
 
 import { MAX_WEIGHT_GRAMS } from "../care/weights";
-import { type DecimalSeparator, parseDecimal } from "../decimal-input";
+import { DECIMAL_SEPARATORS, parseDecimal, type DecimalSeparator } from "../decimal-input";
 import { convertToGrams } from "../units";
 import { indexSpellings, normalizeKeyword } from "./cell-text";
 import type { Readings } from "./conventions";

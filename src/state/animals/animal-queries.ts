@@ -1,13 +1,14 @@
-import { and, count, eq, ne } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 
 import type { WeightPoint } from "@/domain/care/weights";
 import type { RouteStop } from "@/domain/collection/layout";
+import { compareNames } from "@/domain/name-order";
 import type { Animal, CareEvent, RecordType } from "@/domain/records";
 
 import { findLatestEvent, listWeights } from "../care/event-queries";
 import { findRouteStop, IS_ACTIVE_ANIMAL, LAYOUT_TYPES } from "../collection/layout-queries";
 import type { CollectionStore } from "../database/collection-store";
-import { findRecord, selectRows } from "../database/record-rows";
+import { countRows, findRecord, selectRows } from "../database/record-rows";
 import { animals } from "../database/schema";
 
 /** The record types that `findAnimalDetail` reads. */

@@ -1,4 +1,4 @@
-import { count, gt } from "drizzle-orm";
+import { gt } from "drizzle-orm";
 import { intersection } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 
@@ -7,7 +7,7 @@ import type { OutputFile } from "@/services/files";
 import type { PhotoStorage } from "@/services/photo-storage";
 
 import type { CollectionStore } from "../database/collection-store";
-import { decodeRecordRows } from "../database/record-rows";
+import { countRows, decodeRecordRows } from "../database/record-rows";
 import { RECORD_TABLES, RECORD_TYPES, type RecordRow } from "../database/record-tables";
 import { listReferencedPhotoIds } from "../photos/photo-files";
 import { toSyncRecord } from "../sync/sync-records";
@@ -17,11 +17,11 @@ import {
   FORMAT_VERSION,
   getPhotoPath,
   getRecordFilePath,
-  type Manifest,
   MANIFEST_PATH,
+  type Manifest,
 } from "./archive-format";
 import { exportSpreadsheets } from "./export-spreadsheets";
-import { type AdvanceProgress, type ProgressOptions, trackProgress } from "./progress";
+import { trackProgress, type AdvanceProgress, type ProgressOptions } from "./progress";
 import { createZipWriter, type ZipWriter } from "./zip-writer";
 
 const SPREADSHEET_TYPES: RecordType[] = ["animal", "careEvent", "clutch"];

@@ -1,7 +1,8 @@
-import { count, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { Mutex } from "es-toolkit/promise";
 
 import type { SyncRecord } from "@/api/generated-types";
+import { countRows } from "@/state/database/record-rows";
 
 import type { CollectionStore } from "../database/collection-store";
 import { getNextUpdatedAt } from "../database/record-writes";

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, notInArray, or, type SQL } from "drizzle-orm";
+import { and, eq, inArray, notInArray, or, type SQL } from "drizzle-orm";
 
 import { sortClutches } from "@/domain/breeding/clutch-order";
 import { isNearHatch } from "@/domain/breeding/incubation";
@@ -6,7 +6,7 @@ import { compareRoutePositions } from "@/domain/collection/route-order";
 import type { Animal, CalendarDate, Clutch, RecordType } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";
-import { findRow, selectRows } from "../database/record-rows";
+import { countRows, findRow, selectRows } from "../database/record-rows";
 import { animals, clutches } from "../database/schema";
 
 /** The record types that the queries of this module read. */

@@ -9,7 +9,13 @@ import type { CollectionStore, Database } from "../database/collection-store";
 import { decodeRows } from "../database/decode-rows";
 import { definePreparedQuery } from "../database/prepared-query";
 import { findRecord, getRow } from "../database/record-rows";
-import { deleteRecord, insertRecords, runUndoable, updateRecord, type Undo } from "../database/record-writes";
+import {
+  insertRecords,
+  runUndoable,
+  updateRecord,
+  type RecordChanges,
+  type Undo,
+} from "../database/record-writes";
 import { schedules, scheduleSnoozes } from "../database/schema";
 import { getToday } from "../database/store-clock";
 

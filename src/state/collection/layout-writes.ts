@@ -1,6 +1,11 @@
 import { encodeLabelCode, LABEL_CODE_LENGTH } from "@/domain/collection/label-code";
 import { findRackNode, findRoomNode, type RoomItem } from "@/domain/collection/layout";
-import { getNextRouteIndex, planReorder, ROUTE_INDEX_GAP } from "@/domain/collection/route-order";
+import {
+  getNextRouteIndex,
+  planReorder,
+  ROUTE_INDEX_GAP,
+  type RoutePosition,
+} from "@/domain/collection/route-order";
 import type { Enclosure, Rack, Room } from "@/domain/records";
 
 import type { CollectionStore } from "../database/collection-store";

@@ -1,15 +1,16 @@
 import { eq } from "drizzle-orm";
 
+import { createEventData } from "@/domain/care/event-data";
 import type { Layout } from "@/domain/collection/layout";
 import { isNewRow, matchAnimals, type MatchedRow } from "@/domain/importing/match-animals";
 import type { ParsedRow, SheetAnimal } from "@/domain/importing/parse-animals";
-import { type LocationPlan, planLocations } from "@/domain/importing/plan-locations";
+import { planLocations, type LocationPlan } from "@/domain/importing/plan-locations";
 import { hasSeverity, type Problem } from "@/domain/importing/problems";
 import type { FindSpecies } from "@/domain/importing/species-names";
 import { MAX_NAME_LENGTH } from "@/domain/input-rules";
-import type { Animal, RecordData } from "@/domain/records";
+import type { Animal, Instant, RecordData } from "@/domain/records";
 
-import { type AnimalFields, createAnimals } from "../animals/animal-writes";
+import { createAnimals, type AnimalFields } from "../animals/animal-writes";
 import { readLayout } from "../collection/layout-queries";
 import { createLabelCodes } from "../collection/layout-writes";
 import type { CollectionStore } from "../database/collection-store";

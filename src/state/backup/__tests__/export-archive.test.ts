@@ -1,8 +1,8 @@
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
 
+import { createEventData } from "@/domain/care/event-data";
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
-import { createEventData } from "@dev/sample-data/create-event-data";
 import { generateCollection } from "@dev/sample-data/generate-collection";
 import { loadCompleteCollection } from "@dev/sample-data/load-complete-collection";
 

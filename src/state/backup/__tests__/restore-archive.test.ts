@@ -1,8 +1,8 @@
 import { sql } from "drizzle-orm";
 
 import { createAccountApi } from "@/api/account-api";
+import { createEventData } from "@/domain/care/event-data";
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
-import { createEventData } from "@dev/sample-data/create-event-data";
 import { generateCollection } from "@dev/sample-data/generate-collection";
 import { loadCompleteCollection, SAMPLE_PHOTO } from "@dev/sample-data/load-complete-collection";
 import { createFakeApiClient } from "@dev/testing/fake-api";

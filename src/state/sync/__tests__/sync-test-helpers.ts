@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { sortBy } from "es-toolkit/array";
 
+import { createEventData } from "@/domain/care/event-data";
 import { selectRows } from "@/state/database/record-rows";
 import { RECORD_TYPES } from "@/state/database/record-tables";
 import { insertRecords } from "@/state/database/record-writes";
-
 import { startSyncTestServer, type SyncTestServer } from "@dev/sync/sync-test-server";
 import { createTestDevice, type TestDevice } from "@dev/sync/test-device";
 
