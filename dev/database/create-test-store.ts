@@ -1,4 +1,8 @@
-import { type NodeStore, openNodeStore } from "./open-node-store";
+import { sql } from "drizzle-orm";
+
+import type { CollectionStore } from "@/state/database/collection-store";
+
+import { openNodeStore, type NodeStore } from "./open-node-store";
 
 export type TestStore = NodeStore & { setNow: (dateTime: string) => void };
 
@@ -11,4 +15,9 @@ export function createTestStore(dateTime = "2027-03-03T12:00:00"): TestStore {
       now = new Date(nextDateTime);
     },
   };
+}
+
+/** Makes every later write fail, as a full disk does. */
+export function failWrites(store: CollectionStore): void {
+  store.database.run(sql`PRAGMA query_only = ON`);
 }

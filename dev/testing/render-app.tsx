@@ -71,6 +71,12 @@ export async function pressControl(label: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByLabelText(label));
 }
 
+/** Opens the header's menu and presses the item with `label`. */
+export async function selectMenuItem(label: string): Promise<void> {
+  await pressControl("More actions");
+  await pressControl(label);
+}
+
 export async function typeText(label: string | RegExp, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,6 +1,6 @@
-import { addTestPhoto, openTestAnimal, saveWeight, selectMenuItem } from "../support/animals";
+import { addTestPhoto, openTestAnimal, saveWeight } from "../support/animals";
 import { captureScreen, scrollScreen } from "../support/capture-screen";
-import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
+import { expect, getVisibleText, selectMenuItem, tapButton, test } from "../support/fixtures";
 import { openWithSampleCollection } from "../support/sample-data";
 
 test("an animal with a history", async ({ page }) => {

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { HATCHED, INCUBATING } from "../../dev/testing/clutch-fixtures";
 import { captureScreen, scrollScreen } from "../support/capture-screen";
 import { openBreeding } from "../support/clutches";
-import { expect, getVisibleText, openTab, tapButton, test } from "../support/fixtures";
+import { expect, getVisibleText, openTab, selectMenuItem, tapButton, test } from "../support/fixtures";
 
 const GECKO = { speciesId: "eublepharis-macularius", speciesName: "Leopard Gecko" };
 const BOA = { speciesId: "boa-imperator", speciesName: "Common Boa", isLiveBirth: true };
@@ -21,11 +21,6 @@ const CLUTCHES = [
   { ...HATCHED, femaleName: "Juniper", maleName: "Cedar", fertileCount: 7, hatchlingCount: 6 },
 ];
 
-async function selectMenuItem(page: Page, name: string): Promise<void> {
-  await tapButton(page, "More actions");
-  await page.getByRole("menuitem", { name }).tap();
-}
-
 test("breeding list and clutch", async ({ page }) => {
   await openBreeding(page, CLUTCHES);
   await captureScreen(page, "breeding");
@@ -37,10 +32,10 @@ test("breeding list and clutch", async ({ page }) => {
   await captureScreen(page, "clutch-eggs-error");
   await page.getByRole("textbox", { name: "Fertile eggs" }).fill("7");
   await tapButton(page, "Save");
-  await selectMenuItem(page, "Edit clutch");
+  await selectMenuItem(page, "More actions", "Edit clutch");
   await captureScreen(page, "clutch-edit");
   await tapButton(page, "Cancel");
-  await selectMenuItem(page, "Mark as failed");
+  await selectMenuItem(page, "More actions", "Mark as failed");
   await captureScreen(page, "clutch-failed");
   await tapButton(page, "Back");
   await tapButton(page, /^Luna × Orion/);
@@ -57,7 +52,7 @@ test("young", async ({ page }) => {
   await captureScreen(page, "clutch-add-young");
   await tapButton(page, "Add");
   await captureScreen(page, "clutch-hatched");
-  await selectMenuItem(page, "Edit clutch");
+  await selectMenuItem(page, "More actions", "Edit clutch");
   await page.getByRole("textbox", { name: "Hatchlings" }).fill("3");
   await tapButton(page, "Save");
   await captureScreen(page, "clutch-excess-young");

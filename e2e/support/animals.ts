@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { expect, getVisibleText, tapButton } from "./fixtures";
+import { chooseFile } from "./choose-file";
+import { expect, getVisibleText, selectMenuItem, tapButton } from "./fixtures";
 import { callConsole } from "./sample-data";
 
 /** Creates an animal in an enclosure with a food schedule, and opens its page. */
@@ -14,11 +15,6 @@ export async function openTestAnimal(page: Page, name = "Nyx"): Promise<void> {
 export async function saveWeight(page: Page, text: string): Promise<void> {
   await page.getByRole("textbox", { name: "Weight" }).fill(text);
   await tapButton(page, "Save");
-}
-
-export async function selectMenuItem(page: Page, menuName: string, itemName: string): Promise<void> {
-  await tapButton(page, menuName);
-  await page.getByRole("menuitem", { name: itemName }).tap();
 }
 
 /** Draws a 2000 × 1500 JPEG. */
@@ -40,8 +36,7 @@ async function createTestImage(page: Page): Promise<Buffer> {
 /** Adds a generated photo from the library on an animal's page. */
 export async function addTestPhoto(page: Page): Promise<void> {
   const buffer = await createTestImage(page);
-  const fileChooser = page.waitForEvent("filechooser");
-  await selectMenuItem(page, "Add photo", "Choose from library");
-  await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  const file = { name: "photo.jpg", mimeType: "image/jpeg", buffer };
+  await chooseFile(page, () => selectMenuItem(page, "Add photo", "Choose from library"), file);
   await expect(getVisibleText(page, "Photo saved.")).toBeVisible();
 }

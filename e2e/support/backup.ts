@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import type { Page } from "@playwright/test";
 
+import { chooseFile } from "./choose-file";
 import { tapButton } from "./fixtures";
 
 /** Exports from Settings, returns to Settings, and resolves with the archive. */
@@ -16,7 +17,6 @@ export async function exportBackup(page: Page): Promise<Buffer> {
 
 /** Selects `archive` on the restore screen. */
 export async function chooseBackup(page: Page, archive: Buffer, name = "scute-backup.zip"): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await tapButton(page, /^(Choose|Change) backup file$/);
-  await (await fileChooser).setFiles({ name, mimeType: "application/zip", buffer: archive });
+  const file = { name, mimeType: "application/zip", buffer: archive };
+  await chooseFile(page, () => tapButton(page, /^(Choose|Change) backup file$/), file);
 }

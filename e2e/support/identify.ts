@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 
 import type { Page } from "@playwright/test";
 
+import { chooseFile } from "./choose-file";
 import { API_URL } from "./environment";
 import { tapButton } from "./fixtures";
 
@@ -16,9 +17,8 @@ export const leopardGeckoPhoto = existsSync(PHOTO_PATH) ? readFileSync(PHOTO_PAT
 /** Picks `photo` from the library. Without one, it picks a screenshot of the page. */
 export async function pickPhoto(page: Page, photo?: Buffer): Promise<void> {
   const buffer = photo ?? (await page.screenshot());
-  const fileChooser = page.waitForEvent("filechooser");
-  await tapButton(page, "Pick from library");
-  await (await fileChooser).setFiles({ name: "photo", mimeType: photo ? "image/webp" : "image/png", buffer });
+  const file = { name: "photo", mimeType: photo ? "image/webp" : "image/png", buffer };
+  await chooseFile(page, () => tapButton(page, "Pick from library"), file);
 }
 
 export async function stubIdentify(page: Page, status: number, json: unknown): Promise<void> {

@@ -1,11 +1,11 @@
-import { pressControl, renderApp } from "@dev/testing/render-app";
 import { screen } from "expo-router/testing-library";
 
 import { updateAnimal } from "@/state/animals/animal-writes";
 import { logAnimalEvent } from "@/state/care/animal-care";
 import { createEnclosure } from "@/state/collection/layout-writes";
+import { pressControl, renderApp, selectMenuItem } from "@dev/testing/render-app";
 
-import { createNyx, selectMenuItem } from "./animal-test-helpers";
+import { createNyx } from "./animal-test-helpers";
 
 it("shows the sex, morph, age and hatch date", async () => {
   const nyx = createNyx();

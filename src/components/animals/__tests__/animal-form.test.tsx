@@ -1,10 +1,11 @@
-import { pressControl, renderApp, setOnline, typeText } from "@dev/testing/render-app";
 import { act, screen } from "expo-router/testing-library";
 
 import { listAnimals } from "@/state/animals/animal-queries";
 import { updateAnimal } from "@/state/animals/animal-writes";
+import { failWrites } from "@dev/database/create-test-store";
+import { pressControl, renderApp, selectMenuItem, setOnline, typeText } from "@dev/testing/render-app";
 
-import { createNyx, failWrites, selectMenuItem } from "./animal-test-helpers";
+import { createNyx } from "./animal-test-helpers";
 
 async function openNewAnimalForm() {
   const { store, enclosure } = createNyx();

@@ -1,10 +1,11 @@
-import { pressControl, typeText } from "@dev/testing/render-app";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { logAnimalEvent } from "@/state/care/animal-care";
 import { setSetting } from "@/state/settings";
+import { failWrites } from "@dev/database/create-test-store";
+import { pressControl, selectMenuItem, typeText } from "@dev/testing/render-app";
 
-import { createNyx, enterWeight, failWrites, selectMenuItem, typeIntoSheet } from "./animal-test-helpers";
+import { createNyx, enterWeight, typeIntoSheet } from "./animal-test-helpers";
 
 describe("weight", () => {
   it("refuses 0 and saves nothing, then adds 52 to the chart", async () => {

@@ -1,11 +1,10 @@
-import { createTestEnclosure } from "@dev/database/create-test-enclosure";
-import { createTestStore } from "@dev/database/create-test-store";
-import { pressControl, renderApp } from "@dev/testing/render-app";
-import { sql } from "drizzle-orm";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { readAnimalTimeline } from "@/state/care/event-queries";
 import { getRow } from "@/state/database/record-rows";
+import { createTestEnclosure } from "@dev/database/create-test-enclosure";
+import { createTestStore } from "@dev/database/create-test-store";
+import { pressControl, renderApp } from "@dev/testing/render-app";
 
 /** Creates Nyx, alone in an enclosure whose weekly food was due on 2027-03-01. Today is 2027-03-03. */
 export function createNyx(options = {}) {
@@ -23,11 +22,6 @@ export function createNyx(options = {}) {
   };
 }
 
-export async function selectMenuItem(label: string) {
-  await pressControl("More actions");
-  await pressControl(label);
-}
-
 /** The quick bar under the sheet has a button with the same label as the sheet's field. */
 export async function typeIntoSheet(label: string, text: string) {
   const elements = await screen.findAllByLabelText(label);
@@ -41,9 +35,4 @@ export async function enterWeight(text: string) {
   await pressControl("Weight");
   await typeIntoSheet("Weight", text);
   await pressControl("Save");
-}
-
-/** Makes every later write fail, as a full disk does. */
-export function failWrites(store: ReturnType<typeof createTestStore>) {
-  store.database.run(sql`PRAGMA query_only = ON`);
 }

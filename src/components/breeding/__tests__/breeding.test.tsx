@@ -8,7 +8,7 @@ import { createTestClutch } from "@dev/database/create-test-clutch";
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
 import { createTestStore } from "@dev/database/create-test-store";
 import { HATCHED, INCUBATING, LAID } from "@dev/testing/clutch-fixtures";
-import { pressControl, renderApp, typeText } from "@dev/testing/render-app";
+import { pressControl, renderApp, selectMenuItem, typeText } from "@dev/testing/render-app";
 
 let store;
 beforeEach(() => {
@@ -20,11 +20,6 @@ async function renderClutch(fields) {
   const { dialogs } = await renderApp("/breeding", { store });
   await pressControl(/^Nyx × Atlas/);
   return { ...records, dialogs, getDetail: () => findClutchDetail(store, records.clutch.id) };
-}
-
-async function selectMenuItem(label) {
-  await pressControl("More actions");
-  await pressControl(label);
 }
 
 describe("eggs", () => {

@@ -8,7 +8,7 @@ import { getRow } from "@/state/database/record-rows";
 import { deleteRecord } from "@/state/database/record-writes";
 import { createTestEnclosure, type TestEnclosureOptions } from "@dev/database/create-test-enclosure";
 import { createTestStore } from "@dev/database/create-test-store";
-import { pressControl, renderApp, typeText } from "@dev/testing/render-app";
+import { pressControl, renderApp, selectMenuItem, typeText } from "@dev/testing/render-app";
 
 function createFixture(options?: TestEnclosureOptions) {
   const store = createTestStore("2027-03-03T12:00:00");
@@ -102,8 +102,7 @@ it("shows a completed feeding on the timeline", async () => {
 it("explains that animals block the deletion", async () => {
   const { dialogs } = await createFixture().openEnclosure();
 
-  await pressControl("More actions");
-  await pressControl("Delete");
+  await selectMenuItem("Delete");
 
   expect(await dialogs.findDialog()).toMatchObject({
     message: expect.stringContaining("1 animal"),
@@ -115,8 +114,7 @@ it("deletes an empty enclosure and its schedules only after a confirmation", asy
   const { store, enclosure, openEnclosure } = createFixture({ animalNames: [] });
   const { dialogs } = await openEnclosure();
 
-  await pressControl("More actions");
-  await pressControl("Delete");
+  await selectMenuItem("Delete");
   expect(listSchedules(store)).toHaveLength(1);
   await dialogs.answerDialog("Delete");
 

@@ -1,10 +1,8 @@
-import { sql } from "drizzle-orm";
 import { screen, waitFor } from "expo-router/testing-library";
 
-import { createTestStore } from "@dev/database/create-test-store";
-import { pressControl, renderApp, typeSearch } from "@dev/testing/render-app";
-
 import { listRecentSearches, saveSearch } from "@/state/guides/search-history";
+import { createTestStore, failWrites } from "@dev/database/create-test-store";
+import { pressControl, renderApp, typeSearch } from "@dev/testing/render-app";
 
 async function renderWithSearch(query: string) {
   const store = createTestStore();
@@ -41,14 +39,14 @@ it("clears the recent searches", async () => {
 it("opens the guide when the search cannot be saved", async () => {
   const store = await renderWithSearch("gecko");
   await typeSearch("Common or scientific name", "royal");
-  store.database.run(sql`PRAGMA query_only = ON`);
+  failWrites(store);
   await pressControl("Ball Python, Python regius");
   expect(await screen.findByText("One rodent every two weeks.")).toBeOnTheScreen();
 });
 
 it("shows an error when the searches cannot be cleared", async () => {
   const store = await renderWithSearch("royal");
-  store.database.run(sql`PRAGMA query_only = ON`);
+  failWrites(store);
   await pressControl("Clear recent searches");
   expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
 });

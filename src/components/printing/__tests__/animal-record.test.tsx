@@ -5,14 +5,13 @@ import { logAnimalEvent } from "@/state/care/animal-care";
 import { selectRows } from "@/state/database/record-rows";
 import { createTestStore } from "@dev/database/create-test-store";
 import { loadSampleCollection } from "@dev/sample-data/load-sample-collection";
-import { pressControl, renderApp } from "@dev/testing/render-app";
+import { renderApp, selectMenuItem } from "@dev/testing/render-app";
 import { createTestPrinting, getPageTexts } from "@dev/testing/test-printing";
 
 async function shareRecord(store, animal) {
   const printing = createTestPrinting();
   await renderApp(`/animals/${animal.id}`, { store, services: { printing } });
-  await pressControl("More actions");
-  await pressControl("Share record (PDF)");
+  await selectMenuItem("Share record (PDF)");
   await waitFor(() => expect(printing.sharedDocuments).toHaveLength(1));
   return getPageTexts(printing.sharedDocuments[0])[0];
 }

@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
@@ -8,7 +7,7 @@ import { readEnclosureTimeline } from "@/state/care/event-queries";
 import { deleteSchedules } from "@/state/care/schedules";
 import { getRow } from "@/state/database/record-rows";
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
-import { createTestStore } from "@dev/database/create-test-store";
+import { createTestStore, failWrites } from "@dev/database/create-test-store";
 import { loadSampleCollection } from "@dev/sample-data/load-sample-collection";
 import { pressControl, renderApp, setOnline, typeText } from "@dev/testing/render-app";
 import { setTimeZone } from "@dev/testing/set-time-zone";
@@ -71,7 +70,7 @@ describe("completing", () => {
 
   it("keeps the task and says so when the write fails", async () => {
     const { store } = await renderOneTask();
-    store.database.run(sql`PRAGMA query_only = ON`);
+    failWrites(store);
     await pressControl(/^Vivarium, Food/);
     expect(screen.getByText(/That could not be saved/)).toBeOnTheScreen();
     expect(listTaskLabels()).toHaveLength(1);
