@@ -12,8 +12,8 @@ import { createEntryIssue } from "./integrity-checks.ts";
 type Violation = [field: string, message: string];
 type Rule = (entry: CatalogEntry) => Iterable<Violation>;
 
-const OWN_TEXT_MAX_RANK = 150;
-const OWN_TEXT_MIN_WORD_COUNT = 60;
+const MAX_OWN_TEXT_RANK = 150;
+const MIN_OWN_TEXT_WORD_COUNT = 60;
 
 function* checkBounds(
   field: string,
@@ -107,13 +107,13 @@ const HUSBANDRY_RULES: Record<string, Rule> = {
   },
 
   *text_too_short({ species }) {
-    if (species.keepingRank > OWN_TEXT_MAX_RANK) return;
+    if (species.keepingRank > MAX_OWN_TEXT_RANK) return;
     for (const topic of TEXT_TOPICS) {
       const wordCount = species.text?.[topic]?.split(/\s+/).length ?? 0;
-      if (wordCount < OWN_TEXT_MIN_WORD_COUNT) {
+      if (wordCount < MIN_OWN_TEXT_WORD_COUNT) {
         yield [
           `text.${topic}`,
-          `${wordCount} own words; keepingRank ${species.keepingRank} requires ${OWN_TEXT_MIN_WORD_COUNT}`,
+          `${wordCount} own words; keepingRank ${species.keepingRank} requires ${MIN_OWN_TEXT_WORD_COUNT}`,
         ];
       }
     }

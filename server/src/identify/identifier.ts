@@ -52,7 +52,9 @@ export function createWorkerIdentifier(
 ): Identifier {
   let workerPromise: Promise<Worker> | undefined;
 
-  async function useWorker<Result>(action: (worker: Worker) => Promise<Result> | Result): Promise<Result> {
+  async function runWithWorker<Result>(
+    action: (worker: Worker) => Promise<Result> | Result,
+  ): Promise<Result> {
     workerPromise ??= startWorker({
       assetDirectory: config.ASSET_DIRECTORY,
       threadCount: config.IDENTIFY_THREAD_COUNT,
@@ -65,11 +67,11 @@ export function createWorkerIdentifier(
     }
   }
 
-  useWorker(() => logger.info("Identification model loaded")).catch((error: Error) =>
+  runWithWorker(() => logger.info("Identification model loaded")).catch((error: Error) =>
     logger.warn(`Identification is unavailable. ${error.message}`),
   );
 
   return {
-    identify: (image) => useWorker((worker) => requestCandidates(worker, image)),
+    identify: (image) => runWithWorker((worker) => requestCandidates(worker, image)),
   };
 }

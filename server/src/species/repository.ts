@@ -13,7 +13,7 @@ export interface GuideRow<Fields = Guide> {
 const guideSummarySchema = speciesSummarySchema.omit({ thumbnailUrl: true, updatedAt: true });
 export type GuideSummary = Pick<Guide, keyof typeof guideSummarySchema.shape>;
 
-const SEARCH_RESULT_LIMIT = 50;
+const MAX_SEARCH_RESULT_COUNT = 50;
 const ROW_COLUMNS = {
   guide: speciesTable.guide,
   photoId: speciesTable.photoId,
@@ -87,7 +87,7 @@ export async function searchGuides(database: Database, query: string): Promise<G
     .from(speciesTable)
     .where(sql`${matchRank} is not null`)
     .orderBy(matchRank, ...MOST_KEPT_FIRST)
-    .limit(SEARCH_RESULT_LIMIT);
+    .limit(MAX_SEARCH_RESULT_COUNT);
 }
 
 export type SourceTypeCount = { topic: CareTopic; sourceType: SourceType; guideCount: number };

@@ -9,8 +9,8 @@ export const ANIMAL_CLASSES = range(25, 69).filter((classIndex) => classIndex !=
 
 /** Keeps the weights positive when no position scores above zero. */
 const MIN_ATTENTION = 1e-6;
-/** The share of the squared attention that the crop may cut off on each side. */
-const CROP_TAIL_SHARE = 0.03;
+/** The fraction of the squared attention that the crop may cut off on each side. */
+const CROP_TAIL_FRACTION = 0.03;
 
 /** Row-major weights that sum to 1. */
 export interface AttentionMap {
@@ -32,9 +32,9 @@ export function computeAttention(classScores: FeatureMap): AttentionMap {
   return { width: classScores.width, height: classScores.height, weights };
 }
 
-/** Returns the position, from 0 to 1, before which `share` of the total of `masses` lies. */
-function findQuantile(masses: Vector, share: number): number {
-  let remainingMass = share * sumValues(masses);
+/** Returns the position, from 0 to 1, before which `fraction` of the total of `masses` lies. */
+function findQuantile(masses: Vector, fraction: number): number {
+  let remainingMass = fraction * sumValues(masses);
   for (const [index, mass] of masses.entries()) {
     if (remainingMass < mass) return (index + remainingMass / mass) / masses.length;
     remainingMass -= mass;
@@ -43,8 +43,8 @@ function findQuantile(masses: Vector, share: number): number {
 }
 
 function findPixelSpan(masses: Vector, pixelCount: number): { start: number; length: number } {
-  const start = Math.floor(findQuantile(masses, CROP_TAIL_SHARE) * pixelCount);
-  const end = Math.ceil(findQuantile(masses, 1 - CROP_TAIL_SHARE) * pixelCount);
+  const start = Math.floor(findQuantile(masses, CROP_TAIL_FRACTION) * pixelCount);
+  const end = Math.ceil(findQuantile(masses, 1 - CROP_TAIL_FRACTION) * pixelCount);
   return { start, length: end - start };
 }
 

@@ -3,11 +3,11 @@ import { computeAnimalProbability, type ExtractFeatures } from "../network/featu
 import { createView } from "../network/image.ts";
 import { computeSoftmax } from "../vectors.ts";
 
-const CENTER_CROP_SHARE = 300 / 332;
+const CENTER_CROP_FRACTION = 300 / 332;
 
 /** One central square crop, with global average pooling of two layers. */
 export const extractBaselineFeatures: ExtractFeatures = async (runNetwork, image) => {
-  const side = Math.round(Math.min(image.width, image.height) * CENTER_CROP_SHARE);
+  const side = Math.round(Math.min(image.width, image.height) * CENTER_CROP_FRACTION);
   const left = Math.floor((image.width - side) / 2);
   const top = Math.floor((image.height - side) / 2);
   const output = await runNetwork(await createView(image, { left, top, width: side, height: side }));

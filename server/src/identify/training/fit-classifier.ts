@@ -20,7 +20,7 @@ function quantizeWeights(weights: Vector): Pick<SpeciesModel, "quantizedWeights"
   return { scale, quantizedWeights: new Int8Array(weights.map((weight) => Math.round(weight / scale))) };
 }
 
-/** Returns each species' regression target: 1 for its own photos, plus a share for those of its genus. */
+/** Returns each species' regression target: 1 for its own photos, plus a fraction for those of its genus. */
 function createTargets(speciesList: ReferenceSpecies[], samples: Sample[], genusWeight: number): Vector[] {
   const genusSizes = countBy(speciesList, getGenus);
   return speciesList.map((species) => {

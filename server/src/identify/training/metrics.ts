@@ -10,7 +10,7 @@ import { isSpeciesKnown, type HeldOutSample } from "./cross-validation.ts";
 
 type Outcome = HeldOutSample & { candidates: Candidate[] };
 
-function formatShare<Item>(items: Item[], predicate: (item: Item) => boolean): string {
+function formatPercentage<Item>(items: Item[], predicate: (item: Item) => boolean): string {
   if (items.length === 0) return "no photos";
   const matchCount = items.filter(predicate).length;
   return `${((100 * matchCount) / items.length).toFixed(1)}% (${matchCount}/${items.length})`;
@@ -25,12 +25,12 @@ function isAnyCorrect({ candidates, species }: Outcome): boolean {
 }
 
 function measureLabelPrecision(outcomes: Outcome[], label: ConfidenceLabel): string {
-  const labelled = outcomes.flatMap(({ candidates, species }) =>
+  const matches = outcomes.flatMap(({ candidates, species }) =>
     candidates
       .filter(({ confidence }) => getConfidenceLabel(confidence) === label)
       .map((candidate) => candidate.species === species),
   );
-  return formatShare(labelled, Boolean);
+  return formatPercentage(matches, Boolean);
 }
 
 /** Returns the report's rows. A photo that is answered with no match counts as wrong. */
@@ -53,11 +53,11 @@ export function computeMetrics(
     "Species to choose from (mean)": Math.round(
       meanBy(samples, ({ classifier }) => classifier.speciesModels.length),
     ),
-    "Top-1": formatShare(known, isFirstCorrect),
-    "Top-3": formatShare(known, isAnyCorrect),
-    "Top-1, 30 most kept": formatShare(mostKept, isFirstCorrect),
-    "Top-3, 30 most kept": formatShare(mostKept, isAnyCorrect),
-    "Top-3, rarely kept": formatShare(rarelyKept, isAnyCorrect),
+    "Top-1": formatPercentage(known, isFirstCorrect),
+    "Top-3": formatPercentage(known, isAnyCorrect),
+    "Top-1, 30 most kept": formatPercentage(mostKept, isFirstCorrect),
+    "Top-3, 30 most kept": formatPercentage(mostKept, isAnyCorrect),
+    "Top-3, rarely kept": formatPercentage(rarelyKept, isAnyCorrect),
     ...Object.fromEntries(
       CONFIDENCE_LABELS.map((label) => [
         `Precision of ${label}, all photos`,
@@ -65,12 +65,12 @@ export function computeMetrics(
       ]),
     ),
     "Precision of likely, known species": measureLabelPrecision(known, "likely"),
-    "First group right, all photos": formatShare(
+    "First group right, all photos": formatPercentage(
       outcomes,
       ({ candidates, species }) => candidates[0]?.species.group === species.group,
     ),
-    "No match, all photos": formatShare(outcomes, ({ candidates }) => candidates.length === 0),
-    "Venom warning for venomous species": formatShare(venomous, ({ candidates }) =>
+    "No match, all photos": formatPercentage(outcomes, ({ candidates }) => candidates.length === 0),
+    "Venom warning for venomous species": formatPercentage(venomous, ({ candidates }) =>
       candidates.some(({ species }) => species.isVenomous),
     ),
   };

@@ -60,7 +60,7 @@ describe("completing", () => {
     expect(listEventKinds()).toEqual([]);
   });
 
-  it("ignores a touch that travelled across the row", async () => {
+  it("ignores a touch that traveled across the row", async () => {
     const { listEventKinds } = await renderOneTask();
     const row = screen.getByRole("checkbox");
     await fireEvent(row, "pressIn", { nativeEvent: { pageX: 200, pageY: 300 } });
