@@ -39,7 +39,7 @@ test("guide", async ({ page, context }) => {
 
   await tapButton(page, "Back");
   await context.setOffline(true);
-  await tapButton(page, /Bearded Dragon/);
+  await tapButton(page, /^Bearded Dragon/);
   await expect(getVisibleText(page, "You are offline")).toBeVisible();
   await captureScreen(page, "guide-offline");
 });

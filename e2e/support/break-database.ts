@@ -7,14 +7,14 @@ export async function breakDatabase(page: Page): Promise<void> {
   await page.context().route("**/wa-sqlite*.wasm", (route) => route.fulfill({ status: 404 }));
 }
 
-/** Makes each later write to `tableName` fail, as a full disk would. */
+/** Makes each later write to `tableName` fail, through a trigger that cannot be compiled. Reads still work. */
 export async function rejectWrites(page: Page, tableName: string): Promise<void> {
   for (const operation of ["INSERT", "UPDATE"]) {
     await callConsole(
       page,
       "executeSql",
       `CREATE TEMP TRIGGER reject_${operation}_${tableName} BEFORE ${operation} ON ${tableName}
-       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+       BEGIN DELETE FROM missing_table; END`,
     );
   }
 }
