@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
 import { RADIUS, SPACING } from "@/constants/theme";
 import type { FailureReason, Outcome } from "@/hooks/identify/use-identification";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { SuggestionList, SuggestionListSkeleton } from "./suggestion-list";
@@ -85,6 +86,7 @@ export function IdentificationView({
 }: IdentificationViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isTablet } = useLayout();
   return (
     <TabletColumns>
       <Image
@@ -93,7 +95,7 @@ export function IdentificationView({
         accessibilityLabel={t("identify.yourPhoto")}
         cachePolicy="none"
         contentFit="cover"
-        style={styles.photo}
+        style={[styles.photo, isTablet && styles.tabletPhoto]}
       />
       <Column gap="md">
         <OutcomeView outcome={outcome} onRetry={onRetry} />
@@ -115,5 +117,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceInset,
   },
+  tabletPhoto: { aspectRatio: 1 },
   messageCard: { alignItems: "center", gap: SPACING.sm, padding: SPACING.xl },
 }));

@@ -6,6 +6,7 @@ import type { Scene } from "@/components/illustrations/habitat-scene";
 import type { ButtonProps } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
+import { TabletColumns } from "@/components/ui/stack";
 import { usePermission } from "@/hooks/photos/use-permission";
 import { usePhotoLibrary } from "@/hooks/photos/use-photo-library";
 import { useIsOnline } from "@/hooks/ui/use-is-online";
@@ -13,6 +14,7 @@ import { useShowToast } from "@/hooks/ui/use-toast";
 import { useServices } from "@/services/services";
 
 import { CameraCapture } from "./camera-capture";
+import { PhotoTips } from "./photo-tips";
 
 const PERMISSION_SCENE: Scene = { habitat: "rainforest", silhouette: "chameleon" };
 const DENIED_SCENE: Scene = { habitat: "wetland", silhouette: "axolotl" };
@@ -42,6 +44,9 @@ export function PhotoSource({ onPhoto }: { onPhoto: (photoUri: string) => void }
   return (
     <>
       {!isOnline && <Notice tone="info" icon="offline" message={t("identify.offlineNotice")} />}
+      {library.isDenied && camera.status !== "denied" && (
+        <Notice icon="library" message={t("identify.libraryDenied")} action={settingsAction} />
+      )}
       {camera.status === "undetermined" && (
         <EmptyState
           scene={PERMISSION_SCENE}
@@ -61,10 +66,10 @@ export function PhotoSource({ onPhoto }: { onPhoto: (photoUri: string) => void }
         />
       )}
       {camera.status === "granted" && isFocused && (
-        <CameraCapture onPhoto={onPhoto} onPickPhoto={libraryAction?.onPress} />
-      )}
-      {library.isDenied && camera.status !== "denied" && (
-        <Notice icon="library" message={t("identify.libraryDenied")} action={settingsAction} />
+        <TabletColumns>
+          <CameraCapture onPhoto={onPhoto} onPickPhoto={libraryAction?.onPress} />
+          <PhotoTips />
+        </TabletColumns>
       )}
     </>
   );

@@ -28,6 +28,21 @@ export const identify = {
     captureFailed: "The photo could not be taken. Try again.",
     unavailable: "The camera could not be started.",
   },
+  tipsTitle: "For a good photo",
+  tips: {
+    frame: {
+      title: "One whole animal",
+      text: "Show the head and the pattern, with little else in the frame.",
+    },
+    light: {
+      title: "Even light",
+      text: "Daylight is best. Avoid coloured heat lamps and glare on the glass.",
+    },
+    distance: {
+      title: "Keep your distance",
+      text: "Never approach or handle an animal that you do not know.",
+    },
+  },
   results: {
     title: "Suggestions",
     noGuide: "no care guide",
