@@ -41,6 +41,7 @@ export const ICONS = {
   length: { sf: "ruler", md: "straighten" },
   library: { sf: "photo.on.rectangle", md: "photo_library" },
   mail: { sf: "envelope", md: "mail" },
+  minusCircle: { sf: "minus.circle", md: "do_not_disturb_on" },
   misting: { sf: "cloud.drizzle", md: "rainy" },
   more: { sf: "ellipsis", md: "more_horiz" },
   move: { sf: "arrow.right.square", md: "move_item" },

@@ -85,6 +85,9 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** The limit for text in headers, footers and grids, whose space is fixed or covers the content. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 /** Large styles are legible already, so they grow less with the system text size. */
 export const MAX_FONT_SCALE: Record<TextVariant, number> = {
   display: 1.4,

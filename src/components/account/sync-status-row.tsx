@@ -6,7 +6,6 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
-import { SPACING } from "@/constants/theme";
 import { toCalendarDate } from "@/domain/calendar-date";
 import { useAccount, useSyncStatus } from "@/hooks/account/use-account";
 import { useToday } from "@/hooks/database/use-today";
@@ -48,13 +47,12 @@ export function SyncStatusRow(): ReactElement {
       leading={<PhaseIcon phase={status.phase} />}
       title={t(`account.status.${status.phase}`)}
       subtitle={useStatusDetail(status)}
-      control={
+      value={
         <Button
           variant="text"
           label={t("account.status.syncNow")}
           isDisabled={status.phase === "syncing"}
           onPress={() => void account.syncNow()}
-          style={{ paddingHorizontal: SPACING.xs }}
         />
       }
     />

@@ -5,5 +5,5 @@ import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 
 export function AnimalNotFoundScreen(): ReactElement {
   const { t } = useTranslation();
-  return <NotFoundScreen title={t("animals.notFound.title")} message={t("animals.notFound.message")} />;
+  return <NotFoundScreen title={t("animals.notFound.title")} />;
 }

@@ -48,7 +48,7 @@ export function ContentCounts({ preview }: { preview: RestorePreview }): ReactEl
               key={type}
               count={count}
               label={label}
-              style={{ width: hasLargeText ? "100%" : "33.3%" }}
+              style={{ width: hasLargeText ? "50%" : "33.3%" }}
             />
           );
         })}

@@ -63,7 +63,7 @@ export function RestorePreviewScreen({
             leading={<IconDisc name="archive" accent="note" />}
             title={t("backup.preview.exportedOn", { date: formatDate(toCalendarDate(preview.exportedAt)) })}
             subtitle={fileName}
-            control={
+            value={
               <Button
                 variant="text"
                 label={t("backup.preview.change")}

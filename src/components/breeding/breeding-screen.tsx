@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { CardList, Cell } from "@/components/ui/screen/card-list";
 import { Screen } from "@/components/ui/screen/screen";
-import { ScreenList } from "@/components/ui/screen/screen-list";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { SectionHeader } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
@@ -18,7 +18,6 @@ import type { CalendarDate } from "@/domain/records";
 import { openPairingForm } from "@/hooks/breeding/clutch-navigation";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useToday } from "@/hooks/database/use-today";
-import { useLayout } from "@/hooks/ui/use-layout";
 import { BREEDING_TYPES, type ClutchWithParents, listClutches } from "@/state/breeding/clutch-queries";
 import { formatNumber } from "@/utils/format-number";
 
@@ -28,13 +27,13 @@ import { IncubationBar } from "./incubation-bar";
 type SectionId = "active" | "finished";
 type ListItem =
   | { type: "header"; id: SectionId; clutchCount: number }
-  | { type: "clutch"; id: string; clutch: ClutchWithParents; index: number };
+  | { type: "clutch"; id: string; clutch: ClutchWithParents };
 
 function buildSection(id: SectionId, clutches: ClutchWithParents[]): ListItem[] {
   if (clutches.length === 0) return [];
   return [
     { type: "header", id, clutchCount: clutches.length },
-    ...clutches.map((clutch, index): ListItem => ({ type: "clutch", id: clutch.id, clutch, index })),
+    ...clutches.map((clutch): ListItem => ({ type: "clutch", id: clutch.id, clutch })),
   ];
 }
 
@@ -55,42 +54,38 @@ function ClutchCard({ clutch, today }: { clutch: ClutchWithParents; today: Calen
 function ClutchList({ clutches }: { clutches: ClutchWithParents[] }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { isTablet, hasLargeText } = useLayout();
-  const columnCount = isTablet && !hasLargeText ? 2 : 1;
   const [active, finished] = partition(clutches, isActiveClutch);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === "header") {
       return (
-        <View style={styles.header}>
-          <SectionHeader
-            title={t(`breeding.list.${item.id}`)}
-            trailing={
-              <Text variant="figureSmall" color="textSecondary">
-                {formatNumber(item.clutchCount)}
-              </Text>
-            }
-          />
-        </View>
+        <Cell>
+          <View style={styles.header}>
+            <SectionHeader
+              title={t(`breeding.list.${item.id}`)}
+              trailing={
+                <Text variant="figureSmall" color="textSecondary">
+                  {formatNumber(item.clutchCount)}
+                </Text>
+              }
+            />
+          </View>
+        </Cell>
       );
     }
-    const columnStyle = item.index % columnCount === 0 ? styles.firstColumn : styles.secondColumn;
     return (
-      <View style={[styles.cell, columnCount > 1 && columnStyle]}>
+      <Cell endsCard>
         <ClutchCard clutch={item.clutch} today={today} />
-      </View>
+      </Cell>
     );
   }
 
   return (
-    <ScreenList
+    <CardList
       data={[...buildSection("active", active), ...buildSection("finished", finished)]}
-      numColumns={columnCount}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
-      overrideItemLayout={(layout, item) => {
-        layout.span = item.type === "header" ? columnCount : 1;
-      }}
+      isFullWidth={(item) => item.type === "header"}
       renderItem={renderItem}
     />
   );
@@ -128,9 +123,6 @@ export function BreedingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingVertical: SPACING.sm },
-  cell: { flexGrow: 1, paddingBottom: SPACING.md },
-  firstColumn: { paddingRight: SPACING.sm },
-  secondColumn: { paddingLeft: SPACING.sm },
-  card: { flexGrow: 1, padding: 0, gap: 0 },
+  card: { padding: 0, gap: 0 },
   progress: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

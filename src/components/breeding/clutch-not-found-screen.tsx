@@ -5,10 +5,5 @@ import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 
 export function ClutchNotFoundScreen(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <NotFoundScreen
-      title={t("breeding.detail.notFoundTitle")}
-      message={t("breeding.detail.notFoundMessage")}
-    />
-  );
+  return <NotFoundScreen title={t("breeding.detail.notFoundTitle")} />;
 }

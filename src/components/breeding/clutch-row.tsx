@@ -14,7 +14,6 @@ import {
 import { getIncubationProgress, isNearHatch } from "@/domain/breeding/incubation";
 import type { CalendarDate, ClutchState } from "@/domain/records";
 import { openClutch } from "@/hooks/breeding/clutch-navigation";
-import { useLayout } from "@/hooks/ui/use-layout";
 import type { ClutchWithParents } from "@/state/breeding/clutch-queries";
 
 const STATE_TONES: Record<ClutchState, Tone> = {
@@ -34,7 +33,6 @@ type ClutchRowProps = {
 
 export function ClutchRow({ clutch, today, showsSpecies }: ClutchRowProps): ReactElement {
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
   const female = showsSpecies ? clutch.female : undefined;
   const title = formatPairing(clutch);
   const lines = [female?.speciesName, formatLatestEvent(clutch, today)].filter(Boolean);
@@ -46,13 +44,11 @@ export function ClutchRow({ clutch, today, showsSpecies }: ClutchRowProps): Reac
   return (
     <ListRow
       title={title}
-      subtitle={(hasLargeText ? [...lines, status] : lines).join("\n")}
+      subtitle={lines.join("\n")}
       accessibilityLabel={[title, ...lines, status].join(", ")}
       leading={female ? <AnimalAvatar animal={female} size={52} /> : <IconDisc name="egg" accent="note" />}
-      trailing={
-        !hasLargeText && (
-          <Badge label={status} tone={isNearHatch(clutch, today) ? "warning" : STATE_TONES[clutch.state]} />
-        )
+      value={
+        <Badge label={status} tone={isNearHatch(clutch, today) ? "warning" : STATE_TONES[clutch.state]} />
       }
       onPress={() => openClutch(clutch.id)}
     />

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { CardList, RowCell } from "@/components/ui/screen/card-list";
 import { Screen } from "@/components/ui/screen/screen";
 import { useAnimalSearch, type AnimalSource } from "@/hooks/collection/use-animal-search";
 
 import { AnimalRow } from "./animal-row";
-import { CardList, RowCell } from "./list/card-list";
 
 /** The searchable list of the collection's animals, or of the archive. */
 export function AnimalListScreen({ source }: { source: AnimalSource }): ReactElement {
@@ -31,14 +31,18 @@ export function AnimalListScreen({ source }: { source: AnimalSource }): ReactEle
         scene={{ habitat: "rainforest", silhouette: "chameleon" }}
         title={t("collection.search.noMatchTitle")}
         message={t("collection.search.noMatchMessage")}
-        action={{ label: t("common.clear"), variant: "secondary", onPress: () => setQuery("") }}
+        action={{ label: t("collection.search.showAll"), onPress: () => setQuery("") }}
       />
     );
 
   return (
     <Screen
       title={t(`collection.${source}.title`)}
-      search={{ placeholder: t("collection.search.placeholder"), value: query, onChangeText: setQuery }}
+      search={
+        animals.length === 0 && query === ""
+          ? undefined
+          : { placeholder: t("collection.search.placeholder"), value: query, onChangeText: setQuery }
+      }
     >
       <CardList
         data={animals}

@@ -8,7 +8,7 @@ import { SpeciesThumbnail } from "./species-image";
 
 type SpeciesRowProps = { species: SpeciesSummary } & Pick<
   ListRowProps,
-  "subtitle" | "trailing" | "accessibilityLabel"
+  "subtitle" | "value" | "accessibilityLabel"
 >;
 
 /** A row that opens the species' guide. The subtitle defaults to the scientific name. */

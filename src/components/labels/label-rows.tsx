@@ -18,13 +18,10 @@ const MARK_SIZE = 24;
 const BORDER_WIDTH = 1;
 const MAX_PREVIEW_WIDTH = 400;
 
-function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
+function SelectionMark({ isSelected }: { isSelected: boolean | "mixed" }): ReactElement {
+  if (!isSelected) return <Icon name="circle" size={MARK_SIZE} color="textSecondary" />;
   return (
-    <Icon
-      name={isSelected ? "checkCircle" : "circle"}
-      size={MARK_SIZE}
-      color={isSelected ? "primary" : "textSecondary"}
-    />
+    <Icon name={isSelected === "mixed" ? "minusCircle" : "checkCircle"} size={MARK_SIZE} color="primary" />
   );
 }
 
@@ -36,11 +33,11 @@ export function GroupRow({ group, selectedIds, onToggle }: GroupRowProps): React
   const name = group.name ?? t("collection.list.unplaced");
   const totalCount = group.enclosureIds.length;
   const selectedCount = group.enclosureIds.filter((id) => selectedIds.has(id)).length;
-  const isSelected = selectedCount === totalCount;
+  const isSelected = selectedCount === totalCount || (selectedCount > 0 && "mixed");
   return (
     <Touchable
       role="checkbox"
-      aria-checked={isSelected || (selectedCount > 0 && "mixed")}
+      aria-checked={isSelected}
       accessibilityLabel={t("labels.selectGroup", { name })}
       onPress={onToggle}
       style={[styles.row, group.type === "room" && styles.roomRow]}

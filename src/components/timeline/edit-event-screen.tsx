@@ -37,10 +37,5 @@ export function EditEventScreen({ eventId }: { eventId: string }): ReactElement 
   const { t } = useTranslation();
   const event = useInitialRecord("careEvent", eventId);
   if (event && !event.deleted) return <EditEventForm event={event} />;
-  return (
-    <NotFoundScreen
-      title={t("animals.eventForm.notFound.title")}
-      message={t("animals.eventForm.notFound.message")}
-    />
-  );
+  return <NotFoundScreen title={t("animals.eventForm.notFound.title")} />;
 }

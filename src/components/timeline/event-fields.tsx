@@ -53,6 +53,7 @@ export function EventFields({
           }
           unit={t(`common.units.${units.weight}`)}
           inputMode="decimal"
+          isProminent
           autoFocus={autoFocus}
         />
       )}

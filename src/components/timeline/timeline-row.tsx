@@ -9,7 +9,6 @@ import { toCalendarDate } from "@/domain/calendar-date";
 import { cleanText } from "@/domain/clean-text";
 import type { CalendarDate } from "@/domain/records";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
-import { useLayout } from "@/hooks/ui/use-layout";
 import type { TimelineEvent } from "@/state/care/event-queries";
 import { formatShortDate } from "@/utils/format-date";
 import { joinTextParts } from "@/utils/join-text";
@@ -27,7 +26,6 @@ type TimelineRowProps = { event: TimelineEvent; today: CalendarDate; showsAnimal
 export function TimelineRow({ event, today, showsAnimalName }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeight } = useMeasurementFormat();
-  const { hasLargeText } = useLayout();
   const date = toCalendarDate(event.at);
   const dateText = date === today ? t("common.today") : formatShortDate(date, today);
   const title = t(`animals.eventKinds.${event.kind}`);
@@ -41,15 +39,13 @@ export function TimelineRow({ event, today, showsAnimalName }: TimelineRowProps)
   return (
     <ListRow
       title={title}
-      subtitle={joinTextParts([hasLargeText && dateText, ...details])}
+      subtitle={joinTextParts(details)}
       accessibilityLabel={[title, ...details, dateText].join(", ")}
       leading={<CareDisc kind={event.kind} />}
-      trailing={
-        hasLargeText ? null : (
-          <Text variant="figureSmall" color="textSecondary">
-            {dateText}
-          </Text>
-        )
+      value={
+        <Text variant="figureSmall" color="textSecondary">
+          {dateText}
+        </Text>
       }
       onPress={() => router.navigate({ pathname: "/forms/event", params: { id: event.id } })}
     />

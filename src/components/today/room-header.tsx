@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   // The right padding aligns the menu with those of the rows below, inside their card's border.
   header: { gap: 0, paddingTop: SPACING.sm, paddingRight: SPACING.xs + 1 },
   titleAndButton: { gap: 0 },
-  title: { flexShrink: 1, paddingRight: SPACING.sm },
+  title: { flexShrink: 1, paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
   button: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",

@@ -89,11 +89,7 @@ export function TaskList(props: TaskListProps): ReactElement {
             scene={{ habitat: "rainforest", silhouette: "coiledSnake", activityPeriod: "nocturnal" }}
             title={t("today.empty.title")}
             message={t(filter === "all" ? "today.empty.allDone" : "today.empty.filtered")}
-            action={
-              filter === "all"
-                ? undefined
-                : { label: t("today.filter.clear"), variant: "secondary", onPress: onClearFilter }
-            }
+            action={filter === "all" ? undefined : { label: t("today.filter.clear"), onPress: onClearFilter }}
           />
         );
     }

@@ -29,5 +29,10 @@ export function Badge({ label, tone = "primary" }: { label: string; tone?: Tone 
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADIUS.pill, paddingHorizontal: SPACING.sm + 2, paddingVertical: SPACING.xs - 1 },
+  badge: {
+    flexShrink: 1,
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACING.sm + 2,
+    paddingVertical: SPACING.xs - 1,
+  },
 });

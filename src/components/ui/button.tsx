@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 
 import type { IconName } from "@/constants/icons";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorToken } from "@/constants/theme";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { useColors } from "@/hooks/ui/use-theme";
 
 import { Icon } from "./icon";
@@ -39,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const { hasLargeText } = useLayout();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -51,7 +53,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} color={foreground} />
+        icon && !hasLargeText && <Icon name={icon} color={foreground} />
       )}
       <Text variant="strong" color={foreground} isCentered style={styles.label}>
         {label}

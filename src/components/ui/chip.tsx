@@ -97,6 +97,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: "center",
     gap: 6,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.border,

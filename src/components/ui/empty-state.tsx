@@ -39,10 +39,12 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      <Column gap="sm">
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="text" {...secondaryAction} />}
-      </Column>
+      {action && (
+        <Column gap="sm">
+          <Button {...action} />
+          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+        </Column>
+      )}
     </Column>
   );
 }

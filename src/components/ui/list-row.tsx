@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, type Role } from "react-native";
 
 import { SPACING, type ColorToken } from "@/constants/theme";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { joinLabelParts } from "@/utils/join-text";
 
 import { Icon } from "./icon";
@@ -17,6 +18,11 @@ export type ListRowProps = {
   /** Non-interactive content below the title and subtitle. */
   detail?: ReactNode;
   leading?: ReactNode;
+  /**
+   * Content with text at the end: a badge, a date or, in a row without `onPress`, a text button.
+   * It replaces the chevron, and moves below the subtitle when the text is large.
+   */
+  value?: ReactNode;
   /** Non-interactive content at the end. A pressable row without it shows a chevron. */
   trailing?: ReactNode;
   /** A control of its own (a switch, a menu), placed outside the row's touch target. */
@@ -35,6 +41,7 @@ export function ListRow({
   titleColor,
   detail,
   leading,
+  value,
   trailing,
   control,
   onPress,
@@ -42,7 +49,8 @@ export function ListRow({
   isChecked,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  const hasChevron = onPress && trailing === undefined && !control;
+  const { hasLargeText } = useLayout();
+  const hasChevron = onPress && trailing === undefined && !control && !value;
   const content = (
     <Row gap="md" style={styles.content}>
       {leading}
@@ -56,7 +64,9 @@ export function ListRow({
           </Text>
         ) : null}
         {detail}
+        {hasLargeText && value ? <Row style={styles.stackedValue}>{value}</Row> : null}
       </Column>
+      {!hasLargeText && value}
       {hasChevron ? <Icon name="chevronRight" size={18} color="textSecondary" /> : trailing}
     </Row>
   );
@@ -83,5 +93,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   main: { flex: 1 },
   content: { minHeight: 56, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  stackedValue: { paddingTop: SPACING.xs },
   rowWithControl: { gap: 0, paddingRight: SPACING.md },
 });

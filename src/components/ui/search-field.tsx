@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
 
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
 import { MAX_SEARCH_QUERY_LENGTH } from "@/domain/search-text";
 import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
@@ -32,7 +32,7 @@ export function SearchField({ placeholder, value, onChangeText, autoFocus }: Sea
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.body}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -12,8 +12,6 @@ import { useLogEvent } from "@/hooks/animals/use-log-event";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
 const QUICK_KINDS = ["fed", "weight", "shed", "note"] as const;
-/** Four labels share the width, as in a tab bar. */
-const MAX_LABEL_SCALE = 1.5;
 
 export function QuickBar({ animal }: { animal: Animal }): ReactElement {
   const { t } = useTranslation();
@@ -35,9 +33,7 @@ export function QuickBar({ animal }: { animal: Animal }): ReactElement {
           style={styles.button}
         >
           <CareDisc kind={kind} />
-          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-            {t(`animals.quickBar.${kind}`)}
-          </Text>
+          <Text variant="captionStrong">{t(`animals.quickBar.${kind}`)}</Text>
         </Touchable>
       ))}
     </Row>

@@ -62,7 +62,8 @@ function ClutchSummary({ clutch, young }: ClutchDetail): ReactElement {
         <SectionHeader
           title={t("breeding.detail.young")}
           trailing={
-            clutch.hatchlingCount !== null && (
+            clutch.hatchlingCount !== null &&
+            counts.youngCount <= counts.limit && (
               <Text variant="caption">{t("breeding.detail.youngAdded", counts)}</Text>
             )
           }

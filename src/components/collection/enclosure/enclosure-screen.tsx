@@ -16,13 +16,7 @@ import { SpeciesNeeds } from "./species-needs";
 export function EnclosureScreen({ enclosureId }: { enclosureId: string }): ReactElement {
   const { t } = useTranslation();
   const detail = useEnclosureDetail(enclosureId);
-  if (!detail)
-    return (
-      <NotFoundScreen
-        title={t("collection.enclosure.notFoundTitle")}
-        message={t("collection.enclosure.notFoundMessage")}
-      />
-    );
+  if (!detail) return <NotFoundScreen title={t("collection.enclosure.notFoundTitle")} />;
 
   const { stop, schedules, menuItems, restoreEnclosure } = detail;
   const { enclosure } = stop;

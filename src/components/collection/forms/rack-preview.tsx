@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { Text } from "@/components/ui/text";
+import { CompactTextScope, Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { rackGridRule } from "@/domain/collection/form-rules";
 import { listTubNames } from "@/domain/collection/rack-plan";
@@ -35,7 +35,9 @@ export function RackPreview(): ReactElement | null {
             <View key={shelfIndex} style={styles.shelf}>
               {shelf.map((name) => (
                 <View key={name} style={styles.cell}>
-                  <Tub name={name} />
+                  <CompactTextScope>
+                    <Tub name={name} />
+                  </CompactTextScope>
                 </View>
               ))}
             </View>
@@ -50,5 +52,5 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.md, gap: SPACING.sm },
   grid: { flexGrow: 1, flexDirection: "column", gap: TUB_GAP },
   shelf: { flexDirection: "row", gap: TUB_GAP },
-  cell: { flexGrow: 1, width: 48 },
+  cell: { flexGrow: 1, minWidth: 48 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CARD_GAP, CardList, Cell, RowCell } from "@/components/ui/screen/card-list";
 import { SectionHeader } from "@/components/ui/section";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import type { CareStatuses } from "@/domain/collection/care-status";
@@ -10,7 +11,6 @@ import { listCollectionItems, type CollectionListItem } from "@/domain/collectio
 import { useLayout } from "@/hooks/ui/use-layout";
 
 import { AnimalRow } from "../animal-row";
-import { CARD_GAP, CardList, Cell, RowCell } from "./card-list";
 import { EnclosureRow } from "./enclosure-row";
 import { RackCard } from "./rack-card";
 import { EmptyRoomCard, RoomHeader } from "./room-parts";

@@ -171,7 +171,7 @@ function FitRow({
           species={species}
           subtitle={requirement}
           accessibilityLabel={`${species.commonName}, ${requirement}, ${fitText}`}
-          trailing={<Badge label={fitText} tone={isNearMiss ? "warning" : "primary"} />}
+          value={<Badge label={fitText} tone={isNearMiss ? "warning" : "primary"} />}
         />
       </CardSegment>
     </>

@@ -12,6 +12,7 @@ import type { IconName } from "@/constants/icons";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useRangeWeather } from "@/hooks/guides/use-range-weather";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { useServices } from "@/services/services";
 import { DEVICE_LOCALE } from "@/utils/format-number";
 
@@ -72,17 +73,18 @@ function CurrentWeather({ weather, localTime }: { weather: Weather; localTime: D
   const { t } = useTranslation();
   const { system } = useServices();
   const { formatTemperature } = useMeasurementFormat();
+  const { hasLargeText } = useLayout();
   const { day, night = day } = CONDITION_ICONS[weather.condition];
   return (
     <>
-      <Row isSpread wraps>
+      <Row isSpread wraps style={hasLargeText && styles.stacked}>
         <Row>
           <Icon name={weather.isDay ? day : night} size={40} fixedColor={TEXT_COLOR} />
           <Text variant="figureLarge" style={styles.text}>
             {formatTemperature(weather.temperatureC).replace(" ", "")}
           </Text>
         </Row>
-        <Column style={styles.details}>
+        <Column style={!hasLargeText && styles.details}>
           <Text variant="strong" style={styles.text}>
             {t(`guides.weather.conditions.${weather.condition}`)}
           </Text>
@@ -126,5 +128,6 @@ const styles = StyleSheet.create({
   text: { color: TEXT_COLOR, flexShrink: 1 },
   link: { textDecorationLine: "underline" },
   details: { alignItems: "flex-end" },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
   placeholder: { minHeight: 56 },
 });

@@ -5,16 +5,15 @@ import { StyleSheet } from "react-native";
 
 import type { SpeciesSummary, Taxon } from "@/api/generated-types";
 import { Button } from "@/components/ui/button";
-import { CardSegment } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { CardList, Cell, RowCell } from "@/components/ui/screen/card-list";
 import { Screen } from "@/components/ui/screen/screen";
-import { ScreenList } from "@/components/ui/screen/screen-list";
 import { SectionHeader } from "@/components/ui/section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { MIN_TOUCH_SIZE, SPACING, MIN_TABLET_WIDTH } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import type { TaxonEntry } from "@/domain/guides/taxonomy";
 import { useTaxonomy } from "@/hooks/guides/use-taxonomy";
 
@@ -33,36 +32,40 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
   const { path, children, species, status, retry } = useTaxonomy(taxonId);
   const rows: (TaxonEntry | SpeciesSummary)[] = [...children, ...species];
   return (
-    <Screen title={path.at(-1)?.commonName ?? t("guides.taxonomy.title")} maxContentWidth={MIN_TABLET_WIDTH}>
-      <ScreenList
+    <Screen title={path.at(-1)?.commonName ?? t("guides.taxonomy.title")}>
+      <CardList
         data={rows}
         keyExtractor={(row) => ("taxon" in row ? row.taxon.id : row.id)}
         ListHeaderComponent={
           status === "ready" ? (
-            <Column style={styles.header}>
-              <Breadcrumbs path={path} depth={depth} />
-              <SectionHeader
-                title={t(`guides.taxonomy.levels.${children[0]?.taxon.rank ?? "species"}`, {
-                  count: rows.length,
-                })}
-              />
-            </Column>
+            <Cell>
+              <Column style={styles.header}>
+                <Breadcrumbs path={path} depth={depth} />
+                <SectionHeader
+                  title={t(`guides.taxonomy.levels.${children[0]?.taxon.rank ?? "species"}`, {
+                    count: rows.length,
+                  })}
+                />
+              </Column>
+            </Cell>
           ) : null
         }
         ListEmptyComponent={
           status === "loading" ? (
-            <Skeleton>
-              <SkeletonBlock height={28} width="40%" />
-              <SkeletonBlock height={154} />
-            </Skeleton>
+            <Cell>
+              <Skeleton>
+                <SkeletonBlock height={28} width="40%" />
+                <SkeletonBlock height={154} />
+              </Skeleton>
+            </Cell>
           ) : (
             <UnavailableGuides subject="catalog" status={status} retry={retry} />
           )
         }
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+          <RowCell isFirst={index === 0} isLast={index === rows.length - 1}>
             {"taxon" in item ? <TaxonRow entry={item} depth={depth} /> : <SpeciesRow species={item} />}
-          </CardSegment>
+          </RowCell>
         )}
       />
     </Screen>
@@ -83,14 +86,12 @@ function TaxonRow({
       subtitle={taxon.name}
       accessibilityLabel={`${taxon.commonName}, ${taxon.name}, ${t("guides.taxonomy.levels.species", { count: speciesCount })}`}
       leading={<SpeciesThumbnail species={mostKeptSpecies} />}
-      trailing={
-        <Row gap="xs">
-          <Text variant="figureSmall" color="textSecondary">
-            {speciesCount}
-          </Text>
-          <Icon name="chevronRight" size={18} color="textSecondary" />
-        </Row>
+      value={
+        <Text variant="figureSmall" color="textSecondary">
+          {speciesCount}
+        </Text>
       }
+      trailing={<Icon name="chevronRight" size={18} color="textSecondary" />}
       onPress={() => router.push({ pathname: "/taxonomy", params: { taxonId: taxon.id, depth: depth + 1 } })}
     />
   );

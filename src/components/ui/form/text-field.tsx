@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { FONT_FAMILIES, MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { FONT_FAMILIES, MAX_FONT_SCALE, SPACING, TEXT_STYLES } from "@/constants/theme";
 import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
 import { Text } from "../text";
@@ -10,7 +10,10 @@ import { Field, FieldBox, type ControlledFieldProps } from "./field";
 
 type TextFieldProps<Input extends FieldValues, Output> = ControlledFieldProps<Input, Output, string> &
   Omit<TextInputProps, "value" | "onChangeText" | "style"> & {
-    unit?: string; /** For a narrow field whose parent shows the error message. */
+    unit?: string;
+    /** Shows the value as a large figure, for the one number that a form is about. */
+    isProminent?: boolean;
+    /** For a narrow field whose parent shows the error message. */
     hidesErrorText?: boolean;
   };
 
@@ -20,6 +23,7 @@ export function TextField<Input extends FieldValues, Output>({
   label,
   hint,
   unit,
+  isProminent,
   hidesErrorText,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactElement {
@@ -40,15 +44,20 @@ export function TextField<Input extends FieldValues, Output>({
           onChangeText={onChange}
           onBlur={onBlur}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.body}
+          maxFontSizeMultiplier={MAX_FONT_SCALE[isProminent ? "figureLarge" : "body"]}
           style={[
             styles.input,
             isNumeric && styles.numericInput,
+            isProminent && styles.prominentInput,
             inputProps.multiline && styles.multilineInput,
           ]}
           {...inputProps}
         />
-        {unit ? <Text color="textSecondary">{unit}</Text> : null}
+        {unit ? (
+          <Text variant={isProminent ? "title" : "body"} color="textSecondary">
+            {unit}
+          </Text>
+        ) : null}
       </FieldBox>
     </Field>
   );
@@ -64,5 +73,6 @@ const useStyles = createStylesHook((colors) => ({
     color: colors.text,
   },
   numericInput: { fontFamily: FONT_FAMILIES.mono },
+  prominentInput: { fontSize: TEXT_STYLES.figureLarge.fontSize },
   multilineInput: { minHeight: 120, textAlignVertical: "top" },
 }));

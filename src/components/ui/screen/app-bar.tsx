@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { closeScreen } from "@/utils/navigation";
@@ -41,7 +41,12 @@ export function AppBar({ title, variant, isCollapsed, actions, search }: HeaderP
         )}
         <Column isFlexible>
           {!isOverImage && (
-            <Text role="heading" variant={variant === "large" ? "display" : "title"} numberOfLines={1}>
+            <Text
+              role="heading"
+              variant={variant === "large" ? "display" : "title"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </Text>
           )}

@@ -8,6 +8,7 @@ import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
+import { CompactTextScope } from "../text";
 import { AppBar } from "./app-bar";
 import type { HeaderProps } from "./header-props";
 import { NavigationBar } from "./navigation-bar";
@@ -30,6 +31,7 @@ type ScreenProps = PropsWithChildren<{
 /** A header, a footer and the toast around one `ScreenScrollView` or `ScreenList`. */
 export function Screen({
   variant = "standard",
+  actions,
   footer,
   maxContentWidth,
   children,
@@ -71,7 +73,12 @@ export function Screen({
   return (
     // UIKit finds the scroll view through first subviews. Flattened, this view would be an empty first sibling.
     <View collapsable={false} style={styles.screen}>
-      <Header {...header} variant={variant} isCollapsed={isCollapsed} />
+      <Header
+        {...header}
+        actions={actions && <CompactTextScope>{actions}</CompactTextScope>}
+        variant={variant}
+        isCollapsed={isCollapsed}
+      />
       <ScreenScrollContext value={scrollProps}>{children}</ScreenScrollContext>
       {footer ? (
         <LinearGradient
@@ -81,12 +88,17 @@ export function Screen({
         />
       ) : null}
       <View style={[styles.overlay, { bottom: bottomInset + SPACING.md }]}>
-        {isFocused && <ToastBar />}
-        {footer ? (
-          <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-            {footer}
-          </View>
-        ) : null}
+        <CompactTextScope>
+          {isFocused && <ToastBar />}
+          {footer ? (
+            <View
+              style={styles.footer}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </CompactTextScope>
       </View>
     </View>
   );

@@ -47,14 +47,16 @@ const useStyles = createStylesHook((colors) => ({
   bar: {
     alignSelf: "center",
     width: "100%",
+    paddingHorizontal: SPACING.lg,
     maxWidth: MAX_FORM_WIDTH,
     borderRadius: RADIUS.control,
     backgroundColor: colors.text,
   },
-  message: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
+  message: { flex: 1, paddingVertical: SPACING.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: "45%",
+    marginRight: -SPACING.lg,
     justifyContent: "center",
     paddingHorizontal: SPACING.lg,
   },

@@ -23,7 +23,7 @@ export const account = {
     unexpected:
       "The sync could not finish on this device. Check that it has free storage; Scute tries again by itself.",
     recordLimit: "Your account is full at 2 million records. New ones stay on this device.",
-    photoLimit: "Your account’s 500 MB for photos is full. New photos stay on this device.",
+    photoLimit: "Your account's 500 MB for photos is full. New photos stay on this device.",
     rejected_one: "{{formattedCount}} record was not accepted by the server. It stays on this device.",
     rejected_other: "{{formattedCount}} records were not accepted by the server. They stay on this device.",
   },
@@ -58,7 +58,7 @@ export const account = {
     unexpected: "That did not work. Please try again.",
   },
   choice: {
-    title: "This device holds another account’s collection",
+    title: "This device holds another account's collection",
     message: "Choose what happens to it before you sync as\n{{email}}",
     add: "Add it to this account",
     addDetail: "Its rooms, animals and history join this account. Past searches do not.",

@@ -30,10 +30,7 @@ export const animals = {
       enclosure: "Nothing logged yet. Care that you mark done appears here.",
     },
   },
-  notFound: {
-    title: "Animal not found",
-    message: "It was deleted, or it has not reached this device.",
-  },
+  notFound: { title: "Animal not found" },
   detail: {
     hatched: "Hatched {{date}}",
     acquired: "Acquired {{date}}",
@@ -150,7 +147,7 @@ export const animals = {
     date: "Date",
     delete: "Delete entry",
     deleted: "Entry deleted.",
-    notFound: { title: "Entry not found", message: "It was deleted on this device or another." },
+    notFound: { title: "Entry not found" },
     unusualWeight: {
       title: "Is {{weight}} right?",
       message: "That is far from the previous weight, {{previousWeight}}.",

@@ -49,7 +49,6 @@ export const breeding = {
     excessYoung:
       "{{youngCount}} young are linked to this clutch, but its count is {{limit}}. They may have been added on two devices. Delete any duplicates, or correct the count.",
     notFoundTitle: "Clutch not found",
-    notFoundMessage: "It may have been deleted, here or on another device.",
   },
   record: {
     laid: "Record eggs",

@@ -42,6 +42,7 @@ export const common = {
   notFound: {
     title: "Nothing here",
     message: "This link leads to a page that Scute does not have.",
+    recordMessage: "It was deleted, or it has not synced to this device yet.",
     action: "Go back",
   },
   dimensions: { lengthCm: "Length", widthCm: "Width", heightCm: "Height" },

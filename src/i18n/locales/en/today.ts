@@ -7,7 +7,7 @@ export const today = {
     overdue: "{{count}} overdue",
     rooms_one: "{{count}} room",
     rooms_other: "{{count}} rooms",
-    label: "Today’s progress",
+    label: "Today's progress",
   },
   task: {
     alreadyFed: "Already offered today",

@@ -2,11 +2,12 @@ import type { FlashListProps } from "@shopify/flash-list";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { CardSegment } from "@/components/ui/card";
-import { useScreenScrollProps } from "@/components/ui/screen/screen-context";
-import { ScreenList } from "@/components/ui/screen/screen-list";
 import { SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
+
+import { CardSegment } from "../card";
+import { useScreenScrollProps } from "./screen-context";
+import { ScreenList } from "./screen-list";
 
 export const CARD_GAP = SPACING.md;
 
