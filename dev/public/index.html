@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, its virtualized list renders every row. */
+      div[aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input,
       textarea {
         outline: none;
