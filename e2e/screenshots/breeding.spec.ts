@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import { HATCHED, INCUBATING } from "../../dev/testing/clutch-fixtures";
 import { captureScreen, scrollScreen } from "../support/capture-screen";
 import { openBreeding } from "../support/clutches";

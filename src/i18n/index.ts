@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import "intl-pluralrules";
-import i18next from "i18next";
+import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { en } from "./locales/en";
@@ -11,7 +11,7 @@ declare module "i18next" {
   }
 }
 
-export const i18n = i18next.createInstance();
+export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: "en",

@@ -1,5 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
+import { createTestEnclosure } from "@dev/database/create-test-enclosure";
 import { createTestStore } from "@dev/database/create-test-store";
 import { createPickedFile } from "@dev/testing/memory-files";
 import { createMemoryPhotoStorage } from "@dev/testing/memory-photo-storage";
@@ -48,4 +49,13 @@ export function editJsonEntry(bytes, path, edit) {
   const content = JSON.parse(strFromU8(entries[path]));
   edit(content);
   return zipSync({ ...entries, [path]: strToU8(JSON.stringify(content, null, 2)) });
+}
+
+/** Returns a device with one animal, one day after its backup was made. */
+export async function createBackedUpDevice() {
+  const device = createDevice("2027-03-03T12:00:00");
+  const [animal] = createTestEnclosure(device.store).animals;
+  const bytes = await exportBytes(device);
+  device.store.setNow("2027-03-04T12:00:00");
+  return { device, store: device.store, animal, bytes };
 }
