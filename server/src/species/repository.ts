@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { Database } from "../database/connection.ts";
 import { speciesSummarySchema, type CareTopic, type SourceType } from "./schemas.ts";
@@ -22,14 +23,31 @@ const ROW_COLUMNS = {
 const MOST_KEPT_FIRST = [speciesTable.keepingRank, speciesTable.id];
 const GUIDE_VERSION = sql<string>`${speciesTable.contentHash} || ${speciesTable.updatedAt}`;
 
-/** Prepares the query for a value that changes with the guide. Building it costs more than running it. */
+/**
+ * Returns a function that finds a value that changes with the guide. The calls of one event loop iteration
+ * share a prepared query, because a round trip costs more than the rest of a cached request.
+ */
 export function prepareFindGuideVersion(database: Database): (id: string) => Promise<string | undefined> {
   const statement = database
-    .select({ version: GUIDE_VERSION })
+    .select({ id: speciesTable.id, version: GUIDE_VERSION })
     .from(speciesTable)
-    .where(eq(speciesTable.id, sql.placeholder("id")))
-    .prepare("find_guide_version");
-  return async (id) => (await statement.execute({ id }))[0]?.version;
+    .where(sql`${speciesTable.id} = any(${sql.placeholder("ids")})`)
+    .prepare("find_guide_versions");
+  const queuedIds: string[] = [];
+  let nextVersions: Promise<Map<string, string>> | undefined;
+
+  async function readQueuedVersions(): Promise<Map<string, string>> {
+    await setImmediate();
+    nextVersions = undefined;
+    const rows = await statement.execute({ ids: queuedIds.splice(0) });
+    return new Map(rows.map(({ id, version }) => [id, version]));
+  }
+
+  return async (id) => {
+    queuedIds.push(id);
+    nextVersions ??= readQueuedVersions();
+    return (await nextVersions).get(id);
+  };
 }
 
 export async function findGuide(database: Database, id: string): Promise<GuideRow | undefined> {

@@ -53,6 +53,18 @@ describe("GET /species/:id", () => {
     expect((await api.get("/species/python-regius")).body.habitat).toBe("wetland");
   });
 
+  it("answers each of several concurrent requests with its own guide", async () => {
+    const { api } = await createAppWithGuides();
+    const ids = ["python-sebae", "python-unknown", "python-regius", "python-sebae"];
+    const responses = await Promise.all(ids.map((id) => api.get(`/species/${id}`)));
+    expect(responses.map(({ body }) => body.id ?? body.code)).toEqual([
+      "python-sebae",
+      "species_not_found",
+      "python-regius",
+      "python-sebae",
+    ]);
+  });
+
   it("compresses the guide only for a client that accepts gzip", async () => {
     const { api } = await createAppWithGuides();
     const { body } = await api.get("/species/python-regius").expect("Content-Encoding", "gzip");
