@@ -42,6 +42,8 @@ const controlServer = express()
     response.end();
   })
   .listen(0, "127.0.0.1");
+// A caller that is busy generating data cannot notice that its idle connection was closed.
+controlServer.keepAliveTimeout = 0;
 await once(controlServer, "listening");
 
 const { port } = controlServer.address() as AddressInfo;
