@@ -62,7 +62,7 @@ test("a new keeper goes from a guide to a week of care and a printed label", asy
       await expect(getVisibleText(page, "Nothing due")).toBeVisible();
     }
     await resumeOnDay(page, 5);
-    await expect(getVisibleText(page, "1 day overdue")).toHaveCount(2);
+    await expect(page.getByRole("checkbox", { name: /1 day overdue$/ })).toHaveCount(2);
     await tapButton(page, "Mark all done in Study");
     await resumeOnDay(page, 7);
     await expect(getVisibleText(page, "1 to go")).toBeVisible();

@@ -1,4 +1,4 @@
-import { captureScreen, scrollScreen } from "../support/capture-screen";
+import { captureScreen } from "../support/capture-screen";
 import { API_URL } from "../support/environment";
 import { expect, getVisibleText, tapButton, test } from "../support/fixtures";
 
@@ -32,8 +32,10 @@ test("guide", async ({ page, context }) => {
   await expect(getVisibleText(page, "Sample data, not live weather")).toBeVisible();
   await captureScreen(page, "guide");
 
-  for (const part of ["care", "text", "sources"]) {
-    await scrollScreen(page, 750);
+  for (const [part, heading] of Object.entries({ care: "UVB", text: "Diet", sources: "Sources" })) {
+    await page
+      .getByRole("heading", { name: heading })
+      .evaluate((element) => element.scrollIntoView({ block: "center" }));
     await captureScreen(page, `guide-${part}`);
   }
 

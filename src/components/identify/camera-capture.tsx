@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import { CameraView } from "expo-camera";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,6 +16,7 @@ import { useShowToast } from "@/hooks/ui/use-toast";
 /** The header, the hint, the controls and the tab bar. */
 const RESERVED_HEIGHT = 370;
 const MIN_VIEWFINDER_HEIGHT = 220;
+const MAX_VIEWFINDER_HEIGHT = 600;
 const SHUTTER_SIZE = 72;
 
 type CameraCaptureProps = {
@@ -27,7 +29,11 @@ export function CameraCapture({ onPhoto, onPickPhoto }: CameraCaptureProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const showToast = useShowToast();
-  const height = Math.max(MIN_VIEWFINDER_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
+  const height = clamp(
+    useWindowDimensions().height - RESERVED_HEIGHT,
+    MIN_VIEWFINDER_HEIGHT,
+    MAX_VIEWFINDER_HEIGHT,
+  );
   const cameraRef = useRef<CameraView>(null);
   const [status, setStatus] = useState<"starting" | "ready" | "capturing" | "unavailable">("starting");
   const [isTorchOn, setIsTorchOn] = useState(false);

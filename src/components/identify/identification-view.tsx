@@ -86,16 +86,16 @@ export function IdentificationView({
 }: IdentificationViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTablet } = useLayout();
+  const { isWide } = useLayout();
   return (
-    <TabletColumns>
+    <TabletColumns isLandscapeOnly>
       <Image
         source={photoUri}
         accessible
         accessibilityLabel={t("identify.yourPhoto")}
         cachePolicy="none"
         contentFit="cover"
-        style={[styles.photo, isTablet && styles.tabletPhoto]}
+        style={[styles.photo, isWide && styles.columnPhoto]}
       />
       <Column gap="md">
         <OutcomeView outcome={outcome} onRetry={onRetry} />
@@ -117,6 +117,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceInset,
   },
-  tabletPhoto: { aspectRatio: 1 },
+  columnPhoto: { aspectRatio: 4 / 3 },
   messageCard: { alignItems: "center", gap: SPACING.sm, padding: SPACING.xl },
 }));

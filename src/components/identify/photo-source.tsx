@@ -66,7 +66,7 @@ export function PhotoSource({ onPhoto }: { onPhoto: (photoUri: string) => void }
         />
       )}
       {camera.status === "granted" && isFocused && (
-        <TabletColumns>
+        <TabletColumns isLandscapeOnly>
           <CameraCapture onPhoto={onPhoto} onPickPhoto={libraryAction?.onPress} />
           <PhotoTips />
         </TabletColumns>

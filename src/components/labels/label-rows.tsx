@@ -46,7 +46,9 @@ export function GroupRow({ group, selectedIds, onToggle }: GroupRowProps): React
       <Text variant={group.type === "room" ? "title" : "label"} numberOfLines={2} style={styles.groupName}>
         {name}
       </Text>
-      <Text variant="caption">{t("labels.selectedOf", { selectedCount, totalCount })}</Text>
+      <Text variant="caption" numberOfLines={1}>
+        {t("labels.selectedOf", { selectedCount, totalCount })}
+      </Text>
     </Touchable>
   );
 }

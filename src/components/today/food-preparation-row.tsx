@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import type { FoodPreparation, FoodTotal } from "@/domain/care/food-preparation";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { i18n } from "@/i18n";
 
 function formatTotal({ itemName, portionCount }: FoodTotal): string {
@@ -24,8 +25,9 @@ function formatSummary({ today, tomorrow }: FoodPreparation): string {
 
 function DayTotals({ title, totals }: { title: string; totals: FoodTotal[] }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   return (
-    <Column isFlexible gap="xs">
+    <Column gap="xs" style={{ flexGrow: 1, flexBasis: hasLargeText ? "100%" : 0 }}>
       <Text variant="label">{title}</Text>
       {totals.map((total) => (
         <Text key={total.itemName}>{formatTotal(total)}</Text>
@@ -59,7 +61,7 @@ export function FoodPreparationRow({ preparation }: { preparation: FoodPreparati
         </Row>
       </Touchable>
       {isExpanded && (
-        <Row gap="lg" style={styles.days}>
+        <Row wraps gap="lg" style={styles.days}>
           <DayTotals title={t("common.today")} totals={preparation.today} />
           <DayTotals title={t("today.prepare.tomorrow")} totals={preparation.tomorrow} />
         </Row>

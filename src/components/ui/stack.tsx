@@ -31,10 +31,16 @@ export function Row({ gap = "sm", wraps, isSpread, style, ...props }: RowProps):
   );
 }
 
+type TabletColumnsProps = PropsWithChildren<{
+  /** Keeps one column on a tablet in portrait, for a child that needs the width. */
+  isLandscapeOnly?: boolean;
+}>;
+
 /** Lays out its children as equal columns on a tablet, and one below the other on a phone. */
-export function TabletColumns({ children }: PropsWithChildren): ReactElement {
-  const { isTablet } = useLayout();
-  if (!isTablet) return <Column gap="lg">{children}</Column>;
+export function TabletColumns({ isLandscapeOnly, children }: TabletColumnsProps): ReactElement {
+  const { isTablet, isWide } = useLayout();
+  const hasColumns = isLandscapeOnly ? isWide : isTablet;
+  if (!hasColumns) return <Column gap="lg">{children}</Column>;
   return (
     <Row gap="xl" style={{ alignItems: "flex-start" }}>
       {Children.map(children, (child) => child && <Column isFlexible>{child}</Column>)}

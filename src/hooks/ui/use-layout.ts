@@ -14,6 +14,8 @@ const LARGE_FONT_SCALE = 1.3;
 
 type WindowLayout = {
   isTablet: boolean;
+  /** A tablet-width window in landscape, where a full-width image would be cropped to a strip. */
+  isWide: boolean;
   /** True when side-by-side text should stack instead. */
   hasLargeText: boolean;
   /** The margin that centers content of `contentWidth` in the window, clear of a cutout in landscape. */
@@ -24,7 +26,7 @@ type WindowLayout = {
 };
 
 export function useLayout(maxContentWidth: number = MAX_CONTENT_WIDTH): WindowLayout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isTablet = width >= MIN_TABLET_WIDTH;
   // Null outside the router, where the start-up error is shown.
   const insets = use(SafeAreaInsetsContext);
@@ -34,6 +36,7 @@ export function useLayout(maxContentWidth: number = MAX_CONTENT_WIDTH): WindowLa
   const contentWidth = width - 2 * horizontalMargin;
   return {
     isTablet,
+    isWide: isTablet && width > height,
     hasLargeText: fontScale >= LARGE_FONT_SCALE,
     horizontalMargin,
     contentWidth,

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { SpeciesImage } from "@/components/guides/species-image";
 import { Hero } from "@/components/ui/screen/hero";
@@ -10,7 +10,7 @@ import { useServices } from "@/services/services";
 import { createGuideQuery } from "@/state/guides/guide-queries";
 
 /** The animal's own photo, or else its species' photo or illustration. */
-export function AnimalHero({ animal }: { animal: Animal }): ReactElement {
+export function AnimalHero({ animal, heading }: { animal: Animal; heading?: ReactNode }): ReactElement {
   const { apiClient } = useServices();
   const species = useSpeciesSummary(animal.speciesId);
   const photoUri = usePhotoUri(animal.photoId);
@@ -20,7 +20,7 @@ export function AnimalHero({ animal }: { animal: Animal }): ReactElement {
     enabled: false,
   });
   return (
-    <Hero isCompact>
+    <Hero isCompact heading={heading}>
       <SpeciesImage species={species} photoUrl={photoUri ?? guide?.photoUrl ?? undefined} />
     </Hero>
   );

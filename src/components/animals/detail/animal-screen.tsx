@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/screen/screen";
 import { Column, TabletColumns } from "@/components/ui/stack";
 import { useAnimalActions } from "@/hooks/animals/use-animal-actions";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { ANIMAL_DETAIL_TYPES, findAnimalDetail, type AnimalDetail } from "@/state/animals/animal-queries";
 
 import { AnimalNotFoundScreen } from "../animal-not-found-screen";
@@ -23,10 +24,24 @@ import { WeightCard } from "./weight-card";
 
 function AnimalContent({ animal, location, lastFed, lastShed, weights }: AnimalDetail): ReactElement {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const actions = useAnimalActions(animal);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = (): void => setIsPickerOpen(true);
   const isArchived = animal.status !== "active";
+  const summary = (
+    <Column gap="md">
+      <AnimalIdentity animal={animal} location={location} />
+      <AnimalNotice
+        animal={animal}
+        location={location}
+        onMove={openPicker}
+        onRestore={() => actions.setStatus("active")}
+      />
+      <LastEventTiles lastFed={lastFed} lastShed={lastShed} />
+    </Column>
+  );
+  const weightCard = <WeightCard weights={weights} isArchived={isArchived} />;
 
   return (
     <Screen
@@ -46,20 +61,15 @@ function AnimalContent({ animal, location, lastFed, lastShed, weights }: AnimalD
           />
         }
       >
-        <AnimalHero animal={animal} />
-        <TabletColumns>
-          <Column gap="md">
-            <AnimalIdentity animal={animal} location={location} />
-            <AnimalNotice
-              animal={animal}
-              location={location}
-              onMove={openPicker}
-              onRestore={() => actions.setStatus("active")}
-            />
-            <LastEventTiles lastFed={lastFed} lastShed={lastShed} />
-          </Column>
-          <WeightCard weights={weights} isArchived={isArchived} />
-        </TabletColumns>
+        <AnimalHero animal={animal} heading={isWide && summary} />
+        {isWide ? (
+          weightCard
+        ) : (
+          <TabletColumns>
+            {summary}
+            {weightCard}
+          </TabletColumns>
+        )}
         <AnimalBreeding animal={animal} />
       </TimelineList>
       {isPickerOpen && (

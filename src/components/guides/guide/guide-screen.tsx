@@ -62,10 +62,9 @@ export function GuideScreen({ speciesId }: { speciesId: string }): ReactElement 
       }
     >
       <ScreenScrollView>
-        <Hero>
+        <Hero heading={species && <GuideTitle species={species} />}>
           {species && <SpeciesImage species={species} photoUrl={guide?.photoUrl ?? species.thumbnailUrl} />}
         </Hero>
-        {species && <GuideTitle species={species} />}
         {guide ? (
           <GuideBody guide={guide} />
         ) : (

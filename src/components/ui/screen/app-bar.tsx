@@ -14,10 +14,17 @@ import { Text } from "../text";
 import type { HeaderProps } from "./header-props";
 
 /** The header on Android, whose native toolbar has no large title and no visible search field. */
-export function AppBar({ title, variant, isCollapsed, actions, search }: HeaderProps): ReactElement {
+export function AppBar({
+  title,
+  variant,
+  isCollapsed,
+  maxContentWidth,
+  actions,
+  search,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { horizontalMargin } = useLayout();
+  const { horizontalMargin } = useLayout(maxContentWidth);
   const insets = useSafeAreaInsets();
   const isOverImage = variant === "hero" && !isCollapsed;
   return (

@@ -8,6 +8,8 @@ export type HeaderProps = {
   variant: "large" | "standard" | "hero" | "sheet";
   /** For "hero": the image has scrolled away, so the header shows its background and title. */
   isCollapsed?: boolean;
+  /** The width of the content that the header lines up with. */
+  maxContentWidth?: number;
   actions?: ReactNode;
   search?: SearchFieldProps;
 };

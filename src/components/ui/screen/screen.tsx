@@ -77,6 +77,7 @@ export function Screen({
         {...header}
         actions={actions && <CompactTextScope>{actions}</CompactTextScope>}
         variant={variant}
+        maxContentWidth={maxContentWidth}
         isCollapsed={isCollapsed}
       />
       <ScreenScrollContext value={scrollProps}>{children}</ScreenScrollContext>
