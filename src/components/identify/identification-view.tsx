@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { CenteredMessage } from "@/components/ui/centered-message";
 import { Icon } from "@/components/ui/icon";
 import { Column, TabletColumns } from "@/components/ui/stack";
-import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
 import { RADIUS, SPACING } from "@/constants/theme";
 import type { FailureReason, Outcome } from "@/hooks/identify/use-identification";
@@ -42,12 +42,7 @@ function MessageCard({
   return (
     <Card role="alert" style={styles.messageCard}>
       <Icon name={icon} size={28} color="textSecondary" />
-      <Text role="heading" variant="title" isCentered>
-        {t(`identify.${textKey}.title`)}
-      </Text>
-      <Text color="textSecondary" isCentered>
-        {t(`identify.${textKey}.message`)}
-      </Text>
+      <CenteredMessage title={t(`identify.${textKey}.title`)} message={t(`identify.${textKey}.message`)} />
     </Card>
   );
 }

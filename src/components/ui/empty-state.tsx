@@ -5,9 +5,9 @@ import type { Scene } from "@/components/illustrations/habitat-scene";
 import { SPACING } from "@/constants/theme";
 
 import { Button, type ButtonProps } from "./button";
+import { CenteredMessage } from "./centered-message";
 import { SceneDisc } from "./scene-disc";
 import { Column } from "./stack";
-import { Text } from "./text";
 
 const MAX_ILLUSTRATION_SIZE = 208;
 
@@ -31,14 +31,7 @@ export function EmptyState({
   return (
     <Column gap="xl" style={styles.container}>
       <SceneDisc scene={scene} size={size} />
-      <Column gap="sm">
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
-      </Column>
+      <CenteredMessage title={title} message={message} />
       {action && (
         <Column gap="sm">
           <Button {...action} />
