@@ -1,5 +1,6 @@
+import { isEqual } from "es-toolkit/predicate";
 import { router } from "expo-router";
-import { useRef, type ReactElement } from "react";
+import { memo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type GestureResponderEvent } from "react-native";
 
@@ -62,7 +63,7 @@ function createMenuItems(task: Task, actions: TaskActions): MenuItem[] {
 
 type DueTaskRowProps = { item: DueTaskItem; today: CalendarDate; unfedCount: number; actions: TaskActions };
 
-export function DueTaskRow({ item, today, unfedCount, actions }: DueTaskRowProps): ReactElement {
+function DueTaskRowContent({ item, today, unfedCount, actions }: DueTaskRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const pressStart = useRef<{ pageX: number; pageY: number } | null>(null);
@@ -127,6 +128,9 @@ export function DueTaskRow({ item, today, unfedCount, actions }: DueTaskRowProps
     </CardSegment>
   );
 }
+
+/** A tap reads every schedule again. Comparing props by value renders only the rows that changed. */
+export const DueTaskRow = memo(DueTaskRowContent, isEqual);
 
 const useStyles = createStylesHook((colors) => ({
   row: { gap: 0, paddingRight: SPACING.xs },
