@@ -9,7 +9,7 @@ import { renderApp, typeText } from "@dev/testing/render-app";
 const waitForRebuild = () => act(() => jest.advanceTimersByTimeAsync(2000));
 
 async function setReminderSwitch(isOn) {
-  await fireEvent(screen.getByRole("switch", { name: "Daily reminder" }), "valueChange", isOn);
+  await fireEvent(screen.getByLabelText("Daily reminder"), "valueChange", isOn);
   await waitForRebuild();
 }
 
