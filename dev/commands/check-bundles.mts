@@ -1,20 +1,19 @@
 // Exports the production bundles, prints their sizes, and fails if one contains a module from dev/.
-import { execFileSync } from "node:child_process";
+import { execFile } from "node:child_process";
 import { globSync, readFileSync, statSync } from "node:fs";
+import { promisify } from "node:util";
 
 const PLATFORMS = ["ios", "android"];
 
-execFileSync(
-  "npx",
-  ["expo", "export", "--source-maps", ...PLATFORMS.flatMap((platform) => ["--platform", platform])],
-  {
-    stdio: ["ignore", "ignore", "inherit"],
-    env: { EXPO_PUBLIC_API_URL: "https://api.example.org", ...process.env },
-  },
-);
+async function checkBundle(platform: string): Promise<void> {
+  const outputDirectory = `dist/${platform}`;
+  await promisify(execFile)(
+    "npx",
+    ["expo", "export", "--source-maps", "--platform", platform, "--output-dir", outputDirectory],
+    { env: { EXPO_PUBLIC_API_URL: "https://api.example.org", ...process.env } },
+  );
 
-for (const platform of PLATFORMS) {
-  const [bundlePath] = globSync(`dist/_expo/static/js/${platform}/*.hbc`);
+  const [bundlePath] = globSync(`${outputDirectory}/_expo/static/js/${platform}/*.hbc`);
   if (!bundlePath) throw new Error(`The export wrote no ${platform} bundle.`);
 
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8")) as { sources: string[] };
@@ -29,3 +28,6 @@ for (const platform of PLATFORMS) {
     `${platform}: ${(statSync(bundlePath).size / 1e6).toFixed(2)} MB of Hermes bytecode, no module from dev/`,
   );
 }
+
+// Tree shaking runs on one thread and holds every syntax tree in memory, so each platform gets a process.
+await Promise.all(PLATFORMS.map(checkBundle));
