@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
 import { Switch as NativeSwitch, View } from "react-native";
 
+import { COLORS } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/use-theme";
+
+/** The same in both color schemes: a dark thumb would vanish on a dark card. */
+const THUMB_COLOR = COLORS.light.surface;
+const OFF_TRACK_COLOR = COLORS.light.textSecondary;
 
 type SwitchProps = {
   accessibilityLabel: string;
@@ -20,8 +25,8 @@ export function Switch({ accessibilityLabel, value, onChange, isDisabled }: Swit
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}
-        trackColor={{ false: colors.textSecondary, true: colors.primary }}
-        thumbColor={colors.surface}
+        trackColor={{ false: OFF_TRACK_COLOR, true: colors.primary }}
+        thumbColor={THUMB_COLOR}
       />
     </View>
   );

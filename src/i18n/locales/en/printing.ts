@@ -14,7 +14,7 @@ export const printing = {
     note: "Note for the sitter",
     notePlaceholder: "Your phone number, your vet, where the food is kept",
     taskCount_one: "{{count}} task falls on these days.",
-    taskCount_other: "{{count}} tasks fall on these days.",
+    taskCount_other: "{{count, number}} tasks fall on these days.",
     nothingDue: "Nothing is due on these days. Choose other dates, or add a schedule to an enclosure.",
     share: "Share PDF",
     instructions: "Work from top to bottom. A box means that care is due that day: tick it when done.",
