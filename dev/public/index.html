@@ -22,7 +22,7 @@
         display: flex;
       }
       /* A covered screen keeps its layout, as on a phone. Without one, its virtualized list renders every row. */
-      div[aria-hidden="true"][style*="display: none"] {
+      div[inert][style*="display: none"] {
         display: flex !important;
         visibility: hidden;
       }
