@@ -78,7 +78,7 @@ test("a new keeper goes from a guide to a week of care and a printed label", asy
   });
 
   await test.step("print the enclosure's label", async () => {
-    await tapButton(page, /Desert vivarium$/);
+    await page.getByRole("link", { name: "Desert vivarium" }).tap();
     await tapButton(page, "Print label");
     await tapButton(page, "PDF (1)");
     const [sheet] = await printOpenDocument(page, "label");
