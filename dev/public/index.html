@@ -24,6 +24,9 @@
       /* A covered screen keeps its layout, as on a phone. Without one, its virtualized list renders every row. */
       div[inert][style*="display: none"] {
         display: flex !important;
+      }
+      /* Covered screens and inactive tabs. */
+      div[inert] {
         visibility: hidden;
       }
       input,
