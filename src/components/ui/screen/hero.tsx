@@ -7,11 +7,10 @@ import { RADIUS, SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { useColors } from "@/hooks/ui/use-theme";
 
-const SCRIM_HEIGHT_RATIO = 2.5;
-
 import { Column, Row } from "../stack";
 
 const HEADER_HEIGHT = 68;
+const SCRIM_HEIGHT_RATIO = 2.5;
 
 type HeroProps = PropsWithChildren<{ isCompact?: boolean; heading?: ReactNode }>;
 
