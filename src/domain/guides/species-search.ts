@@ -26,12 +26,18 @@ export function createSpeciesSearchIndex(summaries: readonly SpeciesSummary[]): 
     .sort((first, second) => first.species.keepingRank - second.species.keepingRank);
 }
 
-function rankMatch({ names }: IndexEntry, phrase: string, words: string[]): number {
-  if (names.includes(` ${phrase} `)) return MATCH_RANKS.wholeName;
-  if (names.some((name) => name.includes(` ${phrase} `))) return MATCH_RANKS.wholeWords;
-  if (names.some((name) => name.includes(` ${phrase}`))) return MATCH_RANKS.wordStart;
-  if (names.some((name) => words.every((word) => name.includes(` ${word}`)))) return MATCH_RANKS.allWords;
-  return MATCH_RANKS.substring;
+/** Builds the padded forms of the query once, because the returned function runs for every match. */
+function createMatchRanker(phrase: string, words: string[]): (entry: IndexEntry) => number {
+  const wholePhrase = ` ${phrase} `;
+  const phraseStart = ` ${phrase}`;
+  const wordStarts = words.map((word) => ` ${word}`);
+  return ({ names }) => {
+    if (names.includes(wholePhrase)) return MATCH_RANKS.wholeName;
+    if (names.some((name) => name.includes(wholePhrase))) return MATCH_RANKS.wholeWords;
+    if (names.some((name) => name.includes(phraseStart))) return MATCH_RANKS.wordStart;
+    if (names.some((name) => wordStarts.every((start) => name.includes(start)))) return MATCH_RANKS.allWords;
+    return MATCH_RANKS.substring;
+  };
 }
 
 /**
@@ -42,9 +48,10 @@ export function searchSpecies(index: SpeciesSearchIndex, query: string): Species
   const phrase = normalizeSearchText(query);
   if (phrase === "") return index.map((entry) => entry.species);
   const words = phrase.split(" ");
+  const rankMatch = createMatchRanker(phrase, words);
   return index
     .filter((entry) => words.every((word) => entry.compactNames.includes(word)))
-    .map((entry) => ({ species: entry.species, rank: rankMatch(entry, phrase, words) }))
+    .map((entry) => ({ species: entry.species, rank: rankMatch(entry) }))
     .sort((first, second) => first.rank - second.rank)
     .map((match) => match.species);
 }
