@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -13,15 +13,24 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useServices } from "@/services/services";
+import { joinLabelParts } from "@/utils/join-text";
 
-type CitationRowProps = { title: string; url: string; caption?: string; leading?: ReactNode };
+type CitationRowProps = { title: string; url: string; caption?: string; number?: number };
 
-function CitationRow({ title, url, caption, leading }: CitationRowProps): ReactElement {
+function CitationRow({ title, url, caption, number }: CitationRowProps): ReactElement {
   const { system } = useServices();
   return (
-    <Touchable role="link" accessibilityLabel={title} onPress={() => void system.openUrl(url)}>
+    <Touchable
+      role="link"
+      accessibilityLabel={joinLabelParts([number?.toString(), title, caption])}
+      onPress={() => void system.openUrl(url)}
+    >
       <Row gap="md" style={styles.row}>
-        {leading}
+        {number !== undefined && (
+          <Text variant="figure" color="primary">
+            {number}
+          </Text>
+        )}
         <Column isFlexible>
           <Text variant="caption" color="text">
             {title}
@@ -52,11 +61,7 @@ export function GuideSources({
               caption={t("guides.sources.usedFor", {
                 subjects: supports.map((subject) => t(`guides.sources.subjects.${subject}`)).join(", "),
               })}
-              leading={
-                <Text variant="figure" color="primary">
-                  {number}
-                </Text>
-              }
+              number={number}
             />
           ))}
         </RowGroup>
