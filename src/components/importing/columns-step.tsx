@@ -11,7 +11,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Section } from "@/components/ui/section";
-import { Row } from "@/components/ui/stack";
 import { Switch } from "@/components/ui/switch";
 import { Text } from "@/components/ui/text";
 import { collapseWhitespace } from "@/domain/importing/cell-text";
@@ -76,12 +75,8 @@ export function ColumnsStep({ draft, file, onDone }: ColumnsStepProps): ReactEle
                   title={title}
                   subtitle={subtitle}
                   accessibilityLabel={`${title}, ${subtitle}, ${getFieldLabel(field)}`}
-                  trailing={
-                    <Row gap="xs">
-                      <Badge label={getFieldLabel(field)} tone={field ? "primary" : "neutral"} />
-                      <Icon name="chevronDown" size={18} color="textSecondary" />
-                    </Row>
-                  }
+                  value={<Badge label={getFieldLabel(field)} tone={field ? "primary" : "neutral"} />}
+                  trailing={<Icon name="chevronDown" size={18} color="textSecondary" />}
                   onPress={() => setEditedIndex(index)}
                 />
               );

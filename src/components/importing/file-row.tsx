@@ -15,7 +15,7 @@ export function FileRow({ draft, file }: { draft: SheetDraft; file: SheetFile })
       leading={<IconDisc name="document" accent="note" />}
       title={draft.fileName}
       subtitle={t("importing.preview.rowCount", { count, total: formatNumber(count) })}
-      control={
+      value={
         <Button
           variant="text"
           label={t("importing.preview.change")}

@@ -52,7 +52,7 @@ const useStyles = createStylesHook((colors) => ({
   target: { flexGrow: 1, paddingVertical: TRACK_PADDING },
   segment: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
     alignItems: "center",
     justifyContent: "center",

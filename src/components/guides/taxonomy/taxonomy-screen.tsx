@@ -120,12 +120,15 @@ function Breadcrumbs({ path, depth }: { path: Taxon[]; depth: number }): ReactEl
           <Icon name="chevronRight" size={14} color="textSecondary" />
         </Fragment>
       ))}
-      <Text variant="strong">{breadcrumbs.at(-1)?.name}</Text>
+      <Text variant="strong" style={styles.currentBreadcrumb}>
+        {breadcrumbs.at(-1)?.name}
+      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
+  currentBreadcrumb: { paddingVertical: SPACING.sm },
   breadcrumbs: { minHeight: MIN_TOUCH_SIZE, rowGap: 0 },
 });

@@ -37,7 +37,7 @@ export function AppBar({
         { paddingTop: insets.top + SPACING.md, paddingHorizontal: horizontalMargin },
       ]}
     >
-      <Row gap="md" style={styles.titleRow}>
+      <Row style={styles.titleRow}>
         {variant !== "large" && (
           <IconButton
             variant="header"
