@@ -40,7 +40,7 @@ it("opens a source", async () => {
   const openUrl = jest.fn();
   await renderApp(GUIDE_URL, { services: { system: { openUrl, setColorScheme: jest.fn() } } });
 
-  await pressControl("Test care sheet");
+  await pressControl("1, Test care sheet, Used for humidity");
 
   expect(openUrl).toHaveBeenCalledWith("https://example.org/care");
 });
