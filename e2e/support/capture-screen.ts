@@ -31,6 +31,8 @@ function listSmallControls(page: Page): Promise<string[]> {
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const deviceName = test.info().project.name.replace("screenshots-", "");
+  // The preview can miss a change of color scheme that arrives while a screen is mounting.
+  await page.waitForTimeout(SETTLE_MS);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_MS);
