@@ -33,7 +33,7 @@ export const about = {
       },
       reminders: {
         title: "Reminders and labels",
-        text: "Both are made on this device. Scanning a label sends nothing.",
+        text: "Both are made on this device, and scanning a label sends no image or code. Android's code reader is made by Google and may report its own technical statistics.",
       },
       account: {
         title: "What is stored for sync",
