@@ -24,7 +24,7 @@ export function AppBar({
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { horizontalMargin } = useLayout(maxContentWidth);
+  const { hasLargeText, horizontalMargin } = useLayout(maxContentWidth);
   const insets = useSafeAreaInsets();
   const isOverImage = variant === "hero" && !isCollapsed;
   return (
@@ -51,7 +51,7 @@ export function AppBar({
             <Text
               role="heading"
               variant={variant === "large" ? "display" : "title"}
-              numberOfLines={1}
+              numberOfLines={hasLargeText ? 2 : 1}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {title}

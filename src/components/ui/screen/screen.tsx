@@ -1,12 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 import { Platform, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
+import { useShowToast } from "@/hooks/ui/use-toast";
 
 import { CompactTextScope } from "../text";
 import { AppBar } from "./app-bar";
@@ -39,11 +40,17 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { background } = useColors();
+  const showToast = useShowToast();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { horizontalMargin } = useLayout(maxContentWidth);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
+
+  // An earlier toast's Undo could delete the record that a sheet is about to edit.
+  useEffect(() => {
+    if (variant === "sheet") showToast(null);
+  }, [variant, showToast]);
 
   const isHero = variant === "hero";
   // Android's tab bar takes the bottom inset for the screens inside it; on iOS they extend under the bar.
