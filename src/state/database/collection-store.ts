@@ -12,6 +12,8 @@ export const CONNECTION_PRAGMAS = `
   PRAGMA synchronous = NORMAL;
   -- A checkpoint blocks the commit that triggers it, for a time that grows with this page count.
   PRAGMA wal_autocheckpoint = 400;
+  -- 8 MB holds the index pages that one batch of synced records changes, so none is written twice.
+  PRAGMA cache_size = -8000;
   -- Keeps the statement journal of a multi-row write off the disk.
   PRAGMA temp_store = MEMORY;`;
 

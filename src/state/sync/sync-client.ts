@@ -12,7 +12,7 @@ import { readSyncState, updateSyncState } from "./sync-state";
 import { createUploadQueue } from "./upload-queue";
 
 /** A page is applied in one synchronous transaction, which a tap has to wait for. */
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 export type SyncFailure = "unreachable" | "recordLimit" | "photoLimit" | "unexpected";
 
@@ -64,7 +64,9 @@ export function createSyncClient({ store, api, sessions, afterSync }: SyncDepend
     let changes = queue.readBatch();
     for (;;) {
       const { cursor } = readSyncState(store);
-      const response = await api.syncRecords(session.token, { cursor, changes, pageSize: PAGE_SIZE });
+      // The page also returns the uploaded records, which cost little to apply: only their flag changes.
+      const pageSize = Math.max(PAGE_SIZE, changes.length);
+      const response = await api.syncRecords(session.token, { cursor, changes, pageSize });
       if (!isCurrent(session)) return;
       // A full resync started during the request. Its cursor must not be overwritten.
       if (readSyncState(store).cursor !== cursor) return exchangeRecords(session);

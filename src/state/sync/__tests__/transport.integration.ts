@@ -44,16 +44,16 @@ describe("failures", () => {
     await phone.sync();
     // The temporary trigger fails page 2 after its rows were written, and ends with the connection.
     tablet.store.database.run(sql`
-      CREATE TEMP TRIGGER fail_second_page BEFORE UPDATE ON sync_state WHEN new.cursor > 200
+      CREATE TEMP TRIGGER fail_second_page BEFORE UPDATE ON sync_state WHEN new.cursor > 100
       BEGIN SELECT raise(FAIL, 'interrupted'); END`);
     await tablet.sync();
     expect(getStatus(tablet).failure).toBe("unexpected");
     tablet.restart();
-    expect(readAllRows(tablet)).toHaveLength(200);
+    expect(readAllRows(tablet)).toHaveLength(100);
 
     await tablet.sync();
     expect(tablet.requests.map((request) => request.cursor)).toEqual([
-      0, 200, 200, 400, 600, 800, 1000, 1200,
+      0, 100, 100, 200, 300, 400, 500, 600, 700, 800, 900, 1000, 1100, 1200,
     ]);
     expect(readAllRows(tablet)).toHaveLength(notes.length);
   });
