@@ -44,6 +44,7 @@ test("an animal without a history", async ({ page }) => {
   await tapButton(page, "Delete the schedule");
   await captureScreen(page, "animal-archived");
   await tapButton(page, "Restore to collection");
+  await scrollScreen(page, -1000);
   await captureScreen(page, "animal-unplaced");
 });
 
