@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { isEqual } from "es-toolkit/predicate";
 import { useEffect } from "react";
 
 import { useCollectionStore } from "@/hooks/database/use-collection-store";
@@ -24,13 +25,13 @@ export function useGuideCacheReconciliation(): void {
 
   useEffect(() => {
     if (!isOnline || speciesById.size === 0) return;
-    const reconcile = (): void =>
-      void reconcileGuideCache({
-        queryClient,
-        apiClient,
-        speciesById,
-        keptSpeciesIds: listKeptSpeciesIds(store),
-      });
+    let reconciledSpeciesIds: string[] | undefined;
+    function reconcile(): void {
+      const keptSpeciesIds = listKeptSpeciesIds(store);
+      if (isEqual(keptSpeciesIds, reconciledSpeciesIds)) return;
+      reconciledSpeciesIds = keptSpeciesIds;
+      void reconcileGuideCache({ queryClient, apiClient, speciesById, keptSpeciesIds });
+    }
     reconcile();
     return store.subscribe(({ types }) => {
       if (types.has("animal")) reconcile();
