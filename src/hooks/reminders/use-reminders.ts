@@ -14,6 +14,7 @@ export function useReminders(): void {
   const { push } = useServices();
   useEffect(() => startReminderScheduler(store, push), [store, push]);
   useEffect(() => {
-    if (hasLeftIndexRoute) return push.onMessage(() => router.navigate("/today"));
+    // `navigate` would push a second set of tabs above an open form.
+    if (hasLeftIndexRoute) return push.onMessage(() => router.dismissTo("/today"));
   }, [push, router, hasLeftIndexRoute]);
 }
