@@ -31,4 +31,7 @@ export const previewFiles: FileService = {
   },
 
   shareFile: async (uri, { name }) => startDownload(uri, name),
+
+  // The browser keeps no copy of a picked or downloaded file.
+  deleteCachedFiles: async () => {},
 };

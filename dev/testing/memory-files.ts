@@ -33,5 +33,6 @@ export function createMemoryFiles(): MemoryFiles {
       };
     },
     shareFile: async (uri, description) => void sharedFiles.push({ ...description, uri }),
+    deleteCachedFiles: async () => void sharedFiles.splice(0),
   };
 }

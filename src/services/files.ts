@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { shareAsync } from "expo-sharing";
 
 export type PickedFile = {
@@ -25,7 +26,19 @@ export type FileService = {
   createOutputFile(description: FileDescription): OutputFile;
   /** Opens the share sheet with the temporary file at `uri`, moved to `description.name`. */
   shareFile(uri: string, description: FileDescription): Promise<void>;
+  /** Deletes the cached copy of every file and photo that was exported, picked, captured or displayed. */
+  deleteCachedFiles(): Promise<void>;
 };
+
+const OUTPUT_DIRECTORY_NAME = "Exports";
+/** Where expo-camera, expo-document-picker, expo-image-manipulator and expo-image-picker write. */
+const INPUT_DIRECTORY_NAMES = ["Camera", "DocumentPicker", "ImageManipulator", "ImagePicker"];
+
+function getOutputFile(name: string): File {
+  const directory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return new File(directory, name);
+}
 
 async function readFileRange(file: File, offset: number, length: number): Promise<Uint8Array> {
   const handle = file.open(FileMode.ReadOnly);
@@ -51,7 +64,7 @@ export const deviceFiles: FileService = {
   },
 
   createOutputFile({ name, mimeType }) {
-    const file = new File(Paths.cache, name);
+    const file = getOutputFile(name);
     file.create({ overwrite: true });
     return {
       appendBytes: (bytes) => file.write(bytes, { append: true }),
@@ -60,8 +73,17 @@ export const deviceFiles: FileService = {
   },
 
   async shareFile(uri, { name, mimeType }) {
-    const destination = new File(Paths.cache, name);
+    const destination = getOutputFile(name);
     await new File(uri).move(destination, { overwrite: true });
     await shareAsync(destination.uri, { mimeType });
+  },
+
+  // The rest of the cache directory is in use: it holds the fonts, for example.
+  async deleteCachedFiles() {
+    for (const name of [OUTPUT_DIRECTORY_NAME, ...INPUT_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+    await Image.clearDiskCache();
   },
 };

@@ -11,7 +11,7 @@ import { createAccountClient } from "@/state/sync/account-client";
 
 /** Restores the session and syncs for as long as the app is mounted. */
 export function AccountProvider({ children }: PropsWithChildren): ReactElement {
-  const { apiClient, photoStorage, secureStorage } = useServices();
+  const { apiClient, files, photoStorage, secureStorage } = useServices();
   const store = useCollectionStore();
   const [account] = useState(() =>
     createAccountClient({
@@ -19,7 +19,10 @@ export function AccountProvider({ children }: PropsWithChildren): ReactElement {
       secureStorage,
       api: createAccountApi(apiClient),
       afterSync: ({ token }) => syncPhotos(store, photoStorage, createPhotoApi(apiClient, token)),
-      afterErase: () => deleteUnreferencedPhotos(store, photoStorage),
+      async afterErase() {
+        await deleteUnreferencedPhotos(store, photoStorage);
+        await files.deleteCachedFiles();
+      },
     }),
   );
 

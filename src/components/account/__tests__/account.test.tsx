@@ -3,11 +3,16 @@ import { createFakeAccountRoutes, FAKE_CODE } from "@dev/testing/fake-account-ro
 import type { FakeRoutes } from "@dev/testing/fake-api";
 import { pressControl, renderApp, typeText } from "@dev/testing/render-app";
 import { AxiosError } from "axios";
+import { File } from "expo-file-system";
 import { act, screen } from "expo-router/testing-library";
+import { shareAsync } from "expo-sharing";
 
+import { deviceFiles } from "@/services/files";
 import { createRoom } from "@/state/collection/layout-writes";
 import { selectRows } from "@/state/database/record-rows";
 import { updateSyncState } from "@/state/sync/sync-state";
+
+jest.mock("expo-sharing");
 
 const EMAIL = "keeper@example.com";
 
@@ -128,6 +133,18 @@ describe("the account section", () => {
     await dialogs.answerDialog("Erase");
     await screen.findByText("Signed out");
     expect(selectRows(store, "room")).toEqual([]);
+  });
+
+  it("deletes an exported backup when the device is erased", async () => {
+    await deviceFiles.createOutputFile({ name: "backup.zip", mimeType: "application/zip" }).share();
+    const backupFile = new File(jest.mocked(shareAsync).mock.lastCall[0]);
+    const { dialogs } = await signIn({ "POST /sync": timeOut });
+    expect(backupFile.exists).toBe(true);
+    await pressControl("Sign out");
+    await dialogs.answerDialog("Sign out and erase it");
+    await dialogs.answerDialog("Erase");
+    await screen.findByText("Signed out");
+    expect(backupFile.exists).toBe(false);
   });
 
   it("deletes the account only after confirmation", async () => {
