@@ -5,7 +5,7 @@ import { updateRecord, type RecordChanges } from "@/state/database/record-writes
 
 import { createTestClutch, type TestClutchOptions } from "./database/create-test-clutch";
 import { createTestEnclosure, type TestEnclosureOptions } from "./database/create-test-enclosure";
-import { previewPush } from "./push/fake-push";
+import { previewPush } from "./preview/preview-push";
 import { generateCollection, type GeneratorOptions } from "./sample-data/generate-collection";
 import { loadSampleCollection } from "./sample-data/load-sample-collection";
 

@@ -1,7 +1,6 @@
 import { deviceSystem } from "@/services/system";
 import type { Services } from "@/services/services";
 
-import { previewPush } from "../push/fake-push";
 import { PreviewDateTimeInput } from "./preview-date-time-input";
 import { previewDialogs } from "./preview-dialogs";
 import { previewFiles } from "./preview-files";
@@ -10,6 +9,7 @@ import { createPreviewPhotoStorage } from "./preview-photo-storage";
 import { previewSecureStorage } from "./preview-secure-storage";
 import { previewPrinting } from "./preview-printing";
 import { previewPhotos } from "./preview-photos";
+import { previewPush } from "./preview-push";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
 /** Browser stand-ins for the device services that have no web implementation. */

@@ -40,6 +40,3 @@ export function createFakePush({ isAllowed = true } = {}): FakePush {
     },
   };
 }
-
-/** The browser preview's instance, which the development console can trigger. */
-export const previewPush = createFakePush();

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
 import { createEmail, enterCode, requestCode, signIn } from "../support/account";
 import { captureScreen } from "../support/capture-screen";
@@ -13,7 +13,6 @@ async function captureWhenVisible(page: Page, text: string | RegExp, name: strin
 
 test("sign-in", async ({ page }) => {
   await page.goto("/settings");
-  await captureWhenVisible(page, "Signed out", "account-signed-out");
   await tapButton(page, "Sign in");
   await captureWhenVisible(page, "One collection, every device", "sign-in-email");
   await tapButton(page, "Send code");
@@ -50,6 +49,28 @@ test("pending changes and a different account", async ({ page, context }) => {
   );
   await tapButton(page, /^Add it to this account/);
   await captureWhenVisible(page, /^You were signed out/, "account-session-ended");
+  await tapButton(page, "Erase from this device");
+  await captureWhenVisible(page, "Erase the collection from this device?", "account-erase");
+});
+
+test("sign-in without a connection", async ({ page, context }) => {
+  await page.goto("/forms/sign-in");
+  await page.getByRole("textbox", { name: "E-mail" }).fill(createEmail());
+  await context.route(`${API_URL}/**`, (route) => route.abort());
+  await tapButton(page, "Send code");
+  await captureWhenVisible(page, /^The server cannot be reached/, "sign-in-offline");
+});
+
+test("sync in progress and offline", async ({ page, context }) => {
+  await page.goto("/settings");
+  await signIn(page, createEmail());
+  const heldRoute = new Promise<Route>((resolve) => context.route(`${API_URL}/sync`, resolve, { times: 1 }));
+  await tapButton(page, "Sync now");
+  await captureWhenVisible(page, "Syncing", "account-syncing");
+
+  await context.setOffline(true);
+  await (await heldRoute).abort();
+  await captureWhenVisible(page, /^You are offline/, "account-offline");
 });
 
 test("recent searches", async ({ page }) => {

@@ -38,7 +38,7 @@ test("export and restore", async ({ page }) => {
   await expect(getVisibleText(page, /cut short/)).toBeVisible();
   await captureScreen(page, "restore-truncated");
   await chooseBackup(page, archive);
-  await expect(getVisibleText(page, /nothing that your collection is missing/)).toBeVisible();
+  await expect(getVisibleText(page, /nothing new in this backup/)).toBeVisible();
   await captureScreen(page, "restore-nothing-new");
 
   await chooseBackup(
@@ -58,6 +58,8 @@ test("export and restore", async ({ page }) => {
   );
   await page.getByRole("switch", { name: "Bring back deleted records" }).tap();
   await captureScreen(page, "restore-preview");
+  await scrollScreen(page, 3000);
+  await captureScreen(page, "restore-preview-changes");
 });
 
 test("export in progress", async ({ page }) => {
@@ -79,14 +81,18 @@ test("privacy and about", async ({ page }) => {
   await page.goto("/settings");
   await tapButton(page, "Privacy");
   await captureScreen(page, "privacy");
+  await scrollScreen(page, 5000);
+  await captureScreen(page, "privacy-online");
   await tapButton(page, "Back");
   await tapButton(page, "About Scute");
   await captureScreen(page, "about");
   await scrollScreen(page, 3000);
   await captureScreen(page, "about-credits");
   await tapButton(page, /^Licences/);
-  await tapButton(page, /^@hookform\/resolvers/);
   await captureScreen(page, "licenses");
+  await tapButton(page, /^@hookform\/resolvers/);
+  await scrollScreen(page, 300);
+  await captureScreen(page, "licenses-text");
 });
 
 test("database that fails to open", async ({ page }) => {

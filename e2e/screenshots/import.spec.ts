@@ -31,7 +31,7 @@ test("import of a tidy sheet", async ({ page }) => {
 
   await page.goto("/forms/import");
   await chooseSheet(page, "Choose a file", createSampleSheet(60));
-  await expect(page.getByRole("radio", { name: "Already here 60" })).toBeVisible();
+  await expect(getVisibleText(page, /^Every animal in this file is already/)).toBeVisible();
   await captureScreen(page, "import-matches");
 });
 
@@ -50,6 +50,21 @@ test("import of an untidy sheet", async ({ page }) => {
   await captureScreen(page, "import-columns");
   await tapButton(page, /^Bought from/);
   await captureScreen(page, "import-column-picker");
+});
+
+test("import of a sheet without a name column", async ({ page }) => {
+  await page.goto("/forms/import");
+  await chooseSheet(page, "Choose a file", "Nom de l’animal dans la collection;Sexe\nJuno;F");
+  await expect(getVisibleText(page, /^Choose the column that holds/)).toBeVisible();
+  await captureScreen(page, "import-name-required");
+});
+
+test("import while the guides download", async ({ page, context }) => {
+  await context.route(`${API_URL}/**`, () => {});
+  await page.goto("/forms/import");
+  await chooseSheet(page, "Choose a file", createSampleSheet(3));
+  await expect(getVisibleText(page, /^Downloading the care guides/)).toBeVisible();
+  await captureScreen(page, "import-guides-loading");
 });
 
 test("import before the guides have been downloaded", async ({ page, context }) => {
