@@ -55,7 +55,7 @@ test("importing a longer version of a sheet adds only its new rows", async ({ pa
   await page.goto("/settings");
   await tapButton(page, /^Import a spreadsheet/);
   await chooseSheet(page, "Choose a file", createSampleSheet(7));
-  await expect(page.getByRole("radio", { name: "Already here 5" })).toBeVisible();
+  await expect(page.getByRole("radio", { name: "Already here · 5" })).toBeVisible();
   await tapButton(page, "Import 2 animals");
   await tapButton(page, "Open collection");
 

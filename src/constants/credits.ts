@@ -94,6 +94,14 @@ export const CREDITS = {
 } satisfies Record<string, Credit[]>;
 
 export const CREATIVE_COMMONS_LICENSES = [
-  { name: "CC BY 3.0", url: "https://creativecommons.org/licenses/by/3.0/" },
-  { name: "CC BY 4.0", url: "https://creativecommons.org/licenses/by/4.0/" },
+  {
+    name: "CC BY 3.0",
+    fullName: "Creative Commons Attribution 3.0",
+    url: "https://creativecommons.org/licenses/by/3.0/",
+  },
+  {
+    name: "CC BY 4.0",
+    fullName: "Creative Commons Attribution 4.0",
+    url: "https://creativecommons.org/licenses/by/4.0/",
+  },
 ];

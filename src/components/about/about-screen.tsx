@@ -54,12 +54,14 @@ export function AboutScreen(): ReactElement {
               <NavigationRow
                 href="/about-guides"
                 icon="guides"
+                accent="supplement"
                 title={t("about.guides.title")}
                 subtitle={t("about.guides.text")}
               />
               <NavigationRow
                 href="/licenses"
                 icon="document"
+                accent="note"
                 title={t("about.licenses.title")}
                 subtitle={t("about.licenses.text")}
               />

@@ -1,21 +1,25 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 
 import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { IntroCard } from "@/components/ui/intro-card";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Section } from "@/components/ui/section";
+import { Column, TabletColumns } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { CREATIVE_COMMONS_LICENSES } from "@/constants/credits";
 import licenses from "@/constants/generated-licenses.json";
-import { MAX_FORM_WIDTH, SPACING } from "@/constants/theme";
+import { RADIUS, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { ExternalLinkRow } from "./external-link-row";
 
 function LibraryRow({ name, license, textIndex }: (typeof licenses.libraries)[number]): ReactElement {
+  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   if (textIndex === null) return <ListRow title={name} subtitle={license} />;
   return (
@@ -27,9 +31,9 @@ function LibraryRow({ name, license, textIndex }: (typeof licenses.libraries)[nu
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <Text variant="caption" style={styles.licenseText}>
-          {licenses.texts[textIndex]}
-        </Text>
+        <View style={styles.licenseText}>
+          <Text variant="caption">{licenses.texts[textIndex]}</Text>
+        </View>
       )}
     </>
   );
@@ -38,27 +42,42 @@ function LibraryRow({ name, license, textIndex }: (typeof licenses.libraries)[nu
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t("about.licenses.title")} maxContentWidth={MAX_FORM_WIDTH}>
+    <Screen title={t("about.licenses.title")}>
       <ScreenScrollView>
-        <Section title={t("about.licenses.creativeCommons")}>
-          <RowGroup>
-            {CREATIVE_COMMONS_LICENSES.map(({ name, url }) => (
-              <ExternalLinkRow key={name} title={name} url={url} />
-            ))}
-          </RowGroup>
-        </Section>
-        <Section title={t("about.licenses.libraries")}>
-          <RowGroup>
-            {licenses.libraries.map((library) => (
-              <LibraryRow key={library.name} {...library} />
-            ))}
-          </RowGroup>
-        </Section>
+        <TabletColumns>
+          <Column gap="lg">
+            <IntroCard
+              scene={{ habitat: "mountain", silhouette: "salamander" }}
+              title={t("about.licenses.heading")}
+              message={t("about.licenses.message")}
+            />
+            <Section title={t("about.licenses.creativeCommons")}>
+              <RowGroup>
+                {CREATIVE_COMMONS_LICENSES.map(({ name, fullName, url }) => (
+                  <ExternalLinkRow key={name} title={name} subtitle={fullName} url={url} />
+                ))}
+              </RowGroup>
+            </Section>
+          </Column>
+          <Section title={t("about.licenses.libraries")}>
+            <RowGroup>
+              {licenses.libraries.map((library) => (
+                <LibraryRow key={library.name} {...library} />
+              ))}
+            </RowGroup>
+          </Section>
+        </TabletColumns>
       </ScreenScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  licenseText: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-});
+const useStyles = createStylesHook((colors) => ({
+  licenseText: {
+    margin: SPACING.sm,
+    marginTop: 0,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceInset,
+  },
+}));

@@ -34,31 +34,33 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen title={t("about.privacy.title")}>
       <ScreenScrollView>
-        <IntroCard
-          scene={{ habitat: "rainforest", silhouette: "chameleon" }}
-          title={t("about.privacy.heading")}
-          message={t("about.privacy.message")}
-        />
         <TabletColumns>
           <Column gap="lg">
+            <IntroCard
+              scene={{ habitat: "rainforest", silhouette: "chameleon" }}
+              title={t("about.privacy.heading")}
+              message={t("about.privacy.message")}
+            />
             <FactSection
               title={t("about.privacy.deviceTitle")}
               facts={createFacts(["collection", "reminders"])}
             />
+          </Column>
+          <Column gap="lg">
             <FactSection
               title={t("about.privacy.accountTitle")}
               facts={createFacts(["account", "deletion"])}
             />
+            <FactSection
+              title={t("about.privacy.onlineTitle")}
+              facts={createFacts([
+                "guides",
+                "identify",
+                "weather",
+                crashReporter.sendsReports ? "crashReports" : "noCrashReports",
+              ])}
+            />
           </Column>
-          <FactSection
-            title={t("about.privacy.onlineTitle")}
-            facts={createFacts([
-              "guides",
-              "identify",
-              "weather",
-              crashReporter.sendsReports ? "crashReports" : "noCrashReports",
-            ])}
-          />
         </TabletColumns>
       </ScreenScrollView>
     </Screen>

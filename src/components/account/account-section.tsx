@@ -5,7 +5,7 @@ import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card, RowGroup } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { IconDisc } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { SceneDisc } from "@/components/ui/scene-disc";
@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { useSessionState } from "@/hooks/account/use-account";
 import { useAccountSettings, type AccountSettings } from "@/hooks/account/use-account-settings";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { RECORD_TYPES } from "@/state/database/record-tables";
 import { readSyncState } from "@/state/sync/sync-state";
 
@@ -23,13 +24,14 @@ import { SyncNotices, SyncStatusRow } from "./sync-status-row";
 function SignedOutContent({ settings }: { settings: AccountSettings }): ReactElement {
   const { t } = useTranslation();
   const { hasExpired } = useSessionState();
+  const { hasLargeText } = useLayout();
   const wasSignedIn = useCollectionQuery(RECORD_TYPES, readSyncState).accountId !== null;
   return (
     <>
       {hasExpired && <Notice tone="warning" message={t("account.signedOut.expired")} />}
       <Card>
         <Row gap="md">
-          <SceneDisc scene={{ habitat: "rainforest", silhouette: "tortoise" }} size={64} />
+          {!hasLargeText && <SceneDisc scene={{ habitat: "rainforest", silhouette: "tortoise" }} size={64} />}
           <Column isFlexible>
             <Text variant="strong">{t("account.signedOut.title")}</Text>
             <Text variant="caption">{t("account.signedOut.message")}</Text>
@@ -40,7 +42,7 @@ function SignedOutContent({ settings }: { settings: AccountSettings }): ReactEle
       {wasSignedIn && (
         <RowGroup>
           <ListRow
-            leading={<Icon name="delete" color="danger" />}
+            leading={<IconDisc name="delete" accent="weight" />}
             title={t("account.erase.action")}
             titleColor="danger"
             trailing={null}
@@ -58,22 +60,22 @@ function SignedInContent({ email, settings }: { email: string; settings: Account
     <>
       <RowGroup>
         <ListRow
-          leading={<Icon name="account" color="textSecondary" />}
-          title={email}
-          subtitle={t("account.signedIn")}
+          leading={<IconDisc name="account" accent="water" />}
+          title={t("account.signedIn")}
+          subtitle={email}
         />
         <SyncStatusRow />
       </RowGroup>
       <SyncNotices />
       <RowGroup>
         <ListRow
-          leading={<Icon name="signOut" color="textSecondary" />}
+          leading={<IconDisc name="signOut" accent="note" />}
           title={t("account.signOut.action")}
           trailing={null}
           onPress={settings.signOut}
         />
         <ListRow
-          leading={<Icon name="delete" color="danger" />}
+          leading={<IconDisc name="delete" accent="weight" />}
           title={t("account.deletion.action")}
           titleColor="danger"
           trailing={settings.isDeleting ? <ActivityIndicator aria-hidden /> : null}

@@ -53,10 +53,9 @@ export function CodeInput({ label, code, hasError, onChangeText }: CodeInputProp
 }
 
 const useStyles = createStylesHook((colors) => ({
-  cells: { flexDirection: "row", justifyContent: "center", gap: SPACING.xs },
+  cells: { flexDirection: "row", gap: SPACING.xs },
   cell: {
     flex: 1,
-    maxWidth: 52,
     minHeight: 56,
     alignItems: "center",
     justifyContent: "center",

@@ -1,19 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
+import { IconDisc } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { toCalendarDate } from "@/domain/calendar-date";
 import { useAccount, useSyncStatus } from "@/hooks/account/use-account";
 import { useToday } from "@/hooks/database/use-today";
 import { useIsOnline } from "@/hooks/ui/use-is-online";
-import { useColors } from "@/hooks/ui/use-theme";
 import type { SyncStatus } from "@/state/sync/sync-status";
 import { formatShortDate, formatTime } from "@/utils/format-date";
 import { formatNumber } from "@/utils/format-number";
+
+const PHASE_DISCS = {
+  syncing: { name: "sync", accent: "misting" },
+  pending: { name: "clock", accent: "food" },
+  upToDate: { name: "check", accent: "supplement" },
+} as const;
 
 function useStatusDetail({ phase, pendingCount: count, lastSyncedAt }: SyncStatus): string {
   const { t } = useTranslation();
@@ -28,30 +32,20 @@ function useStatusDetail({ phase, pendingCount: count, lastSyncedAt }: SyncStatu
   return t("account.status.syncedOn", { date: formatShortDate(date, today), time });
 }
 
-function PhaseIcon({ phase }: Pick<SyncStatus, "phase">): ReactElement {
-  const colors = useColors();
-  if (phase === "syncing") return <ActivityIndicator aria-hidden color={colors.primary} />;
-  return phase === "pending" ? (
-    <Icon name="clock" color="warning" />
-  ) : (
-    <Icon name="checkCircle" color="primary" />
-  );
-}
-
 export function SyncStatusRow(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const status = useSyncStatus();
   return (
     <ListRow
-      leading={<PhaseIcon phase={status.phase} />}
+      leading={<IconDisc {...PHASE_DISCS[status.phase]} />}
       title={t(`account.status.${status.phase}`)}
       subtitle={useStatusDetail(status)}
       value={
         <Button
           variant="text"
           label={t("account.status.syncNow")}
-          isDisabled={status.phase === "syncing"}
+          isLoading={status.phase === "syncing"}
           onPress={() => void account.syncNow()}
         />
       }

@@ -16,8 +16,10 @@ export function OperationProgress({ label, fraction, onCancel }: OperationProgre
   const percent = Math.round(fraction * 100);
   return (
     <Column gap="sm">
-      <Row isSpread wraps>
-        <Text variant="strong">{label}</Text>
+      <Row>
+        <Text variant="strong" style={styles.label}>
+          {label}
+        </Text>
         <Text variant="figureSmall" color="textSecondary">
           {t("backup.percent", { percent })}
         </Text>
@@ -39,6 +41,7 @@ export function OperationProgress({ label, fraction, onCancel }: OperationProgre
 }
 
 const useStyles = createStylesHook((colors) => ({
+  label: { flex: 1 },
   track: { height: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceInset },
   bar: { height: "100%", minWidth: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
 }));

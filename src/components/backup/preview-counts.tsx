@@ -1,15 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Card, RowGroup } from "@/components/ui/card";
-import { CountFigure } from "@/components/ui/count-figure";
-import { Icon } from "@/components/ui/icon";
+import { RowGroup } from "@/components/ui/card";
+import { CountGrid } from "@/components/ui/count-grid";
+import { IconDisc } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
-import { SPACING } from "@/constants/theme";
-import { useLayout } from "@/hooks/ui/use-layout";
 import type { RestorePreview } from "@/state/backup/preview-restore";
 import { formatNumber } from "@/utils/format-number";
 
@@ -26,33 +23,25 @@ const CONTENT_TYPES = [
 ] as const;
 
 const CHANGES = [
-  { kind: "added", icon: "add" },
-  { kind: "updated", icon: "edit" },
-  { kind: "removed", icon: "delete" },
-  { kind: "newerHere", icon: "clock" },
-  { kind: "unchanged", icon: "check" },
+  { kind: "added", icon: "add", accent: "supplement" },
+  { kind: "updated", icon: "edit", accent: "water" },
+  { kind: "removed", icon: "delete", accent: "weight" },
+  { kind: "newerHere", icon: "clock", accent: "food" },
+  { kind: "unchanged", icon: "check", accent: "note" },
 ] as const;
 
 export function ContentCounts({ preview }: { preview: RestorePreview }): ReactElement {
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
   const counts = { ...preview.recordCounts, photo: preview.photoCount };
   return (
     <Section title={t("backup.preview.contentsTitle")}>
-      <Card style={styles.grid}>
-        {CONTENT_TYPES.map((type) => {
+      <CountGrid
+        columnCount={3}
+        counts={CONTENT_TYPES.map((type) => {
           const count = counts[type] ?? 0;
-          const label = t(`backup.preview.contents.${type}`, { count });
-          return (
-            <CountFigure
-              key={type}
-              count={count}
-              label={label}
-              style={{ width: hasLargeText ? "50%" : "33.3%" }}
-            />
-          );
+          return { count, label: t(`backup.preview.contents.${type}`, { count }) };
         })}
-      </Card>
+      />
     </Section>
   );
 }
@@ -64,20 +53,16 @@ export function ChangeCounts({ preview }: { preview: RestorePreview }): ReactEle
   return (
     <Section title={t("backup.preview.changesTitle")}>
       <RowGroup>
-        {changes.map(({ kind, icon }) => (
+        {changes.map(({ kind, icon, accent }) => (
           <ListRow
             key={kind}
-            leading={<Icon name={icon} color="textSecondary" />}
+            leading={<IconDisc name={icon} accent={accent} />}
             title={t(`backup.preview.changes.${kind}.title`)}
             subtitle={t(`backup.preview.changes.${kind}.text`)}
-            trailing={<Text variant="figure">{formatNumber(preview.changeCounts[kind] ?? 0)}</Text>}
+            value={<Text variant="figure">{formatNumber(preview.changeCounts[kind] ?? 0)}</Text>}
           />
         ))}
       </RowGroup>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.md, columnGap: 0 },
-});

@@ -58,39 +58,47 @@ export function RestorePreviewScreen({
   return (
     <Screen title={t("backup.restore.title")} footer={footer}>
       <ScreenScrollView>
-        <RowGroup>
-          <ListRow
-            leading={<IconDisc name="archive" accent="note" />}
-            title={t("backup.preview.exportedOn", { date: formatDate(toCalendarDate(preview.exportedAt)) })}
-            subtitle={fileName}
-            value={
-              <Button
-                variant="text"
-                label={t("backup.preview.change")}
-                accessibilityLabel={t("backup.preview.changeLabel")}
-                isDisabled={isRestoring}
-                onPress={onChooseAnother}
-              />
-            }
-          />
-        </RowGroup>
-        {failureNotice}
-        {invalidCount > 0 && (
-          <Notice
-            tone="warning"
-            message={t("backup.preview.invalid", { count: invalidCount, total: formatNumber(invalidCount) })}
-          />
-        )}
-        {!hasChanges(preview) && deletedCount === 0 && (
-          <Notice tone="primary" message={t("backup.preview.nothingNew")} />
-        )}
         <TabletColumns>
-          <ContentCounts preview={preview} />
+          <Column gap="lg">
+            <RowGroup>
+              <ListRow
+                leading={<IconDisc name="archive" accent="note" />}
+                title={t("backup.preview.exportedOn", {
+                  date: formatDate(toCalendarDate(preview.exportedAt)),
+                })}
+                subtitle={fileName}
+                value={
+                  <Button
+                    variant="text"
+                    label={t("backup.preview.change")}
+                    accessibilityLabel={t("backup.preview.changeLabel")}
+                    isDisabled={isRestoring}
+                    onPress={onChooseAnother}
+                  />
+                }
+              />
+            </RowGroup>
+            {failureNotice}
+            {invalidCount > 0 && (
+              <Notice
+                tone="warning"
+                message={t("backup.preview.invalid", {
+                  count: invalidCount,
+                  total: formatNumber(invalidCount),
+                })}
+              />
+            )}
+            {!hasChanges(preview) && deletedCount === 0 && (
+              <Notice tone="primary" message={t("backup.preview.nothingNew")} />
+            )}
+            <ContentCounts preview={preview} />
+          </Column>
           <Column gap="lg">
             {deletedCount > 0 && (
               <Section title={t("backup.preview.deletedTitle")}>
                 <RowGroup>
                   <ListRow
+                    leading={<IconDisc name="undo" accent="shed" />}
                     title={reviveLabel}
                     subtitle={t("backup.preview.deletedSince", {
                       count: deletedCount,

@@ -6,7 +6,7 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { PickerSheet } from "@/components/ui/form/picker-sheet";
-import { Icon } from "@/components/ui/icon";
+import { Icon, IconDisc } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
@@ -49,6 +49,7 @@ export function ColumnsStep({ draft, file, onDone }: ColumnsStepProps): ReactEle
         <RowGroup>
           <FileRow draft={draft} file={file} />
           <ListRow
+            leading={<IconDisc name="spreadsheet" accent="supplement" />}
             title={t("importing.columns.hasHeader")}
             subtitle={
               rowNumber ? t("importing.columns.headerRow", { rowNumber }) : t("importing.columns.noHeaderRow")
@@ -86,7 +87,7 @@ export function ColumnsStep({ draft, file, onDone }: ColumnsStepProps): ReactEle
       </ScreenScrollView>
       {editedIndex !== null && (
         <PickerSheet
-          title={headers[editedIndex] ?? ""}
+          title={t("importing.columns.pickerTitle", { header: headers[editedIndex] ?? "" })}
           emptyMessage=""
           options={[null, ...IMPORT_FIELDS].map((field) => ({
             key: field ?? "ignored",

@@ -27,7 +27,7 @@ export function IntroStep({ file }: { file: SheetFile }): ReactElement {
     <ImportSheet>
       <ScreenScrollView>
         <IntroCard
-          scene={{ habitat: "savanna", silhouette: "tortoise" }}
+          scene={{ habitat: "desert", silhouette: "coiledSnake" }}
           title={t("importing.intro.heading")}
           message={t("importing.intro.message")}
         >

@@ -14,6 +14,7 @@ import type { MatchedRow } from "@/domain/importing/match-animals";
 import type { SheetAnimal } from "@/domain/importing/parse-animals";
 import { formatProblem, PROBLEM_SEVERITIES, type Severity } from "@/domain/importing/problems";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { joinTextParts } from "@/utils/join-text";
 
 const SEVERITY_STYLES: Record<Severity, { icon: IconName; tone: Tone }> = {
@@ -31,11 +32,12 @@ function Remark({
   column?: string | null;
   message: string;
 }): ReactElement {
+  const { hasLargeText } = useLayout();
   const { icon, tone } = SEVERITY_STYLES[severity];
   const color = TONE_COLORS[tone].foreground;
   return (
     <Row gap="xs" style={styles.remark}>
-      <Icon name={icon} size={16} color={color} />
+      <Icon name={icon} size={hasLargeText ? 32 : 16} color={color} />
       <Text variant="caption" color={color} style={styles.flexibleText}>
         {column ? `${column}: ${message}` : message}
       </Text>
@@ -77,10 +79,13 @@ function AnimalFacts({ animal }: { animal: SheetAnimal }): ReactElement {
 
 export function PreviewRow({ row }: { row: MatchedRow }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { rowNumber, label, animal, match, problems } = row;
   return (
     <Row gap="md" style={styles.row}>
-      <AnimalAvatar animal={match ?? { speciesId: animal?.speciesId ?? null, photoId: null }} />
+      {!hasLargeText && (
+        <AnimalAvatar animal={match ?? { speciesId: animal?.speciesId ?? null, photoId: null }} />
+      )}
       <Column isFlexible>
         <Row isSpread style={styles.heading}>
           <Text variant="strong" color={animal ? "text" : "textSecondary"} style={styles.flexibleText}>

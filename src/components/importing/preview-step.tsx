@@ -35,6 +35,14 @@ function groupRows(rows: MatchedRow[]): Record<RowFilter, MatchedRow[]> {
   };
 }
 
+/** Omits a filter that would show no row, or the same rows as "all". */
+function listUsefulFilters(rowsByFilter: Record<RowFilter, MatchedRow[]>): RowFilter[] {
+  return ROW_FILTERS.filter((name) => {
+    const rowCount = rowsByFilter[name].length;
+    return name === "all" || (rowCount > 0 && rowCount < rowsByFilter.all.length);
+  });
+}
+
 function ImportButton({ preview }: { preview: ImportPreviewState }): ReactElement {
   const { t } = useTranslation();
   const { counts, guideStatus, isImporting, confirmImport } = preview;
@@ -65,7 +73,7 @@ export function PreviewStep({ draft, file, onEditColumns, onImport }: PreviewSte
   const preview = useImportPreview(draft, onImport);
   const [selectedFilter, setSelectedFilter] = useState<RowFilter>("all");
   const rowsByFilter = groupRows(preview.rows);
-  const filters = ROW_FILTERS.filter((name) => rowsByFilter[name].length > 0);
+  const filters = listUsefulFilters(rowsByFilter);
   const filter = filters.includes(selectedFilter) ? selectedFilter : "all";
   const rows = rowsByFilter[filter];
   const ignoredHeaders = draft.sheet.headers.filter((_, index) => !draft.mapping[index]);
@@ -107,7 +115,7 @@ export function PreviewStep({ draft, file, onEditColumns, onImport }: PreviewSte
   );
 
   const footer = preview.hasOpenQuestions ? (
-    <Notice tone="warning" message={t("importing.preview.answerFirst")} />
+    <Notice tone="info" message={t("importing.preview.answerFirst")} />
   ) : (
     preview.counts.animals > 0 && <ImportButton preview={preview} />
   );

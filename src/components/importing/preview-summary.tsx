@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { Card } from "@/components/ui/card";
-import { CountFigure } from "@/components/ui/count-figure";
+import { CountGrid } from "@/components/ui/count-grid";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import type { ImportPreviewState } from "@/hooks/importing/use-import-preview";
@@ -16,13 +14,13 @@ function CreatedCounts({ counts }: { counts: ImportCounts }): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t("importing.preview.countsTitle")}>
-      <Card style={styles.counts}>
-        {CREATED_TYPES.map((type) => {
-          const count = counts[type];
-          const label = t(`importing.preview.counts.${type}`, { count });
-          return <CountFigure key={type} count={count} label={label} style={styles.count} />;
-        })}
-      </Card>
+      <CountGrid
+        columnCount={CREATED_TYPES.length}
+        counts={CREATED_TYPES.map((type) => ({
+          count: counts[type],
+          label: t(`importing.preview.counts.${type}`, { count: counts[type] }),
+        }))}
+      />
     </Section>
   );
 }
@@ -55,8 +53,3 @@ export function PreviewSummary({ preview }: { preview: ImportPreviewState }): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  counts: { flexDirection: "row", flexWrap: "wrap" },
-  count: { flexGrow: 1, alignItems: "center" },
-});

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RowGroup } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { IconDisc } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
@@ -27,7 +27,7 @@ export function RemindersSection(): ReactElement {
       <RowGroup>
         <ListRow
           title={t("reminders.daily")}
-          leading={<Icon name="reminder" color="textSecondary" />}
+          leading={<IconDisc name="reminder" accent="food" />}
           control={
             <Switch accessibilityLabel={t("reminders.daily")} value={isEnabled} onChange={setEnabled} />
           }
@@ -35,7 +35,7 @@ export function RemindersSection(): ReactElement {
         {isEnabled && (
           <ListRow
             title={t("reminders.time")}
-            leading={<Icon name="clock" color="textSecondary" />}
+            leading={<IconDisc name="clock" accent="note" />}
             control={
               <View>
                 <DateTimeInput

@@ -11,8 +11,8 @@ export function AboutSection(): ReactElement {
   return (
     <Section title={t("about.sectionTitle")}>
       <RowGroup>
-        <NavigationRow href="/privacy" icon="privacy" title={t("about.privacy.title")} />
-        <NavigationRow href="/about" icon="info" title={t("about.title")} />
+        <NavigationRow href="/privacy" icon="privacy" accent="cleaning" title={t("about.privacy.title")} />
+        <NavigationRow href="/about" icon="info" accent="note" title={t("about.title")} />
       </RowGroup>
     </Section>
   );

@@ -16,16 +16,18 @@ export function DataSection(): ReactElement {
         <NavigationRow
           href="/forms/import"
           icon="spreadsheet"
+          accent="supplement"
           title={t("importing.entry")}
           subtitle={t("importing.entryHint")}
         />
         <NavigationRow
           href="/backup"
           icon="share"
+          accent="food"
           title={t("backup.export.title")}
           subtitle={lastExportText}
         />
-        <NavigationRow href="/restore" icon="history" title={t("backup.restore.title")} />
+        <NavigationRow href="/restore" icon="history" accent="water" title={t("backup.restore.title")} />
       </RowGroup>
     </Section>
   );

@@ -4,20 +4,22 @@ import { StyleSheet } from "react-native";
 
 import { RowGroup } from "@/components/ui/card";
 import type { Option } from "@/components/ui/chip";
-import { Icon } from "@/components/ui/icon";
+import { IconDisc } from "@/components/ui/icon";
 import { Section } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
-import { SPACING } from "@/constants/theme";
+import { SPACING, type Accent } from "@/constants/theme";
 import type { Units } from "@/domain/units";
 import { useSetting } from "@/hooks/settings/use-setting";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { setSetting, type Settings } from "@/state/settings";
 
 type PreferenceRowProps<Key extends keyof Settings> = {
   settingKey: Key;
   icon: IconName;
+  accent: Accent;
   label: string;
   options: Option<Settings[Key]>[];
 };
@@ -25,14 +27,16 @@ type PreferenceRowProps<Key extends keyof Settings> = {
 function PreferenceRow<Key extends keyof Settings>({
   settingKey,
   icon,
+  accent,
   label,
   options,
 }: PreferenceRowProps<Key>): ReactElement {
   const value = useSetting(settingKey);
+  const { hasLargeText } = useLayout();
   return (
-    <Row wraps isSpread style={styles.row}>
+    <Row wraps={!hasLargeText} isSpread style={[styles.row, hasLargeText && styles.stackedRow]}>
       <Row gap="md">
-        <Icon name={icon} color="textSecondary" />
+        <IconDisc name={icon} accent={accent} />
         <Text variant="strong">{label}</Text>
       </Row>
       <SegmentedControl
@@ -58,18 +62,21 @@ export function UnitsSection(): ReactElement {
         <PreferenceRow
           settingKey="temperatureUnit"
           icon="temperature"
+          accent="refused"
           label={t("settings.units.temperature")}
           options={createOptions(["celsius", "fahrenheit"])}
         />
         <PreferenceRow
           settingKey="lengthUnit"
           icon="length"
+          accent="misting"
           label={t("settings.units.length")}
           options={createOptions(["cm", "in"])}
         />
         <PreferenceRow
           settingKey="weightUnit"
           icon="weight"
+          accent="weight"
           label={t("settings.units.weight")}
           options={createOptions(["g", "oz"])}
         />
@@ -90,6 +97,7 @@ export function AppearanceSection(): ReactElement {
         <PreferenceRow
           settingKey="appearance"
           icon="appearance"
+          accent="shed"
           label={t("settings.appearance.theme")}
           options={options}
         />
@@ -100,4 +108,5 @@ export function AppearanceSection(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: SPACING.sm },
+  stackedRow: { flexDirection: "column", alignItems: "stretch", paddingVertical: SPACING.md },
 });

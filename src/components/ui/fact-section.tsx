@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import type { Accent } from "@/constants/theme";
@@ -27,7 +28,11 @@ export function FactSection({
             key={title}
             title={title}
             subtitle={text}
-            leading={<IconDisc name={icon} accent={accent} />}
+            leading={
+              <View style={{ alignSelf: "flex-start" }}>
+                <IconDisc name={icon} accent={accent} />
+              </View>
+            }
           />
         ))}
       </RowGroup>

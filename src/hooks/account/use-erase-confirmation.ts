@@ -14,15 +14,14 @@ export function useEraseConfirmation(): () => Promise<boolean> {
 
   return () => {
     const { pendingCount: count, failure, phase } = account.syncStatus.getValue();
-    const sentences = [
+    const warnings = [
       count > 0 && t("account.erase.unsynced", { count, formattedCount: formatNumber(count) }),
       (failure !== null || phase === "syncing") && t("account.erase.unsyncedPhotos"),
       !account.sessionState.getValue().session && t("account.erase.lastCopy"),
-      t("account.erase.message"),
     ];
     return confirm({
       title: t("account.erase.title"),
-      message: joinSentences(sentences),
+      message: `${t("account.erase.message")}\n\n${joinSentences(warnings)}`.trim(),
       confirmLabel: t("account.erase.confirm"),
       isDestructive: true,
     });

@@ -40,7 +40,7 @@ async function signIn(...parameters: Parameters<typeof submitEmail>) {
 describe("signing in", () => {
   it("shows the normalized address and the sync time", async () => {
     await signIn({}, { email: " Keeper@Example.com " });
-    expect(await screen.findByText(/^Synced today at 12:00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Last sync today at 12:00/)).toBeOnTheScreen();
     expect(screen.getByText(EMAIL)).toBeOnTheScreen();
   });
 

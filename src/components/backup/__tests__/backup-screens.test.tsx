@@ -83,7 +83,7 @@ describe("restore", () => {
 
     await chooseBackup(bytes, store);
 
-    expect(await screen.findByText(/nothing that your collection is missing/)).toBeOnTheScreen();
+    expect(await screen.findByText(/nothing new in this backup/)).toBeOnTheScreen();
     expect(screen.queryByLabelText("Restore")).toBeNull();
   });
 

@@ -68,6 +68,19 @@ it("shows the animal that a row matches", async () => {
   expect(await screen.findByText(/Already in your collection as Hera/)).toBeOnTheScreen();
 });
 
+it("offers a row filter only when it narrows the list", async () => {
+  await openSheet("Name,Born\nJuno,spring\nFig,autumn");
+  await screen.findByText("Row 3");
+  expect(screen.queryByRole("radio", { name: /^To check/ })).toBeNull();
+});
+
+it("filters the preview to the rows with a problem", async () => {
+  await openSheet("Name,Born\nJuno,spring\nFig,2021");
+  await pressControl("To check · 1");
+  expect(screen.getByText("Juno")).toBeOnTheScreen();
+  expect(screen.queryByText("Fig")).toBeNull();
+});
+
 it("tells how to save a file that is not UTF-8", async () => {
   await openSheet(Buffer.from("Name\nZoë", "latin1"));
   expect(await screen.findByText("Save it as CSV UTF-8")).toBeOnTheScreen();

@@ -13,7 +13,7 @@ import { IconButton } from "../icon-button";
 import { ListRow, type ListRowProps } from "../list-row";
 import { SearchField, type SearchFieldProps } from "../search-field";
 import { Column, Row } from "../stack";
-import { Text } from "../text";
+import { CompactTextScope, Text } from "../text";
 
 export type PickerOption = Pick<ListRowProps, "title" | "subtitle" | "isSubtitleItalic" | "leading"> & {
   key: string;
@@ -58,9 +58,11 @@ export function PickerSheet({
               accessibilityLabel={t("common.cancel")}
               onPress={onClose}
             />
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
+            <CompactTextScope>
+              <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+            </CompactTextScope>
           </Row>
           {search && <SearchField {...search} />}
           <FlashList

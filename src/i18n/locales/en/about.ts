@@ -2,11 +2,13 @@ export const about = {
   sectionTitle: "About",
   title: "About Scute",
   heading: "Scute {{version}}",
-  message: "Reptile Care Guide. A scute is one plate of a tortoise's shell.",
+  message: "Reptile Care Guide.\nA scute is one plate of a tortoise’s shell.",
   guides: { title: "About these guides", text: "Who wrote them, and from what" },
   licenses: {
     title: "Licences",
-    text: "Open-source libraries and Creative Commons",
+    text: "Libraries, data and artwork",
+    heading: "Built on open work",
+    message: "Scute uses libraries, data and artwork that others have shared. These are their terms.",
     creativeCommons: "Data and artwork",
     libraries: "Open-source libraries",
   },
@@ -29,11 +31,11 @@ export const about = {
     facts: {
       collection: {
         title: "Your collection",
-        text: "Without an account, Scute sends none of your records, animal photos or searches anywhere. Your device's own backup may include them.",
+        text: "Without an account, Scute sends none of your records, animal photos or searches anywhere. Your device’s own backup may include them.",
       },
       reminders: {
         title: "Reminders and labels",
-        text: "Both are made on this device, and scanning a label sends no image or code. Android's code reader is made by Google and may report its own technical statistics.",
+        text: "Both are made on this device, and scanning a label sends no image or code. Android’s code reader is made by Google and may report its own technical statistics.",
       },
       account: {
         title: "What is stored for sync",
@@ -41,7 +43,7 @@ export const about = {
       },
       deletion: {
         title: "Deleting it",
-        text: "Delete account in Settings removes all of that from the server. Signing out offers to erase this device's copy.",
+        text: "Delete account in Settings removes all of that from the server. Signing out offers to erase this device’s copy.",
       },
       guides: {
         title: "Guides",

@@ -5,7 +5,7 @@ export const account = {
   signedOut: {
     title: "Signed out",
     message: "Your collection is on this device. Sign in to back it up and use it on your other devices.",
-    expired: "You were signed out. Your collection is still here; sign in again to keep it in sync.",
+    expired: "You were signed out, so syncing has stopped.",
   },
   status: {
     syncNow: "Sync now",
@@ -13,8 +13,8 @@ export const account = {
     pending: "Sync pending",
     upToDate: "Up to date",
     checking: "Checking for changes",
-    syncedToday: "Synced today at {{time}}",
-    syncedOn: "Synced {{date}} at {{time}}",
+    syncedToday: "Last sync today at {{time}}",
+    syncedOn: "Last sync {{date}} at {{time}}",
     neverSynced: "Not synced yet",
     pendingCount_one: "{{formattedCount}} change waiting",
     pendingCount_other: "{{formattedCount}} changes waiting",
@@ -23,13 +23,13 @@ export const account = {
     unexpected:
       "The sync could not finish on this device. Check that it has free storage; Scute tries again by itself.",
     recordLimit: "Your account is full at 2 million records. New ones stay on this device.",
-    photoLimit: "Your account's 500 MB for photos is full. New photos stay on this device.",
+    photoLimit: "Your account’s 500 MB for photos is full. New photos stay on this device.",
     rejected_one: "{{formattedCount}} record was not accepted by the server. It stays on this device.",
     rejected_other: "{{formattedCount}} records were not accepted by the server. They stay on this device.",
   },
   email: {
     title: "One collection, every device",
-    message: "We e-mail you a code, so there is no password. Your first sign-in creates your account.",
+    message: "We e-mail you a code, so there is no password.\nYour first sign-in creates your account.",
     label: "E-mail",
     placeholder: "you@example.com",
     invalid: "Enter one e-mail address, such as you@example.com.",
@@ -58,7 +58,7 @@ export const account = {
     unexpected: "That did not work. Please try again.",
   },
   choice: {
-    title: "This device holds another account's collection",
+    title: "This device holds another account’s collection",
     message: "Choose what happens to it before you sync as\n{{email}}",
     add: "Add it to this account",
     addDetail: "Its rooms, animals and history join this account. Past searches do not.",

@@ -4,7 +4,7 @@ export const backup = {
   export: {
     title: "Export data",
     heading: "Keep your own copy",
-    message: "One ZIP file with your whole collection. No account needed.",
+    message: "One ZIP file with your whole collection.\nNo account needed.",
     action: "Export backup",
     progress: "Packing your backup",
     lastExport: "Last export on {{date}}",
@@ -58,7 +58,8 @@ export const backup = {
     },
     unfinished: {
       title: "The restore has not finished",
-      message: "The rest of your backup is safe on this device. If storage is full, free some, then finish.",
+      message:
+        "The rest of your backup is safe on this device. Check that it has free storage, then finish restoring.",
       action: "Finish restoring",
     },
     done: {
@@ -72,7 +73,7 @@ export const backup = {
     change: "Change",
     changeLabel: "Change backup file",
     action: "Restore",
-    nothingNew: "This backup has nothing that your collection is missing.",
+    nothingNew: "There is nothing new in this backup.",
     invalid_one: "{{total}} record or photo in this file is not valid and will be left out.",
     invalid_other: "{{total}} records or photos in this file are not valid and will be left out.",
     contentsTitle: "In this backup",
@@ -96,10 +97,10 @@ export const backup = {
       searchEntry_one: "search",
       searchEntry_other: "searches",
     },
-    deletedTitle: "Deleted since",
+    deletedTitle: "Deleted records",
     revive: "Bring back deleted records",
-    deletedSince_one: "{{total}} record was deleted after this backup.",
-    deletedSince_other: "{{total}} records were deleted after this backup.",
+    deletedSince_one: "{{total}} record was deleted since.",
+    deletedSince_other: "{{total}} records were deleted since.",
     changesTitle: "What happens to the records",
     changes: {
       added: { title: "Added", text: "Not on this device yet" },

@@ -41,7 +41,7 @@ export const common = {
   },
   notFound: {
     title: "Nothing here",
-    message: "This link leads to a page that Scute does not have.",
+    message: "Scute has no page at this link.",
     recordMessage: "It was deleted, or it has not synced to this device yet.",
     action: "Go back",
   },
