@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DEFAULT_AVATAR_SIZE } from "@/components/animals/animal-avatar";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { TabletColumns } from "@/components/ui/stack";
+import { Column } from "@/components/ui/stack";
 import type { Animal } from "@/domain/records";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useToday } from "@/hooks/database/use-today";
@@ -26,13 +27,13 @@ export function AnimalBreeding({ animal }: { animal: Animal }): ReactElement | n
   if (!origin && clutches.length === 0) return null;
 
   return (
-    <TabletColumns>
+    <Column gap="lg">
       {origin && (
         <Section title={t("breeding.animal.origin")}>
           <RowGroup>
             {origin.female && <RelativeRow animal={origin.female} sex="female" />}
             {origin.male && <RelativeRow animal={origin.male} sex="male" />}
-            <ClutchRow clutch={origin} today={today} />
+            <ClutchRow clutch={origin} today={today} discSize={DEFAULT_AVATAR_SIZE} />
           </RowGroup>
         </Section>
       )}
@@ -53,6 +54,6 @@ export function AnimalBreeding({ animal }: { animal: Animal }): ReactElement | n
           </RowGroup>
         </Section>
       )}
-    </TabletColumns>
+    </Column>
   );
 }

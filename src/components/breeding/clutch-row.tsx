@@ -29,9 +29,10 @@ type ClutchRowProps = {
   today: CalendarDate;
   /** Shows the female's picture and species in place of the egg symbol. */
   showsSpecies?: boolean;
+  discSize?: number;
 };
 
-export function ClutchRow({ clutch, today, showsSpecies }: ClutchRowProps): ReactElement {
+export function ClutchRow({ clutch, today, showsSpecies, discSize }: ClutchRowProps): ReactElement {
   const { t } = useTranslation();
   const female = showsSpecies ? clutch.female : undefined;
   const title = formatPairing(clutch);
@@ -46,7 +47,13 @@ export function ClutchRow({ clutch, today, showsSpecies }: ClutchRowProps): Reac
       title={title}
       subtitle={lines.join("\n")}
       accessibilityLabel={[title, ...lines, status].join(", ")}
-      leading={female ? <AnimalAvatar animal={female} size={52} /> : <IconDisc name="egg" accent="note" />}
+      leading={
+        female ? (
+          <AnimalAvatar animal={female} size={52} />
+        ) : (
+          <IconDisc name="egg" accent="note" size={discSize} />
+        )
+      }
       value={
         <Badge label={status} tone={isNearHatch(clutch, today) ? "warning" : STATE_TONES[clutch.state]} />
       }

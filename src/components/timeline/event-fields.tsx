@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChoiceField } from "@/components/ui/form/choice-field";
 import { DateField } from "@/components/ui/form/date-field";
 import { TextField } from "@/components/ui/form/text-field";
 import { ITEM_EVENT_KINDS } from "@/domain/animals/form-rules";
@@ -11,6 +10,8 @@ import { useToday } from "@/hooks/database/use-today";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useUnits } from "@/hooks/settings/use-units";
 import type { EventForm } from "@/hooks/timeline/use-event-form";
+
+import { EventKindField } from "./event-kind-field";
 
 type EventFieldsProps = {
   control: EventForm["control"];
@@ -33,14 +34,7 @@ export function EventFields({
   const kind = useWatch({ control, name: "kind" });
   return (
     <>
-      {kindOptions.length > 0 && (
-        <ChoiceField
-          control={control}
-          name="kind"
-          label={t("animals.eventForm.kind")}
-          options={kindOptions.map((value) => ({ value, label: t(`animals.eventKinds.${value}`) }))}
-        />
-      )}
+      {kindOptions.length > 0 && <EventKindField control={control} kinds={kindOptions} />}
       {kind === "weight" && (
         <TextField
           control={control}
@@ -62,6 +56,7 @@ export function EventFields({
           control={control}
           name="text"
           label={t("animals.eventForm.note")}
+          placeholder={t("animals.eventForm.notePlaceholder")}
           multiline
           autoFocus={autoFocus}
         />

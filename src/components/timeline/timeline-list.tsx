@@ -2,16 +2,38 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { CareDisc } from "@/components/care/care-disc";
 import { Card, CardSegment } from "@/components/ui/card";
 import { ScreenList } from "@/components/ui/screen/screen-list";
 import { SectionHeader } from "@/components/ui/section";
-import { Column } from "@/components/ui/stack";
+import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/database/use-today";
 import { useTimeline, type TimelineOwnerType } from "@/hooks/timeline/use-timeline";
 
 import { TimelineRow } from "./timeline-row";
+
+const EXAMPLE_KINDS = {
+  animal: ["fed", "weight", "shed", "note"],
+  enclosure: ["fed", "water", "misting", "cleaning"],
+} as const;
+
+function EmptyTimeline({ ownerType }: { ownerType: TimelineOwnerType }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.emptyCard}>
+      <Row>
+        {EXAMPLE_KINDS[ownerType].map((kind) => (
+          <CareDisc key={kind} kind={kind} size={28} />
+        ))}
+      </Row>
+      <Text color="textSecondary" isCentered>
+        {t(`animals.timeline.empty.${ownerType}`)}
+      </Text>
+    </Card>
+  );
+}
 
 type TimelineListProps = PropsWithChildren<{
   ownerType: TimelineOwnerType;
@@ -41,11 +63,7 @@ export function TimelineList({
           <SectionHeader title={t("animals.timeline.title")} trailing={headerAction} />
         </Column>
       }
-      ListEmptyComponent={
-        <Card>
-          <Text color="textSecondary">{t(`animals.timeline.empty.${ownerType}`)}</Text>
-        </Card>
-      }
+      ListEmptyComponent={<EmptyTimeline ownerType={ownerType} />}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === events.length - 1}>
           <TimelineRow event={item} today={today} showsAnimalName={ownerType === "enclosure"} />
@@ -55,4 +73,7 @@ export function TimelineList({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+  emptyCard: { alignItems: "center", paddingVertical: SPACING.xl },
+});

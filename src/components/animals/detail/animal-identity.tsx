@@ -15,6 +15,9 @@ import { formatDate } from "@/utils/format-date";
 import { joinTextParts } from "@/utils/join-text";
 import { openGuide } from "@/utils/navigation";
 
+/** A longer name would fill the first screen in the display style. */
+const MAX_DISPLAY_NAME_LENGTH = 32;
+
 /** The name and facts of an animal, with links to its guide and its enclosure. */
 export function AnimalIdentity({
   animal,
@@ -32,7 +35,7 @@ export function AnimalIdentity({
   return (
     <Column gap="xs">
       <Column>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={animal.name.length > MAX_DISPLAY_NAME_LENGTH ? "title" : "display"}>
           {animal.name}
         </Text>
         <Text color="textSecondary">

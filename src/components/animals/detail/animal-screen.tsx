@@ -6,15 +6,19 @@ import { AnimalBreeding } from "@/components/breeding/animal-breeding";
 import { EnclosurePickerSheet } from "@/components/collection/pickers/enclosure-picker-sheet";
 import { TimelineList } from "@/components/timeline/timeline-list";
 import { Button } from "@/components/ui/button";
+import { Hero } from "@/components/ui/screen/hero";
 import { Screen } from "@/components/ui/screen/screen";
-import { Column, TabletColumns } from "@/components/ui/stack";
+import { ScreenColumns } from "@/components/ui/screen/screen-columns";
+import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
+import { Column } from "@/components/ui/stack";
+import { RADIUS } from "@/constants/theme";
 import { useAnimalActions } from "@/hooks/animals/use-animal-actions";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { ANIMAL_DETAIL_TYPES, findAnimalDetail, type AnimalDetail } from "@/state/animals/animal-queries";
 
+import { AnimalImage } from "../animal-image";
 import { AnimalNotFoundScreen } from "../animal-not-found-screen";
-import { AnimalHero } from "./animal-hero";
 import { AnimalIdentity } from "./animal-identity";
 import { AnimalMenus } from "./animal-menus";
 import { AnimalNotice } from "./animal-notice";
@@ -24,7 +28,7 @@ import { WeightCard } from "./weight-card";
 
 function AnimalContent({ animal, location, lastFed, lastShed, weights }: AnimalDetail): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const actions = useAnimalActions(animal);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = (): void => setIsPickerOpen(true);
@@ -38,40 +42,60 @@ function AnimalContent({ animal, location, lastFed, lastShed, weights }: AnimalD
         onMove={openPicker}
         onRestore={() => actions.setStatus("active")}
       />
-      <LastEventTiles lastFed={lastFed} lastShed={lastShed} />
     </Column>
   );
-  const weightCard = <WeightCard weights={weights} isArchived={isArchived} />;
+  const statistics = (
+    <Column gap="md">
+      <LastEventTiles lastFed={lastFed} lastShed={lastShed} />
+      <WeightCard weights={weights} isArchived={isArchived} />
+    </Column>
+  );
+  const breeding = <AnimalBreeding animal={animal} />;
+  const timelineProps = {
+    ownerType: "animal",
+    ownerId: animal.id,
+    headerAction: (
+      <Button
+        variant="text"
+        label={t("animals.timeline.addEntry")}
+        onPress={() => router.push({ pathname: "/forms/new-event", params: { animalId: animal.id } })}
+      />
+    ),
+  } as const;
 
   return (
     <Screen
-      variant="hero"
-      title={animal.name}
+      variant={isTablet ? "standard" : "hero"}
+      // A tablet's sidebar shows the name.
+      title={isTablet ? "" : animal.name}
       actions={<AnimalMenus animal={animal} actions={actions} onMove={openPicker} />}
       footer={!isArchived && <QuickBar animal={animal} />}
     >
-      <TimelineList
-        ownerType="animal"
-        ownerId={animal.id}
-        headerAction={
-          <Button
-            variant="text"
-            label={t("animals.timeline.addEntry")}
-            onPress={() => router.push({ pathname: "/forms/new-event", params: { animalId: animal.id } })}
-          />
-        }
-      >
-        <AnimalHero animal={animal} heading={isWide && summary} />
-        {isWide ? (
-          weightCard
-        ) : (
-          <TabletColumns>
-            {summary}
-            {weightCard}
-          </TabletColumns>
-        )}
-        <AnimalBreeding animal={animal} />
-      </TimelineList>
+      {isTablet ? (
+        <ScreenColumns
+          sidebar={
+            <ScreenScrollView>
+              <AnimalImage
+                animal={animal}
+                style={{ aspectRatio: isWide ? 4 / 3 : 1, borderRadius: RADIUS.card }}
+              />
+              {summary}
+              {breeding}
+            </ScreenScrollView>
+          }
+        >
+          <TimelineList {...timelineProps}>{statistics}</TimelineList>
+        </ScreenColumns>
+      ) : (
+        <TimelineList {...timelineProps}>
+          <Hero isCompact>
+            <AnimalImage animal={animal} />
+          </Hero>
+          {summary}
+          {statistics}
+          {breeding}
+        </TimelineList>
+      )}
       {isPickerOpen && (
         <EnclosurePickerSheet
           title={t("animals.actions.moveTitle", { name: animal.name })}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CareDisc } from "@/components/care/care-disc";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/stack";
@@ -49,9 +50,12 @@ export function WeightCard({
       {latest ? (
         <WeightChart weights={weights} />
       ) : (
-        <Text color="textSecondary">
-          {t(isArchived ? "animals.weight.emptyArchived" : "animals.weight.empty")}
-        </Text>
+        <Row gap="md" style={{ paddingTop: SPACING.xs }}>
+          <CareDisc kind="weight" />
+          <Text color="textSecondary" style={{ flex: 1 }}>
+            {t(isArchived ? "animals.weight.emptyArchived" : "animals.weight.empty")}
+          </Text>
+        </Row>
       )}
     </Card>
   );

@@ -5,7 +5,7 @@ import { LineChart } from "react-native-gifted-charts";
 
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { SPACING } from "@/constants/theme";
+import { SPACING, TEXT_STYLES } from "@/constants/theme";
 import { listAxisDates, plotWeights } from "@/domain/animals/weight-series";
 import { toCalendarDate } from "@/domain/calendar-date";
 import type { WeightPoint } from "@/domain/care/weights";
@@ -80,6 +80,8 @@ function WeightLine({
       xAxisColor={colors.border}
       xAxisLength={width}
       xAxisLabelsHeight={0}
+      // Lowers the top rule to the middle of its label.
+      yAxisExtraHeight={TEXT_STYLES.caption.lineHeight / 2}
       hideYAxisText
       yAxisLabelWidth={0}
       yAxisThickness={0}

@@ -190,3 +190,9 @@ it("says when a clutch does not exist", async () => {
   await renderApp("/clutches/unknown", { store });
   expect(await screen.findByText("Clutch not found")).toBeOnTheScreen();
 });
+
+it("opens a parent's page from its clutch", async () => {
+  await renderClutch(LAID);
+  await pressControl("Atlas, Male · Ball Python");
+  expect(await screen.findByRole("heading", { name: "Atlas" })).toBeOnTheScreen();
+});

@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
-import { CardSegment, RowGroup } from "@/components/ui/card";
 import { MenuButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
+import { CardList, Cell, RowCell } from "@/components/ui/screen/card-list";
 import { Screen } from "@/components/ui/screen/screen";
-import { ScreenList } from "@/components/ui/screen/screen-list";
+import { ScreenColumns } from "@/components/ui/screen/screen-columns";
+import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { SectionHeader } from "@/components/ui/section";
-import { Column, TabletColumns } from "@/components/ui/stack";
+import { Column } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { formatPairing } from "@/domain/breeding/clutch-text";
@@ -17,10 +18,12 @@ import { openClutchForm } from "@/hooks/breeding/clutch-navigation";
 import { useClutchActions } from "@/hooks/breeding/use-clutch-actions";
 import { useCollectionQuery } from "@/hooks/database/use-collection-query";
 import { useToday } from "@/hooks/database/use-today";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { BREEDING_TYPES, type ClutchDetail, findClutchDetail } from "@/state/breeding/clutch-queries";
 
 import { ClutchNotFoundScreen } from "../clutch-not-found-screen";
 import { RelativeRow } from "../relative-row";
+import { ClutchParents } from "./clutch-parents";
 import { EggsCard } from "./eggs-card";
 import { StageStepper } from "./stage-stepper";
 import { TimingCard } from "./timing-card";
@@ -28,6 +31,7 @@ import { TimingCard } from "./timing-card";
 function ClutchSummary({ clutch, young }: ClutchDetail): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { isTablet, isWide } = useLayout();
   const counts = { youngCount: young.length, limit: getYoungLimit(clutch) };
 
   return (
@@ -43,21 +47,11 @@ function ClutchSummary({ clutch, young }: ClutchDetail): ReactElement {
           }}
         />
       )}
-      <TabletColumns>
-        <Column gap="lg">
-          <StageStepper clutch={clutch} today={today} />
-          <TimingCard clutch={clutch} today={today} />
-        </Column>
-        <Column gap="lg">
-          <EggsCard clutch={clutch} />
-          {(clutch.female ?? clutch.male) && (
-            <RowGroup>
-              {clutch.female && <RelativeRow animal={clutch.female} sex="female" />}
-              {clutch.male && <RelativeRow animal={clutch.male} sex="male" />}
-            </RowGroup>
-          )}
-        </Column>
-      </TabletColumns>
+      {isTablet && !isWide && <ClutchParents clutch={clutch} />}
+      <StageStepper clutch={clutch} today={today} />
+      <TimingCard clutch={clutch} today={today} />
+      <EggsCard clutch={clutch} />
+      {!isTablet && <ClutchParents clutch={clutch} />}
       {young.length > 0 && (
         <SectionHeader
           title={t("breeding.detail.young")}
@@ -76,6 +70,23 @@ function ClutchSummary({ clutch, young }: ClutchDetail): ReactElement {
 function ClutchContent({ detail }: { detail: ClutchDetail }): ReactElement {
   const { t } = useTranslation();
   const { primaryAction, menuItems } = useClutchActions(detail);
+  const { isWide } = useLayout();
+  const list = (
+    <CardList
+      data={detail.young}
+      keyExtractor={(animal) => animal.id}
+      ListHeaderComponent={
+        <Cell>
+          <ClutchSummary {...detail} />
+        </Cell>
+      }
+      renderItem={({ item, index }) => (
+        <RowCell isFirst={index === 0} isLast={index === detail.young.length - 1}>
+          <RelativeRow animal={item} />
+        </RowCell>
+      )}
+    />
+  );
   return (
     <Screen
       title={formatPairing(detail.clutch)}
@@ -86,16 +97,19 @@ function ClutchContent({ detail }: { detail: ClutchDetail }): ReactElement {
         )
       }
     >
-      <ScreenList
-        data={detail.young}
-        keyExtractor={(animal) => animal.id}
-        ListHeaderComponent={<ClutchSummary {...detail} />}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === detail.young.length - 1}>
-            <RelativeRow animal={item} />
-          </CardSegment>
-        )}
-      />
+      {isWide ? (
+        <ScreenColumns
+          sidebar={
+            <ScreenScrollView>
+              <ClutchParents clutch={detail.clutch} />
+            </ScreenScrollView>
+          }
+        >
+          {list}
+        </ScreenColumns>
+      ) : (
+        list
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,17 @@
+import { chunk } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { Card } from "@/components/ui/card";
-import { Row } from "@/components/ui/stack";
+import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Clutch } from "@/domain/records";
 import { openClutchForm } from "@/hooks/breeding/clutch-navigation";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { useColors } from "@/hooks/ui/use-theme";
 import { joinTextParts } from "@/utils/join-text";
 
@@ -27,26 +30,34 @@ const SHELL_COLORS = {
 
 type EggKind = "intact" | "hatched" | "infertile";
 
-function Egg({ kind, width }: { kind: EggKind; width: number }): ReactElement {
+function Egg({ kind }: { kind: EggKind }): ReactElement {
   const colors = useColors();
   const paint =
     kind === "infertile"
       ? { fill: "none", stroke: colors.textSecondary, strokeDasharray: "3 3" }
       : SHELL_COLORS[kind];
   return (
-    <Svg aria-hidden width={width} height={(width * 42) / 32} viewBox="0 0 32 42">
-      <Path
-        d={kind === "hatched" ? HATCHED_EGG_PATH : EGG_PATH}
-        {...paint}
-        strokeWidth={1.4}
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <View style={styles.egg}>
+      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 32 42">
+        <Path
+          d={kind === "hatched" ? HATCHED_EGG_PATH : EGG_PATH}
+          {...paint}
+          strokeWidth={1.4}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
   );
+}
+
+function getColumnCount(eggCount: number, isTablet: boolean): number {
+  if (eggCount <= MAX_FULL_SIZE_EGG_COUNT) return 8;
+  return isTablet ? 20 : 12;
 }
 
 export function EggsCard({ clutch }: { clutch: Clutch }): ReactElement | null {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const { eggCount, fertileCount, hatchlingCount } = clutch;
   if (eggCount === null) return null;
 
@@ -55,6 +66,7 @@ export function EggsCard({ clutch }: { clutch: Clutch }): ReactElement | null {
       ? t("breeding.eggs", { count: eggCount })
       : t("breeding.detail.fertileOfEggs", { fertileCount, eggCount });
   const caption = fertileCount === null && t("breeding.detail.fertileUnknown");
+  const columnCount = getColumnCount(eggCount, isTablet);
 
   function getEggKind(index: number): EggKind {
     if (index < (hatchlingCount ?? 0)) return "hatched";
@@ -72,18 +84,25 @@ export function EggsCard({ clutch }: { clutch: Clutch }): ReactElement | null {
           <Text variant="figure">{summary}</Text>
         </Row>
         {eggCount <= MAX_DRAWN_EGG_COUNT && (
-          <Row wraps>
-            {range(eggCount).map((index) => (
-              <Egg
-                key={index}
-                kind={getEggKind(index)}
-                width={eggCount > MAX_FULL_SIZE_EGG_COUNT ? 19 : 32}
-              />
+          <Column gap="sm">
+            {chunk(range(eggCount), columnCount).map((indexes) => (
+              <View key={indexes[0]} style={styles.row}>
+                {indexes.map((index) => (
+                  <View key={index} style={{ width: `${100 / columnCount}%` }}>
+                    <Egg kind={getEggKind(index)} />
+                  </View>
+                ))}
+              </View>
             ))}
-          </Row>
+          </Column>
         )}
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Card>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  egg: { width: "80%", aspectRatio: 32 / 42, alignSelf: "center" },
+});

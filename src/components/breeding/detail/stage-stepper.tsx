@@ -121,5 +121,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   complete: { borderColor: colors.primary, backgroundColor: colors.primary },
   current: { borderColor: colors.primary },
-  pending: { borderColor: colors.border },
+  pending: { borderColor: colors.border, backgroundColor: colors.surfaceInset },
 }));

@@ -75,7 +75,7 @@ export function ParentField({ control, sex, onChange }: ParentFieldProps): React
   return (
     <PickerField
       label={t(`breeding.form.${sex}`)}
-      hint={sex === "male" ? t("breeding.form.maleHint") : undefined}
+      hint={sex === "male" && !parent ? t("breeding.form.maleHint") : undefined}
       error={fieldState.error}
       valueLabel={parent && joinTextParts([parent.name, parent.speciesName])}
       leading={parent && <AnimalAvatar animal={parent} size={32} />}

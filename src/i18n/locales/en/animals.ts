@@ -142,6 +142,7 @@ export const animals = {
     weight: "Weight",
     previousWeight: "Previous weight: {{weight}}",
     note: "Note",
+    notePlaceholder: "Behaviour, health, a vet visit",
     food: "Food",
     supplement: "Supplement",
     date: "Date",

@@ -1,16 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { SpeciesImage } from "@/components/guides/species-image";
-import { Hero } from "@/components/ui/screen/hero";
 import type { Animal } from "@/domain/records";
 import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { usePhotoUri } from "@/hooks/photos/use-photo-uri";
 import { useServices } from "@/services/services";
 import { createGuideQuery } from "@/state/guides/guide-queries";
 
-/** The animal's own photo, or else its species' photo or illustration. */
-export function AnimalHero({ animal, heading }: { animal: Animal; heading?: ReactNode }): ReactElement {
+type AnimalImageProps = { animal: Animal; style?: StyleProp<ViewStyle> };
+
+/** The animal's own photo at full size, or else its species' photo or illustration. Fills its parent by default. */
+export function AnimalImage({ animal, style }: AnimalImageProps): ReactElement {
   const { apiClient } = useServices();
   const species = useSpeciesSummary(animal.speciesId);
   const photoUri = usePhotoUri(animal.photoId);
@@ -19,9 +21,5 @@ export function AnimalHero({ animal, heading }: { animal: Animal; heading?: Reac
     ...createGuideQuery(apiClient, animal.speciesId ?? ""),
     enabled: false,
   });
-  return (
-    <Hero isCompact heading={heading}>
-      <SpeciesImage species={species} photoUrl={photoUri ?? guide?.photoUrl ?? undefined} />
-    </Hero>
-  );
+  return <SpeciesImage species={species} photoUrl={photoUri ?? guide?.photoUrl ?? undefined} style={style} />;
 }
