@@ -38,7 +38,7 @@ function PrintPreview({ document, onClose }: PrintPreviewProps): ReactElement {
       <Card style={styles.panel}>
         <Text variant="caption">On a phone, the share sheet opens with this document as a PDF.</Text>
         <iframe ref={frameRef} title="Printed document" srcDoc={source} style={{ flex: 1, border: 0 }} />
-        <Row isSpread>
+        <Row isSpread wraps>
           <Button variant="secondary" label="Close" onPress={onClose} />
           <Button label="Print or save as PDF" onPress={() => frameRef.current?.contentWindow?.print()} />
         </Row>

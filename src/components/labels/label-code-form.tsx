@@ -28,6 +28,7 @@ export function LabelCodeForm({ openLabel, onUseCamera }: LabelCodeFormProps): R
         name="labelCode"
         label={t("labels.scan.codeLabel")}
         hint={t("labels.scan.codeHint")}
+        isProminent
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"

@@ -2,6 +2,7 @@ import { Redirect, router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EnclosureThumbnail } from "@/components/collection/enclosure-thumbnail";
 import { RowGroup } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
@@ -39,6 +40,7 @@ export function LabelMatchScreen({ labelCode }: { labelCode: string }): ReactEle
                 stop.room?.name,
                 formatNameList(stop.enclosure.animals.map(({ name }) => name)),
               ])}
+              leading={<EnclosureThumbnail enclosure={stop.enclosure} />}
               onPress={() => router.replace(`/enclosures/${stop.enclosure.id}`)}
             />
           ))}

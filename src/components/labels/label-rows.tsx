@@ -46,7 +46,7 @@ export function GroupRow({ group, selectedIds, onToggle }: GroupRowProps): React
       <Text variant={group.type === "room" ? "title" : "label"} numberOfLines={2} style={styles.groupName}>
         {name}
       </Text>
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" style={styles.groupCount}>
         {t("labels.selectedOf", { selectedCount, totalCount })}
       </Text>
     </Touchable>
@@ -82,9 +82,10 @@ export function LabelRow({ label, stock, width, isSelected, onToggle }: LabelRow
 
 const useStyles = createStylesHook((colors) => ({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  roomRow: { marginTop: SPACING.md },
+  roomRow: { marginTop: SPACING.md, paddingVertical: SPACING.xs },
   labelRow: { paddingVertical: SPACING.md / 2 },
   groupName: { flex: 1 },
+  groupCount: { flexShrink: 0 },
   preview: {
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH,

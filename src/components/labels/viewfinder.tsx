@@ -2,14 +2,15 @@ import { CameraView } from "expo-camera";
 import { useIsFocused } from "expo-router";
 import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { COLORS, RADIUS, SPACING } from "@/constants/theme";
 
-const FRAME_SIZE = 200;
+const MIN_FRAME_SIZE = 200;
+const FRAME_TO_WINDOW_HEIGHT_RATIO = 0.28;
 const TORCH_SIZE = 56;
 const FRAME_CORNERS_PATH =
   "M2 24V12Q2 2 12 2H24M76 2H88Q98 2 98 12V24M98 76V88Q98 98 88 98H76M24 98H12Q2 98 2 88V76";
@@ -25,6 +26,7 @@ export function Viewfinder({ hasAccess, onPayload, onCameraError, children }: Vi
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const frameSize = Math.max(MIN_FRAME_SIZE, useWindowDimensions().height * FRAME_TO_WINDOW_HEIGHT_RATIO);
 
   return (
     <View style={styles.viewfinder}>
@@ -39,14 +41,14 @@ export function Viewfinder({ hasAccess, onPayload, onCameraError, children }: Vi
         />
       )}
       <View aria-hidden>
-        <Svg width={FRAME_SIZE} height={FRAME_SIZE} viewBox="0 0 100 100" fill="none" strokeLinecap="round">
+        <Svg width={frameSize} height={frameSize} viewBox="0 0 100 100" fill="none" strokeLinecap="round">
           <Path
             d={FRAME_CORNERS_PATH}
             stroke={COLORS.dark.background}
-            strokeOpacity={0.35}
+            strokeOpacity={0.6}
             strokeWidth={3.5}
           />
-          <Path d={FRAME_CORNERS_PATH} stroke={COLORS.light.surface} strokeWidth={2} />
+          <Path d={FRAME_CORNERS_PATH} stroke={COLORS.dark.primary} strokeWidth={2} />
         </Svg>
       </View>
       <View style={styles.overlay}>{children}</View>
@@ -64,7 +66,7 @@ export function Viewfinder({ hasAccess, onPayload, onCameraError, children }: Vi
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
-    minHeight: FRAME_SIZE + 2 * TORCH_SIZE,
+    minHeight: MIN_FRAME_SIZE + 2 * TORCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.card,

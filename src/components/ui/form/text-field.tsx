@@ -11,7 +11,7 @@ import { Field, FieldBox, type ControlledFieldProps } from "./field";
 type TextFieldProps<Input extends FieldValues, Output> = ControlledFieldProps<Input, Output, string> &
   Omit<TextInputProps, "value" | "onChangeText" | "style"> & {
     unit?: string;
-    /** Shows the value as a large figure, for the one number that a form is about. */
+    /** Shows the value as a large figure, for the one number or code that a form is about. */
     isProminent?: boolean;
     /** For a narrow field whose parent shows the error message. */
     hidesErrorText?: boolean;
@@ -73,6 +73,6 @@ const useStyles = createStylesHook((colors) => ({
     color: colors.text,
   },
   numericInput: { fontFamily: FONT_FAMILIES.mono },
-  prominentInput: { fontSize: TEXT_STYLES.figureLarge.fontSize },
+  prominentInput: { fontFamily: FONT_FAMILIES.mono, fontSize: TEXT_STYLES.figureLarge.fontSize },
   multilineInput: { minHeight: 120, textAlignVertical: "top" },
 }));
