@@ -35,7 +35,10 @@ test("breeding list and clutch", async ({ page }) => {
   await tapButton(page, "Cancel");
   await selectMenuItem(page, "More actions", "Mark as failed");
   await captureScreen(page, "clutch-failed");
-  await tapButton(page, "Back");
+});
+
+test("live birth, and a hatch on Today", async ({ page }) => {
+  await openBreeding(page, CLUTCHES);
   await tapButton(page, /^Luna × Orion/);
   await captureScreen(page, "clutch-live-birth");
   await openTab(page, "Today");
@@ -65,6 +68,11 @@ test("breeding from empty to a clutch with long names", async ({ page }) => {
   await openBreeding(page, []);
   await expect(getVisibleText(page, "No clutches yet")).toBeVisible();
   await captureScreen(page, "breeding-empty");
+  await tapButton(page, "New pairing");
+  await tapButton(page, "Save");
+  await captureScreen(page, "pairing-error");
+  await tapButton(page, "Female: Not set");
+  await captureScreen(page, "pairing-no-females");
   await openBreeding(page, [
     {
       ...INCUBATING,
@@ -82,6 +90,7 @@ test("breeding from empty to a clutch with long names", async ({ page }) => {
   await page.getByRole("radio", { name: /^Saffron/ }).tap();
   await captureScreen(page, "pairing");
   await tapButton(page, "Save");
+  await captureScreen(page, "breeding-long-names");
   await tapButton(page, /^Lady Wilhelmina/);
   await captureScreen(page, "clutch-long-names");
 });

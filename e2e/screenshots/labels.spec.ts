@@ -28,6 +28,10 @@ test("labels", async ({ page }) => {
   if (await thirdLabel.isHidden()) await tapButton(page, /^Start at label 1/);
   await thirdLabel.tap();
   await captureScreen(page, "labels-start-position");
+
+  await tapButton(page, "PDF (5)");
+  await expect(page.getByTitle("Printed document")).toBeVisible();
+  await captureScreen(page, "labels-print-preview");
 });
 
 test("label with a long name", async ({ page }) => {
@@ -46,6 +50,15 @@ test("scan", async ({ page }) => {
   await page.goto("/scan");
   await expect(getVisibleText(page, "Label not in your collection")).toBeVisible();
   await captureScreen(page, "scan-unknown-label");
+});
+
+test("scan with a camera that fails to start", async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("", "NotReadableError"));
+  });
+  await page.goto("/scan");
+  await expect(getVisibleText(page, "The camera did not start")).toBeVisible();
+  await captureScreen(page, "scan-camera-failed");
 });
 
 test("scan without the camera", async ({ page, context }) => {
@@ -87,6 +100,12 @@ test("label code of two enclosures", async ({ page }) => {
   await page.goto("/label/7K3MQ9XW2D");
   await expect(getVisibleText(page, "Which enclosure?")).toBeVisible();
   await captureScreen(page, "label-choice");
+});
+
+test("sitter's checklist without tasks", async ({ page }) => {
+  await page.goto("/forms/checklist");
+  await expect(getVisibleText(page, /^Nothing is due on these days/)).toBeVisible();
+  await captureScreen(page, "checklist-nothing-due");
 });
 
 test("sitter's checklist", async ({ page }) => {
