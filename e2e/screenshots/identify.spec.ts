@@ -63,6 +63,10 @@ test("identify outcomes", async ({ page, context }) => {
   await captureOutcome("no-match", "No match");
   await stubIdentify(page, 503, { code: "identify_not_set_up" });
   await captureOutcome("not-set-up", "Identification is not set up");
+  await stubIdentify(page, 503, { code: "identify_busy" });
+  await captureOutcome("busy", "Too many photos at once");
+  await stubIdentify(page, 422, { code: "corrupt_photo" });
+  await captureOutcome("unreadable", "This photo cannot be read");
   await stubIdentify(page, 500, {});
   await captureOutcome("failure", "That did not work");
   await context.setOffline(true);

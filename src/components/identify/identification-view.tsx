@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { CenteredMessage } from "@/components/ui/centered-message";
-import { Icon } from "@/components/ui/icon";
+import { IconDisc } from "@/components/ui/icon";
 import { Column, TabletColumns } from "@/components/ui/stack";
 import type { IconName } from "@/constants/icons";
 import { RADIUS, SPACING } from "@/constants/theme";
@@ -13,6 +13,7 @@ import type { FailureReason, Outcome } from "@/hooks/identify/use-identification
 import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
+import { PhotoTips } from "./photo-tips";
 import { SuggestionList, SuggestionListSkeleton } from "./suggestion-list";
 
 const FAILURE_ICONS: Record<FailureReason, IconName> = {
@@ -41,7 +42,7 @@ function MessageCard({
   const styles = useStyles();
   return (
     <Card role="alert" style={styles.messageCard}>
-      <Icon name={icon} size={28} color="textSecondary" />
+      <IconDisc name={icon} accent="food" size={44} />
       <CenteredMessage title={t(`identify.${textKey}.title`)} message={t(`identify.${textKey}.message`)} />
     </Card>
   );
@@ -81,26 +82,34 @@ export function IdentificationView({
 }: IdentificationViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isTablet, isWide } = useLayout();
+  const hasNoMatch = outcome && "suggestions" in outcome && outcome.suggestions.length === 0;
+  const tips = (isTablet || hasNoMatch) && <PhotoTips />;
   return (
     <TabletColumns isLandscapeOnly>
-      <Image
-        source={photoUri}
-        accessible
-        accessibilityLabel={t("identify.yourPhoto")}
-        cachePolicy="none"
-        contentFit="cover"
-        style={[styles.photo, isWide && styles.columnPhoto]}
-      />
-      <Column gap="md">
-        <OutcomeView outcome={outcome} onRetry={onRetry} />
-        <Button
-          variant={outcome ? "secondary" : "text"}
-          icon={outcome && "camera"}
-          label={t(outcome ? "identify.tryAnother" : "common.cancel")}
-          onPress={onClear}
+      <Column gap="lg">
+        <Image
+          source={photoUri}
+          accessible
+          accessibilityLabel={t("identify.yourPhoto")}
+          cachePolicy="none"
+          contentFit="cover"
+          style={styles.photo}
         />
+        {isWide && tips}
       </Column>
+      <TabletColumns>
+        <Column gap="md">
+          <OutcomeView outcome={outcome} onRetry={onRetry} />
+          <Button
+            variant={outcome ? "secondary" : "text"}
+            icon={outcome && "camera"}
+            label={t(outcome ? "identify.tryAnother" : "common.cancel")}
+            onPress={onClear}
+          />
+        </Column>
+        {!isWide && tips}
+      </TabletColumns>
     </TabletColumns>
   );
 }
@@ -112,6 +121,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceInset,
   },
-  columnPhoto: { aspectRatio: 4 / 3 },
-  messageCard: { alignItems: "center", gap: SPACING.sm, padding: SPACING.xl },
+  messageCard: { alignItems: "center", gap: SPACING.sm },
 }));

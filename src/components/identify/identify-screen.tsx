@@ -13,7 +13,8 @@ export function IdentifyScreen(): ReactElement {
   const { photoUri, outcome, identifyPhoto, clearPhoto } = useIdentification();
   return (
     <Screen variant="large" title={t("common.tabs.identify")}>
-      <ScreenScrollView>
+      {/* The key starts each photo at the top, wherever the previous view was scrolled to. */}
+      <ScreenScrollView key={photoUri}>
         {photoUri ? (
           <IdentificationView
             photoUri={photoUri}

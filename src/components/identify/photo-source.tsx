@@ -6,7 +6,7 @@ import type { Scene } from "@/components/illustrations/habitat-scene";
 import type { ButtonProps } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
-import { TabletColumns } from "@/components/ui/stack";
+import { Column, TabletColumns } from "@/components/ui/stack";
 import { usePermission } from "@/hooks/photos/use-permission";
 import { usePhotoLibrary } from "@/hooks/photos/use-photo-library";
 import { useIsOnline } from "@/hooks/ui/use-is-online";
@@ -41,12 +41,18 @@ export function PhotoSource({ onPhoto }: { onPhoto: (photoUri: string) => void }
     : { label: t("identify.pickFromLibrary"), icon: "library", onPress: pickPhoto };
   const deniedKey = library.isDenied ? "allDenied" : "cameraDenied";
 
-  return (
+  const notices = (
     <>
       {!isOnline && <Notice tone="info" icon="offline" message={t("identify.offlineNotice")} />}
       {library.isDenied && camera.status !== "denied" && (
         <Notice icon="library" message={t("identify.libraryDenied")} action={settingsAction} />
       )}
+    </>
+  );
+
+  return (
+    <>
+      {camera.status !== "granted" && notices}
       {camera.status === "undetermined" && (
         <EmptyState
           scene={PERMISSION_SCENE}
@@ -68,7 +74,11 @@ export function PhotoSource({ onPhoto }: { onPhoto: (photoUri: string) => void }
       {camera.status === "granted" && isFocused && (
         <TabletColumns isLandscapeOnly>
           <CameraCapture onPhoto={onPhoto} onPickPhoto={libraryAction?.onPress} />
-          <PhotoTips />
+          {/* Above the camera, a notice would push the shutter off a phone's screen. */}
+          <Column gap="lg">
+            {notices}
+            <PhotoTips />
+          </Column>
         </TabletColumns>
       )}
     </>

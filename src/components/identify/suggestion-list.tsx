@@ -8,14 +8,12 @@ import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/ui/use-theme";
 
 import { SuggestionRow } from "./suggestion-row";
-
-const SKELETON_ROW_HEIGHT = 72;
 
 /** Returns the named group that every suggestion belongs to, if there is one. */
 function findSharedGroup(suggestions: Suggestion[]): Exclude<SpeciesGroup, "other"> | undefined {
@@ -62,9 +60,7 @@ export function SuggestionListSkeleton(): ReactElement {
       trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
     >
       <Skeleton>
-        <SkeletonBlock height={SKELETON_ROW_HEIGHT} />
-        <SkeletonBlock height={SKELETON_ROW_HEIGHT} />
-        <SkeletonBlock height={SKELETON_ROW_HEIGHT} />
+        <SkeletonRows rowCount={3} />
       </Skeleton>
     </Section>
   );

@@ -174,6 +174,12 @@ describe("results", () => {
     await pickPhotoWithResponse({ data: [] });
     expect(await screen.findByText("No match")).toBeOnTheScreen();
   });
+
+  it("gives tips for a better photo when nothing matched", async () => {
+    await pickPhotoWithResponse({ data: [] });
+    await screen.findByText("No match");
+    expect(screen.getByText("For a good photo")).toBeOnTheScreen();
+  });
 });
 
 describe("failures", () => {

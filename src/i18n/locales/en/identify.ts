@@ -69,8 +69,7 @@ export const identify = {
   },
   noMatch: {
     title: "No match",
-    message:
-      "Scute found no reptile or amphibian here. Try a sharp, well-lit photo of one animal. No match does not mean it is safe to handle.",
+    message: "Scute found no reptile or amphibian here. That does not mean the animal is safe to handle.",
   },
   failures: {
     offline: {
