@@ -76,5 +76,5 @@ test("Taxonomy drills down to a family, and its breadcrumbs lead back", async ({
   await expect(getVisibleText(page, "Fire Salamander")).toHaveCount(0);
 
   await tapButton(page, "Amphibia");
-  await expect(getVisibleText(page, "3 orders")).toBeVisible();
+  await expect(getVisibleText(page, "Amphibia · 3 orders")).toBeVisible();
 });

@@ -65,10 +65,22 @@ test("guide that loads slowly, without weather", async ({ page, context }) => {
   await captureScreen(page, "guide-weather-unavailable");
 });
 
+test("guide that fails to load", async ({ page, context }) => {
+  await context.route(`${API_URL}/species/python-regius`, (route) => route.abort());
+  await page.goto("/species/python-regius");
+  await expect(getVisibleText(page, /^This guide did not load/)).toBeVisible();
+  await captureScreen(page, "guide-failed");
+});
+
 test("finder and taxonomy without a catalog", async ({ page, context }) => {
-  await context.route(`${API_URL}/**`, (route) => route.abort());
   for (const name of ["finder", "taxonomy"]) {
+    const failure = Promise.withResolvers<void>();
+    await context.route(`${API_URL}/**`, (route) => failure.promise.then(() => route.abort()));
     await page.goto(`/${name}`);
+    await expect(page.getByRole("progressbar").filter({ visible: true })).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+
+    failure.resolve();
     await expect(getVisibleText(page, "Could not reach Scute")).toBeVisible();
     await captureScreen(page, `${name}-failed`);
   }

@@ -51,3 +51,10 @@ it("applies the limit again when the unit changes to inches", async () => {
 
   expect(await screen.findByText("Enter a size above 0 and up to 393.7 in.")).toBeOnTheScreen();
 });
+
+it("replaces the form with a retry when the catalog fails to load", async () => {
+  await renderApp("/finder", { routes: { "GET /species/summaries": () => ({ status: 429 }) } });
+
+  expect(await screen.findByLabelText("Try again")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Length")).toBeNull();
+});

@@ -22,6 +22,7 @@ const UNKNOWN_SIZE: EnclosureSize = { lengthCm: 3, widthCm: 1.5, heightCm: 2 };
 
 export function FinderForm({ finder }: { finder: Finder }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { hasLargeText } = useLayout();
   const { form, size, type, setType, unit } = finder;
   const typedSize = useWatch({ control: form.control });
@@ -31,7 +32,7 @@ export function FinderForm({ finder }: { finder: Finder }): ReactElement {
   const InputGroup = hasLargeText ? Column : Row;
 
   return (
-    <Card style={{ padding: SPACING.md, gap: SPACING.sm }}>
+    <Card style={styles.card}>
       <EnclosureDiagram
         size={size ?? UNKNOWN_SIZE}
         type={type}
@@ -91,6 +92,8 @@ function DimensionInput({
 }
 
 const useStyles = createStylesHook((colors) => ({
+  // The padding leaves room for the three type chips on one line of a 360-point window.
+  card: { padding: SPACING.sm + 2, paddingBottom: SPACING.sm, gap: SPACING.sm },
   tile: {
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,

@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { CardSegment } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenColumns } from "@/components/ui/screen/screen-columns";
@@ -12,7 +11,7 @@ import { ScreenList } from "@/components/ui/screen/screen-list";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { SectionHeader } from "@/components/ui/section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
@@ -28,6 +27,7 @@ import { GroupChips } from "../group-chips";
 import { SpeciesRow } from "../species-row";
 import { UnavailableGuides } from "../unavailable-guides";
 import { FinderForm } from "./finder-form";
+import { FinderMessage } from "./finder-message";
 
 const LENGTH_UNITS = ["cm", "in"] as const;
 const FIT_ORDERS = ["mostRoom", "closestFit"] as const;
@@ -47,7 +47,15 @@ export function FinderScreen(): ReactElement {
   const { t } = useTranslation();
   const finder = useFinder();
   const { isTablet } = useLayout();
-  const { result, unit, setUnit } = finder;
+  const { result, unit, setUnit, status, retry } = finder;
+
+  if (status !== "ready" && status !== "loading") {
+    return (
+      <Screen title={t("guides.finder.title")}>
+        <UnavailableGuides subject="catalog" status={status} retry={retry} />
+      </Screen>
+    );
+  }
 
   const controls = (
     <Column gap="sm">
@@ -90,38 +98,19 @@ export function FinderScreen(): ReactElement {
   );
 }
 
-function ResultSummary({
-  finder: { status, retry, result, order, setOrder },
-}: {
-  finder: Finder;
-}): ReactElement {
+function ResultSummary({ finder: { status, result, order, setOrder } }: { finder: Finder }): ReactElement {
   const { t } = useTranslation();
   const { Menu } = useServices();
 
   if (status === "loading") {
     return (
       <Skeleton>
-        <SkeletonBlock height={230} />
+        <SkeletonRows rowCount={6} />
       </Skeleton>
     );
   }
-  if (status !== "ready") return <UnavailableGuides subject="catalog" status={status} retry={retry} />;
-  if (!result) {
-    return (
-      <Text color="textSecondary" isCentered style={styles.prompt}>
-        {t("guides.finder.prompt")}
-      </Text>
-    );
-  }
-  if (result.matches.length === 0) {
-    return (
-      <EmptyState
-        scene={{ habitat: "savanna", silhouette: "tortoise" }}
-        title={t("guides.finder.empty.title")}
-        message={t("guides.finder.empty.message")}
-      />
-    );
-  }
+  if (!result) return <FinderMessage textKey="prompt" />;
+  if (result.matches.length === 0) return <FinderMessage textKey="empty" />;
   return (
     <SectionHeader
       title={t("guides.finder.matchCount", { count: result.matches.length })}
@@ -179,7 +168,6 @@ function FitRow({
 }
 
 const styles = StyleSheet.create({
-  prompt: { padding: SPACING.xl },
   sortTrigger: { minHeight: MIN_TOUCH_SIZE },
   nearMissHeader: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
 });

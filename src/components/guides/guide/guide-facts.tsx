@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Species } from "@/api/generated-types";
-import { Section } from "@/components/ui/section";
+import { Column } from "@/components/ui/stack";
 import { StatTile, TileGrid } from "@/components/ui/stat-tile";
+import { Text } from "@/components/ui/text";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 
 export function GuideFacts({ guide }: { guide: Species }): ReactElement {
@@ -12,7 +13,7 @@ export function GuideFacts({ guide }: { guide: Species }): ReactElement {
   const { lifespanYearsMin, lifespanYearsMax, incubationDays, citesAppendix } = guide;
   const citesSource = guide.sources.find((source) => source.supports.includes("cites"));
   return (
-    <Section variant="title" title={t("guides.facts.title")} footnote={t("guides.facts.footnote")}>
+    <Column gap="sm">
       <TileGrid>
         <StatTile
           label={t("guides.facts.adultSize")}
@@ -45,6 +46,7 @@ export function GuideFacts({ guide }: { guide: Species }): ReactElement {
           />
         )}
       </TileGrid>
-    </Section>
+      <Text variant="caption">{t("guides.facts.footnote")}</Text>
+    </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { Species, SpeciesSummary } from "@/api/generated-types";
 import { Badge } from "@/components/ui/badge";
@@ -12,18 +13,20 @@ import { NotFoundScreen } from "@/components/ui/screen/not-found-screen";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Section } from "@/components/ui/section";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row, TabletColumns } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { addConvertedUnits } from "@/domain/guides/guide-text";
 import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { useGuide } from "@/hooks/guides/use-guide";
 import { useUnits } from "@/hooks/settings/use-units";
+import { useLayout } from "@/hooks/ui/use-layout";
 
 import { SpeciesImage } from "../species-image";
 import { UnavailableGuides } from "../unavailable-guides";
 import { EnclosureCard, HumidityCard, TemperatureCard, UvbCard } from "./care-cards";
 import { GuideFacts } from "./guide-facts";
+import { GuideFactsSkeleton, GuideSkeleton } from "./guide-skeleton";
 import { GuideSources } from "./guide-sources";
 import { GuideText, ProvenanceBadge } from "./provenance";
 import { WeatherCard } from "./weather-card";
@@ -34,6 +37,7 @@ export function GuideScreen({ speciesId }: { speciesId: string }): ReactElement 
   const { t } = useTranslation();
   const { data: guide, status, retry } = useGuide(speciesId);
   const summary = useSpeciesSummary(speciesId);
+  const { isWide } = useLayout();
   const species = guide ?? summary;
 
   if (status === "notFound") {
@@ -42,9 +46,7 @@ export function GuideScreen({ speciesId }: { speciesId: string }): ReactElement 
   if (status === "offline" || status === "failed") {
     return (
       <Screen title={species?.commonName ?? ""}>
-        <ScreenScrollView>
-          <UnavailableGuides subject="guide" status={status} retry={retry} />
-        </ScreenScrollView>
+        <UnavailableGuides subject="guide" status={status} retry={retry} />
       </Screen>
     );
   }
@@ -62,18 +64,23 @@ export function GuideScreen({ speciesId }: { speciesId: string }): ReactElement 
       }
     >
       <ScreenScrollView>
-        <Hero heading={species && <GuideTitle species={species} />}>
-          {species && <SpeciesImage species={species} photoUrl={guide?.photoUrl ?? species.thumbnailUrl} />}
+        <Hero
+          heading={
+            species && (
+              <Column gap="lg">
+                <GuideTitle species={species} />
+                {isWide && (guide ? <GuideFacts guide={guide} /> : <GuideFactsSkeleton />)}
+              </Column>
+            )
+          }
+        >
+          {species ? (
+            <SpeciesImage species={species} photoUrl={guide?.photoUrl ?? species.thumbnailUrl} />
+          ) : (
+            <SkeletonBlock style={styles.imageSkeleton} />
+          )}
         </Hero>
-        {guide ? (
-          <GuideBody guide={guide} />
-        ) : (
-          <Skeleton>
-            <SkeletonBlock height={170} />
-            <SkeletonBlock height={96} />
-            <SkeletonBlock height={96} />
-          </Skeleton>
-        )}
+        {guide ? <GuideBody guide={guide} /> : <GuideSkeleton />}
       </ScreenScrollView>
     </Screen>
   );
@@ -124,34 +131,45 @@ function GuideTitle({ species }: { species: SpeciesSummary }): ReactElement {
 function GuideBody({ guide }: { guide: Species }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
+  const { isWide } = useLayout();
   return (
-    <TabletColumns>
-      <Column gap="md">
-        {guide.cautions.length > 0 && (
-          <Notice tone="warning" message={addConvertedUnits(guide.cautions.join("\n\n"), units)} />
-        )}
-        <TemperatureCard guide={guide} />
-        <HumidityCard guide={guide} />
-        <EnclosureCard guide={guide} />
-        <UvbCard guide={guide} />
-        <WeatherCard guide={guide} />
-        <GuideFacts guide={guide} />
-      </Column>
-      <Column gap="xl">
-        {TEXT_TOPICS.map((topic) => (
-          <Section
-            key={topic}
-            variant="title"
-            title={t(`guides.topics.${topic}`)}
-            trailing={<ProvenanceBadge provenance={guide.provenance[topic]} />}
-          >
-            {guide[topic].split("\n\n").map((paragraph) => (
-              <GuideText key={paragraph} text={paragraph} selectable />
-            ))}
-          </Section>
-        ))}
-        <GuideSources guide={guide} />
-      </Column>
-    </TabletColumns>
+    <Column gap="xl">
+      <TabletColumns>
+        <Column gap="xl">
+          <Column gap="md">
+            {guide.cautions.length > 0 && (
+              <Notice tone="warning" message={addConvertedUnits(guide.cautions.join("\n\n"), units)} />
+            )}
+            <TemperatureCard guide={guide} />
+            <HumidityCard guide={guide} />
+            <EnclosureCard guide={guide} />
+            <UvbCard guide={guide} />
+          </Column>
+          {!isWide && (
+            <Section variant="title" title={t("guides.facts.title")}>
+              <GuideFacts guide={guide} />
+            </Section>
+          )}
+        </Column>
+        <Column gap="xl">
+          <WeatherCard guide={guide} />
+          {TEXT_TOPICS.map((topic) => (
+            <Section
+              key={topic}
+              variant="title"
+              title={t(`guides.topics.${topic}`)}
+              trailing={<ProvenanceBadge provenance={guide.provenance[topic]} />}
+            >
+              {guide[topic].split("\n\n").map((paragraph) => (
+                <GuideText key={paragraph} text={paragraph} selectable />
+              ))}
+            </Section>
+          ))}
+        </Column>
+      </TabletColumns>
+      <GuideSources guide={guide} />
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ imageSkeleton: { flex: 1, borderRadius: 0 } });

@@ -8,7 +8,7 @@ import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
-import { Column, Row } from "@/components/ui/stack";
+import { Column, Row, TabletColumns } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
@@ -27,7 +27,7 @@ function CitationRow({ title, url, caption, number }: CitationRowProps): ReactEl
     >
       <Row gap="md" style={styles.row}>
         {number !== undefined && (
-          <Text variant="figure" color="primary">
+          <Text variant="figureSmall" color="primary">
             {number}
           </Text>
         )}
@@ -50,54 +50,66 @@ export function GuideSources({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <Section variant="title" title={t("guides.sources.title")}>
-        <RowGroup>
-          {sources.map(({ number, title, url, supports }) => (
-            <CitationRow
-              key={number}
-              title={title}
-              url={url}
-              caption={t("guides.sources.usedFor", {
-                subjects: supports.map((subject) => t(`guides.sources.subjects.${subject}`)).join(", "),
-              })}
-              number={number}
-            />
-          ))}
-        </RowGroup>
-      </Section>
-      {photoCredit && (
-        <Section title={t("guides.sources.photo")}>
+    <TabletColumns>
+      <Column gap="lg">
+        <Section variant="title" title={t("guides.sources.title")}>
           <RowGroup>
-            <CitationRow
-              title={t("guides.sources.photoBy", { author: photoCredit.author })}
-              caption={t("guides.sources.photoModified")}
-              url={photoCredit.sourceUrl}
-            />
-            <CitationRow
-              title={t("guides.sources.license", { license: photoCredit.license })}
-              url={photoCredit.licenseUrl}
-            />
-          </RowGroup>
-        </Section>
-      )}
-      {furtherReading.length > 0 && (
-        <Section title={t("guides.sources.furtherReading")} footnote={t("guides.sources.furtherReadingNote")}>
-          <RowGroup>
-            {furtherReading.map((link) => (
-              <CitationRow key={link.url} {...link} />
+            {sources.map(({ number, title, url, supports }) => (
+              <CitationRow
+                key={number}
+                title={title}
+                url={url}
+                caption={t("guides.sources.usedFor", {
+                  subjects: supports.map((subject) => t(`guides.sources.subjects.${subject}`)).join(", "),
+                })}
+                number={number}
+              />
             ))}
           </RowGroup>
         </Section>
-      )}
-      <Notice
-        message={t("guides.sources.disclaimer")}
-        action={{ label: t("guides.about.title"), onPress: () => router.push("/about-guides") }}
-      />
-    </>
+        {photoCredit && (
+          <Section title={t("guides.sources.photo")}>
+            <RowGroup>
+              <CitationRow
+                title={t("guides.sources.photoBy", { author: photoCredit.author })}
+                caption={t("guides.sources.photoModified")}
+                url={photoCredit.sourceUrl}
+              />
+              <CitationRow
+                title={t("guides.sources.license", { license: photoCredit.license })}
+                url={photoCredit.licenseUrl}
+              />
+            </RowGroup>
+          </Section>
+        )}
+      </Column>
+      <Column gap="lg">
+        {furtherReading.length > 0 && (
+          <Section
+            title={t("guides.sources.furtherReading")}
+            footnote={t("guides.sources.furtherReadingNote")}
+          >
+            <RowGroup>
+              {furtherReading.map((link) => (
+                <CitationRow key={link.url} {...link} />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        <Notice
+          message={t("guides.sources.disclaimer")}
+          action={{ label: t("guides.about.title"), onPress: () => router.push("/about-guides") }}
+        />
+      </Column>
+    </TabletColumns>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: {
+    alignItems: "flex-start",
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -1,3 +1,4 @@
+import { range } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen/screen";
 import { ScreenList } from "@/components/ui/screen/screen-list";
 import { SectionHeader } from "@/components/ui/section";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonText } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
@@ -15,13 +16,15 @@ import { useLayout } from "@/hooks/ui/use-layout";
 import { formatNumber } from "@/utils/format-number";
 
 import { GroupChips } from "../group-chips";
+import { ImageCard, ImageCardSkeleton } from "../image-card";
+import { SpeciesImage } from "../species-image";
 import { UnavailableGuides } from "../unavailable-guides";
 import { RecentSearches } from "./recent-searches";
-import { SpeciesCard } from "./species-card";
 import { ToolCards } from "./tool-cards";
 
 const GRID_GAP = SPACING.md;
 const TABLET_CARD_WIDTH = 190;
+const SKELETON_ROW_COUNT = 4;
 
 function useColumnCount(): number {
   const { isTablet, hasLargeText, contentWidth } = useLayout();
@@ -41,7 +44,7 @@ function getCellPadding(index: number, columnCount: number): { paddingLeft: numb
 export function GuidesScreen(): ReactElement {
   const { t } = useTranslation();
   const browser = useSpeciesBrowser();
-  const columnCount = useColumnCount();
+  const { status, retry } = browser;
   return (
     <Screen
       variant="large"
@@ -52,35 +55,60 @@ export function GuidesScreen(): ReactElement {
         onChangeText: browser.setQuery,
       }}
     >
-      <ScreenList
-        // Search results start at the top, wherever the full list was scrolled to.
-        key={browser.isSearching ? "search" : "browse"}
-        data={browser.results}
-        numColumns={columnCount}
-        keyExtractor={(species) => species.id}
-        ListHeaderComponent={<GuidesHeader browser={browser} />}
-        ListEmptyComponent={<NoResults browser={browser} columnCount={columnCount} />}
-        renderItem={({ item, index }) => (
-          <View style={[styles.cell, getCellPadding(index, columnCount)]}>
-            <SpeciesCard species={item} onOpen={browser.openResult} />
-          </View>
-        )}
-      />
+      {status === "ready" || status === "loading" ? (
+        <SpeciesGrid browser={browser} />
+      ) : (
+        <UnavailableGuides subject="catalog" status={status} retry={retry} />
+      )}
     </Screen>
+  );
+}
+
+function SpeciesGrid({ browser }: { browser: SpeciesBrowser }): ReactElement {
+  const columnCount = useColumnCount();
+  return (
+    <ScreenList
+      // Search results start at the top, wherever the full list was scrolled to.
+      key={browser.isSearching ? "search" : "browse"}
+      data={browser.results}
+      numColumns={columnCount}
+      keyExtractor={(species) => species.id}
+      ListHeaderComponent={<GuidesHeader browser={browser} />}
+      ListEmptyComponent={
+        browser.status === "loading" ? (
+          <GridSkeleton columnCount={columnCount} />
+        ) : (
+          <NoResults browser={browser} />
+        )
+      }
+      renderItem={({ item: species, index }) => (
+        <View style={[styles.cell, getCellPadding(index, columnCount)]}>
+          <ImageCard
+            title={species.commonName}
+            subtitle={species.scientificName}
+            isSubtitleItalic
+            accessibilityLabel={`${species.commonName}, ${species.scientificName}`}
+            onPress={() => browser.openResult(species.id)}
+          >
+            <SpeciesImage species={species} />
+          </ImageCard>
+        </View>
+      )}
+    />
   );
 }
 
 function GuidesHeader({ browser }: { browser: SpeciesBrowser }): ReactElement {
   const { t } = useTranslation();
-  const { group, setGroup, isSearching, results, status } = browser;
+  const { group, setGroup, isSearching, results } = browser;
   return (
     <Column gap="sm" style={styles.header}>
       <GroupChips value={group} onChange={setGroup} />
-      {!isSearching && (status === "ready" || status === "loading") && (
-        <View style={styles.header}>
+      {!isSearching && (
+        <Column gap="md" style={styles.header}>
           <ToolCards />
           <RecentSearches onSelect={browser.setQuery} />
-        </View>
+        </Column>
       )}
       {results.length > 0 && (
         <SectionHeader
@@ -96,22 +124,27 @@ function GuidesHeader({ browser }: { browser: SpeciesBrowser }): ReactElement {
   );
 }
 
-function NoResults({ browser, columnCount }: { browser: SpeciesBrowser; columnCount: number }): ReactElement {
-  const { t } = useTranslation();
-  const { status, retry, group, setGroup, setQuery } = browser;
+function GridSkeleton({ columnCount }: { columnCount: number }): ReactElement {
+  return (
+    <Skeleton>
+      <View style={styles.skeletonLabel}>
+        <SkeletonText widths={[120]} />
+      </View>
+      {range(SKELETON_ROW_COUNT).map((rowIndex) => (
+        <Row key={rowIndex} gap="md">
+          {range(columnCount).map((columnIndex) => (
+            <Column key={columnIndex} isFlexible>
+              <ImageCardSkeleton />
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
 
-  if (status === "loading") {
-    const cards = Array.from({ length: columnCount }, (_, index) => (
-      <SkeletonBlock key={index} height={190} style={styles.skeletonCard} />
-    ));
-    return (
-      <Skeleton>
-        <Row gap="md">{cards}</Row>
-        <Row gap="md">{cards}</Row>
-      </Skeleton>
-    );
-  }
-  if (status !== "ready") return <UnavailableGuides subject="catalog" status={status} retry={retry} />;
+function NoResults({ browser: { group, setGroup, setQuery } }: { browser: SpeciesBrowser }): ReactElement {
+  const { t } = useTranslation();
   return (
     <EmptyState
       scene={{ habitat: "rainforest", silhouette: "chameleon" }}
@@ -129,5 +162,5 @@ function NoResults({ browser, columnCount }: { browser: SpeciesBrowser; columnCo
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
   cell: { flexGrow: 1, paddingBottom: GRID_GAP },
-  skeletonCard: { flex: 1 },
+  skeletonLabel: { paddingTop: SPACING.lg },
 });

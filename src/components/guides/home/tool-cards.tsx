@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { IconDisc } from "@/components/ui/icon";
+import { Icon, IconDisc } from "@/components/ui/icon";
 import { Column } from "@/components/ui/stack";
 import { TileGrid } from "@/components/ui/stat-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
+import { useLayout } from "@/hooks/ui/use-layout";
 
 const TOOLS = [
   { name: "finder", icon: "enclosure", accent: "food" },
@@ -18,6 +19,8 @@ const TOOLS = [
 
 export function ToolCards(): ReactElement {
   const { t } = useTranslation();
+  const { isTablet, hasLargeText } = useLayout();
+  const isRow = isTablet || hasLargeText;
   return (
     <TileGrid>
       {TOOLS.map(({ name, icon, accent }) => (
@@ -27,12 +30,13 @@ export function ToolCards(): ReactElement {
           onPress={() => router.push(`/${name}`)}
           style={styles.tool}
         >
-          <Card style={styles.card}>
+          <Card style={[styles.card, isRow && styles.rowCard]}>
             <IconDisc name={icon} accent={accent} />
-            <Column>
+            <Column isFlexible={isRow}>
               <Text variant="strong">{t(`guides.${name}.title`)}</Text>
               <Text variant="caption">{t(`guides.${name}.tagline`)}</Text>
             </Column>
+            {isTablet && <Icon name="chevronRight" size={18} color="textSecondary" />}
           </Card>
         </Touchable>
       ))}
@@ -43,4 +47,5 @@ export function ToolCards(): ReactElement {
 const styles = StyleSheet.create({
   tool: { flexGrow: 1 },
   card: { flexGrow: 1, padding: SPACING.md, gap: SPACING.sm },
+  rowCard: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.lg },
 });

@@ -10,16 +10,19 @@ import { ListRow } from "@/components/ui/list-row";
 import { CardList, Cell, RowCell } from "@/components/ui/screen/card-list";
 import { Screen } from "@/components/ui/screen/screen";
 import { SectionHeader } from "@/components/ui/section";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
-import { Column, Row } from "@/components/ui/stack";
-import { Text } from "@/components/ui/text";
-import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { Skeleton, SkeletonText } from "@/components/ui/skeleton";
+import { Column, Row, TabletColumns } from "@/components/ui/stack";
+import { SPACING } from "@/constants/theme";
 import type { TaxonEntry } from "@/domain/guides/taxonomy";
 import { useTaxonomy } from "@/hooks/guides/use-taxonomy";
+import { joinLabelParts, joinTextParts } from "@/utils/join-text";
 
-import { SpeciesThumbnail } from "../species-image";
+import { ImageCard, ImageCardSkeleton } from "../image-card";
+import { SpeciesImage, SpeciesThumbnail } from "../species-image";
 import { SpeciesRow } from "../species-row";
 import { UnavailableGuides } from "../unavailable-guides";
+
+const CARD_ASPECT_RATIO = 16 / 9;
 
 type TaxonomyScreenProps = {
   taxonId: string | null;
@@ -31,8 +34,19 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
   const { t } = useTranslation();
   const { path, children, species, status, retry } = useTaxonomy(taxonId);
   const rows: (TaxonEntry | SpeciesSummary)[] = [...children, ...species];
+  const rank = children[0]?.taxon.rank ?? "species";
+  const taxon = path.at(-1);
+  const title = taxon?.commonName ?? t("guides.taxonomy.title");
+
+  if (status !== "ready" && status !== "loading") {
+    return (
+      <Screen title={title}>
+        <UnavailableGuides subject="catalog" status={status} retry={retry} />
+      </Screen>
+    );
+  }
   return (
-    <Screen title={path.at(-1)?.commonName ?? t("guides.taxonomy.title")}>
+    <Screen title={title}>
       <CardList
         data={rows}
         keyExtractor={(row) => ("taxon" in row ? row.taxon.id : row.id)}
@@ -40,11 +54,12 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
           status === "ready" ? (
             <Cell>
               <Column style={styles.header}>
-                <Breadcrumbs path={path} depth={depth} />
+                {taxon && <Breadcrumbs path={path} depth={depth} />}
                 <SectionHeader
-                  title={t(`guides.taxonomy.levels.${children[0]?.taxon.rank ?? "species"}`, {
-                    count: rows.length,
-                  })}
+                  title={joinTextParts([
+                    taxon?.name,
+                    t(`guides.taxonomy.levels.${rank}`, { count: rows.length }),
+                  ])}
                 />
               </Column>
             </Cell>
@@ -54,52 +69,67 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
           status === "loading" ? (
             <Cell>
               <Skeleton>
-                <SkeletonBlock height={28} width="40%" />
-                <SkeletonBlock height={154} />
+                <SkeletonText widths={[80]} />
+                <TabletColumns>
+                  <ImageCardSkeleton aspectRatio={CARD_ASPECT_RATIO} />
+                  <ImageCardSkeleton aspectRatio={CARD_ASPECT_RATIO} />
+                </TabletColumns>
               </Skeleton>
             </Cell>
-          ) : (
-            <UnavailableGuides subject="catalog" status={status} retry={retry} />
-          )
+          ) : null
         }
-        renderItem={({ item, index }) => (
-          <RowCell isFirst={index === 0} isLast={index === rows.length - 1}>
-            {"taxon" in item ? <TaxonRow entry={item} depth={depth} /> : <SpeciesRow species={item} />}
-          </RowCell>
-        )}
+        renderItem={({ item, index }) => {
+          const position = { isFirst: index === 0, isLast: index === rows.length - 1 };
+          return "taxon" in item ? (
+            <TaxonCell entry={item} depth={depth} {...position} />
+          ) : (
+            <RowCell {...position}>
+              <SpeciesRow species={item} />
+            </RowCell>
+          );
+        }}
       />
     </Screen>
   );
 }
 
-function TaxonRow({
+type TaxonCellProps = { entry: TaxonEntry; depth: number; isFirst: boolean; isLast: boolean };
+
+/** A row for a family. Classes and orders are few, so each is an illustrated card. */
+function TaxonCell({
   entry: { taxon, speciesCount, mostKeptSpecies },
   depth,
-}: {
-  entry: TaxonEntry;
-  depth: number;
-}): ReactElement {
+  ...position
+}: TaxonCellProps): ReactElement {
   const { t } = useTranslation();
+  const countText = t("guides.taxonomy.levels.species", { count: speciesCount });
+  const link = {
+    title: taxon.commonName,
+    subtitle: joinTextParts([taxon.name, countText]),
+    accessibilityLabel: joinLabelParts([taxon.commonName, taxon.name, countText]),
+    onPress: () => router.push({ pathname: "/taxonomy", params: { taxonId: taxon.id, depth: depth + 1 } }),
+  };
+  if (taxon.rank === "family") {
+    return (
+      <RowCell {...position}>
+        <ListRow {...link} leading={<SpeciesThumbnail species={mostKeptSpecies} />} />
+      </RowCell>
+    );
+  }
   return (
-    <ListRow
-      title={taxon.commonName}
-      subtitle={taxon.name}
-      accessibilityLabel={`${taxon.commonName}, ${taxon.name}, ${t("guides.taxonomy.levels.species", { count: speciesCount })}`}
-      leading={<SpeciesThumbnail species={mostKeptSpecies} />}
-      value={
-        <Text variant="figureSmall" color="textSecondary">
-          {speciesCount}
-        </Text>
-      }
-      trailing={<Icon name="chevronRight" size={18} color="textSecondary" />}
-      onPress={() => router.push({ pathname: "/taxonomy", params: { taxonId: taxon.id, depth: depth + 1 } })}
-    />
+    <Cell endsCard>
+      <ImageCard {...link} aspectRatio={CARD_ASPECT_RATIO}>
+        {/* A thumbnail has too few pixels for a card of this width. */}
+        <SpeciesImage species={mostKeptSpecies} photoUrl={null} />
+      </ImageCard>
+    </Cell>
   );
 }
 
+/** Links to the levels above the last taxon of `path`. */
 function Breadcrumbs({ path, depth }: { path: Taxon[]; depth: number }): ReactElement {
   const { t } = useTranslation();
-  const breadcrumbs = [{ id: undefined, name: t("guides.taxonomy.root") }, ...path];
+  const ancestors = [{ id: undefined, name: t("guides.taxonomy.root") }, ...path.slice(0, -1)];
 
   function openAncestor(taxonId: string | undefined, levelCount: number): void {
     if (levelCount <= depth) router.dismiss(levelCount);
@@ -114,21 +144,17 @@ function Breadcrumbs({ path, depth }: { path: Taxon[]; depth: number }): ReactEl
       aria-label={t("guides.taxonomy.breadcrumbs")}
       style={styles.breadcrumbs}
     >
-      {breadcrumbs.slice(0, -1).map(({ id, name }, index) => (
+      {ancestors.map(({ id, name }, index) => (
         <Fragment key={name}>
           <Button variant="text" label={name} onPress={() => openAncestor(id, path.length - index)} />
           <Icon name="chevronRight" size={14} color="textSecondary" />
         </Fragment>
       ))}
-      <Text variant="strong" style={styles.currentBreadcrumb}>
-        {breadcrumbs.at(-1)?.name}
-      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
-  currentBreadcrumb: { paddingVertical: SPACING.sm },
-  breadcrumbs: { minHeight: MIN_TOUCH_SIZE, rowGap: 0 },
+  breadcrumbs: { rowGap: 0 },
 });

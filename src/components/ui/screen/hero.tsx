@@ -11,22 +11,23 @@ import { Column, Row } from "../stack";
 
 const HEADER_HEIGHT = 68;
 const SCRIM_HEIGHT_RATIO = 2.5;
+const CARD_ASPECT_RATIO = 16 / 10;
 
 type HeroProps = PropsWithChildren<{ isCompact?: boolean; heading?: ReactNode }>;
 
 /**
  * The first content of a "hero" screen: a full-width image that fades into the page, then `heading`.
- * In a wide window, the image is a card beside `heading`.
+ * In a wide window, the image is a card beside `heading`, and at least as tall.
  */
 export function Hero({ isCompact, heading, children }: HeroProps): ReactElement {
   const { background } = useColors();
-  const { horizontalMargin, isTablet, isWide } = useLayout();
+  const { contentWidth, horizontalMargin, isTablet, isWide } = useLayout();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   if (isWide) {
     return (
       <Row gap="xl" style={{ paddingTop: insets.top + HEADER_HEIGHT }}>
-        <View style={styles.card}>{children}</View>
+        <View style={[styles.card, { minHeight: contentWidth / 2 / CARD_ASPECT_RATIO }]}>{children}</View>
         <Column isFlexible>{heading}</Column>
       </Row>
     );
@@ -43,9 +44,16 @@ export function Hero({ isCompact, heading, children }: HeroProps): ReactElement 
           colors={[`${background}CC`, `${background}00`]}
           style={[styles.scrim, { height: insets.top * SCRIM_HEIGHT_RATIO }]}
         />
+        {/* The opacity is eased, because a linear fade shows an edge on a dark photo. */}
         <LinearGradient
-          colors={[`${background}00`, `${background}B3`, background]}
-          locations={[0, 0.6, 1]}
+          colors={[
+            `${background}00`,
+            `${background}12`,
+            `${background}48`,
+            `${background}A0`,
+            `${background}E8`,
+            background,
+          ]}
           style={styles.fade}
         />
       </View>
@@ -56,6 +64,6 @@ export function Hero({ isCompact, heading, children }: HeroProps): ReactElement 
 
 const styles = StyleSheet.create({
   scrim: { position: "absolute", left: 0, right: 0, top: 0, pointerEvents: "none" },
-  card: { flex: 1, aspectRatio: 16 / 10, borderRadius: RADIUS.card, overflow: "hidden" },
-  fade: { position: "absolute", left: 0, right: 0, bottom: -1, height: "26%", pointerEvents: "none" },
+  card: { flex: 1, alignSelf: "stretch", borderRadius: RADIUS.card, overflow: "hidden" },
+  fade: { position: "absolute", left: 0, right: 0, bottom: -1, height: "32%", pointerEvents: "none" },
 });

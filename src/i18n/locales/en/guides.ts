@@ -46,7 +46,7 @@ export const guides = {
     },
     failed: {
       title: "Could not reach Scute",
-      catalog: "The guides did not load. Your collection still works.",
+      catalog: "The guides did not load. You can still use your collection and log care.",
       guide: "This guide did not load. Check your connection and try again.",
     },
   },
@@ -65,7 +65,7 @@ export const guides = {
     published: "Source",
     derived: "Derived",
     estimate: "Estimate",
-    noteWithSource: "{{note}} (source {{sourceNumber}}).",
+    noteWithSource: "{{note}} (source\u00A0{{sourceNumber}}).",
   },
   temperature: {
     basking: "Basking",
@@ -162,18 +162,27 @@ export const guides = {
       estimate:
         "The model wrote it from general husbandry knowledge and the wild climate. No source gives it.",
     },
-    hygieneTitle: "Wash your hands",
-    hygiene:
-      "Any reptile or amphibian can carry Salmonella while looking healthy. Wash your hands after touching an animal or its enclosure. Young children, older people and anyone with a weak immune system are most at risk.",
-    lawTitle: "Check your local law",
-    law: "A guide does not mean that a species is legal or suitable to keep where you live. CITES listings and local rules change.",
+    precautionsTitle: "Before you keep an animal",
+    precautions: {
+      hygiene: {
+        title: "Wash your hands",
+        text: "Any reptile or amphibian can carry Salmonella while looking healthy. Wash your hands after touching an animal or its enclosure. Young children, older people and anyone with a weak immune system are most at risk.",
+      },
+      law: {
+        title: "Check your local law",
+        text: "A guide does not mean that a species is legal or suitable to keep where you live. CITES listings and local rules change.",
+      },
+    },
   },
   finder: {
     title: "Enclosure finder",
     tagline: "What fits your tank",
     type: "Enclosure type",
     unit: "Unit",
-    prompt: "Enter the length, width and height to see which species can live in it as adults.",
+    prompt: {
+      title: "How big is it?",
+      message: "Enter the length, width and height to see which species can live in it as adults.",
+    },
     matchCount_one: "{{count}} species fits",
     matchCount_other: "{{count}} species fit",
     nearMisses: "Almost, but too small",
