@@ -18,21 +18,23 @@ test("today", async ({ page }) => {
   await captureScreen(page, "today-earlier-day");
   await tapButton(page, "Cancel");
 
-  await tapButton(page, /^To prepare/);
   await page.getByRole("checkbox", { name: /^Rack A · A3/ }).tap();
   await expect(getVisibleText(page, "4 to go")).toBeVisible();
-  await captureScreen(page, "today-prepare");
+  await tapButton(page, /^To prepare/);
+  await captureScreen(page, "today-prepare-toggled");
 
   await tapButton(page, "Mark all done in Reptile room");
+  await expect(getVisibleText(page, "1 · Reptile room")).toBeHidden();
   await tapButton(page, "Mark all done in Living room");
+  await expect(getVisibleText(page, "Nothing due")).toBeVisible();
   await tapButton(page, /^To prepare/);
   await captureScreen(page, "today-all-done");
 
   await page
     .getByRole("button", { name: / \d+ tasks, / })
-    .first()
+    .nth(1)
     .tap();
-  await scrollScreen(page, 450);
+  await scrollScreen(page, 300);
   await captureScreen(page, "today-upcoming");
 });
 
@@ -51,6 +53,13 @@ test("today with long names and a filter", async ({ page }) => {
   await tapButton(page, "Filter tasks");
   await page.getByRole("menuitem", { name: "Food" }).tap();
   await captureScreen(page, "today-filtered");
+});
+
+test("today with 500 animals", async ({ page }) => {
+  await page.goto("/today");
+  await callConsole(page, "generateCollection", { seed: 1, animalCount: 500, eventCount: 0 });
+  await expect(getVisibleText(page, "1 · Room 1")).toBeVisible();
+  await captureScreen(page, "today-large");
 });
 
 test("reminder settings", async ({ page }) => {

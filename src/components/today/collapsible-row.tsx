@@ -8,11 +8,14 @@ import { TASK_EXIT_DURATION_MS } from "@/hooks/today/use-task-actions";
 const COLLAPSE_DELAY_MS = 150;
 const UNLIMITED_HEIGHT = 10_000;
 
-/** Shrinks to nothing once `isCollapsed` is set. Reanimated skips the animation under reduced motion. */
-export function CollapsibleRow({
-  isCollapsed,
-  children,
-}: PropsWithChildren<{ isCollapsed: boolean }>): ReactElement {
+type CollapsibleRowProps = PropsWithChildren<{ isExiting: boolean; keepsHeight: boolean }>;
+
+/**
+ * Once `isExiting` is set, ignores touches and, unless `keepsHeight` is set, shrinks to nothing.
+ * Reanimated skips the animation under reduced motion.
+ */
+export function CollapsibleRow({ isExiting, keepsHeight, children }: CollapsibleRowProps): ReactElement {
+  const isCollapsed = isExiting && !keepsHeight;
   const contentHeight = useSharedValue(0);
   const visibleFraction = useSharedValue(1);
 
@@ -27,10 +30,7 @@ export function CollapsibleRow({
   }));
 
   return (
-    <Animated.View
-      aria-hidden={isCollapsed}
-      style={[styles.clip, isCollapsed && styles.inert, animatedStyle]}
-    >
+    <Animated.View aria-hidden={isExiting} style={[styles.clip, isExiting && styles.inert, animatedStyle]}>
       <View
         onLayout={({ nativeEvent }) => {
           if (!isCollapsed) contentHeight.set(nativeEvent.layout.height);

@@ -73,7 +73,7 @@ function DueTaskRowContent({ item, today, unfedCount, actions }: DueTaskRowProps
   const detail = formatTaskDetail(task, unfedCount);
   const overdueDays = countOverdueDays(task.schedule, today);
   const overdueText = overdueDays > 0 ? t("collection.schedule.overdue", { count: overdueDays }) : null;
-  const isChecked = exit === "completed";
+  const isChecked = exit === "completed" || exit === "completedInBulk";
 
   function handlePress(event: GestureResponderEvent): void {
     const start = pressStart.current;
@@ -87,7 +87,7 @@ function DueTaskRowContent({ item, today, unfedCount, actions }: DueTaskRowProps
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <CollapsibleRow isCollapsed={exit !== null}>
+      <CollapsibleRow isExiting={exit !== null} keepsHeight={exit === "completedInBulk"}>
         <SwipeToSnooze onSnooze={() => actions.snoozeTask(task)}>
           <Row style={styles.row}>
             <Touchable
@@ -104,11 +104,11 @@ function DueTaskRowContent({ item, today, unfedCount, actions }: DueTaskRowProps
               <Column isFlexible>
                 <Text variant="strong">{title}</Text>
                 <Row wraps isSpread style={styles.details}>
-                  <Text variant="caption" style={styles.wrappingText}>
+                  <Text variant="caption" style={styles.detail}>
                     {detail}
                   </Text>
                   {overdueText && (
-                    <Text variant="captionStrong" color="danger" style={styles.wrappingText}>
+                    <Text variant="captionStrong" color="danger" style={styles.overdue}>
                       {overdueText}
                     </Text>
                   )}
@@ -142,10 +142,11 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.sm + 2,
   },
   details: { gap: 0 },
-  wrappingText: { flexShrink: 1, paddingRight: SPACING.xs },
+  detail: { flexShrink: 1, paddingRight: SPACING.md },
+  overdue: { flexShrink: 1, paddingRight: SPACING.xs },
   checkbox: {
     width: 26,
     height: 26,

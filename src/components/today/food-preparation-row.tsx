@@ -11,6 +11,8 @@ import type { FoodPreparation, FoodTotal } from "@/domain/care/food-preparation"
 import { useLayout } from "@/hooks/ui/use-layout";
 import { i18n } from "@/i18n";
 
+const MAX_SUMMARY_ITEM_COUNT = 3;
+
 function formatTotal({ itemName, portionCount }: FoodTotal): string {
   return i18n.t("today.prepare.portion", {
     count: portionCount,
@@ -18,9 +20,17 @@ function formatTotal({ itemName, portionCount }: FoodTotal): string {
   });
 }
 
+function formatTotals(totals: FoodTotal[]): string {
+  const omittedCount = totals.length - MAX_SUMMARY_ITEM_COUNT;
+  const listedTotals = totals.slice(0, MAX_SUMMARY_ITEM_COUNT).map(formatTotal).join(", ");
+  return omittedCount > 0
+    ? `${listedTotals} ${i18n.t("common.andMore", { count: omittedCount })}`
+    : listedTotals;
+}
+
 function formatSummary({ today, tomorrow }: FoodPreparation): string {
-  if (today.length > 0) return today.map(formatTotal).join(", ");
-  return i18n.t("today.prepare.tomorrowSummary", { summary: tomorrow.map(formatTotal).join(", ") });
+  if (today.length > 0) return formatTotals(today);
+  return i18n.t("today.prepare.tomorrowSummary", { summary: formatTotals(tomorrow) });
 }
 
 function DayTotals({ title, totals }: { title: string; totals: FoodTotal[] }): ReactElement {
@@ -37,10 +47,11 @@ function DayTotals({ title, totals }: { title: string; totals: FoodTotal[] }): R
   );
 }
 
-/** A one-line total of the food to thaw or buy, which expands to today's and tomorrow's lists. */
+/** A short total of the food to thaw or buy, which expands to today's and tomorrow's lists. */
 export function FoodPreparationRow({ preparation }: { preparation: FoodPreparation }): ReactElement {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isTablet } = useLayout();
+  const [isExpanded, setIsExpanded] = useState(isTablet);
   const title = t("today.prepare.title");
   const summary = formatSummary(preparation);
   return (
@@ -51,10 +62,14 @@ export function FoodPreparationRow({ preparation }: { preparation: FoodPreparati
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Row style={styles.header}>
-          <Text variant="captionStrong">{title}</Text>
-          <Text variant="caption" numberOfLines={1} style={styles.summary}>
-            {isExpanded ? "" : summary}
-          </Text>
+          <Row isFlexible wraps style={{ rowGap: 0 }}>
+            <Text variant="captionStrong">{title}</Text>
+            {!isExpanded && (
+              <Text variant="caption" style={styles.summary}>
+                {summary}
+              </Text>
+            )}
+          </Row>
           <View style={isExpanded && styles.flipped}>
             <Icon name="chevronDown" size={18} color="textSecondary" />
           </View>
@@ -71,8 +86,8 @@ export function FoodPreparationRow({ preparation }: { preparation: FoodPreparati
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
-  summary: { flex: 1 },
+  header: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  summary: { flexShrink: 1 },
   flipped: { transform: [{ rotate: "180deg" }] },
   days: { alignItems: "flex-start", paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

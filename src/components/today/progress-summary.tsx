@@ -45,7 +45,7 @@ function ProgressRing({ doneFraction }: { doneFraction: number }): ReactElement 
     >
       <View style={styles.arc}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
-          <Circle {...CIRCLE} stroke={colors.surfaceInset} />
+          <Circle {...CIRCLE} stroke={colors.border} />
           <AnimatedCircle
             {...CIRCLE}
             stroke={colors.primary}

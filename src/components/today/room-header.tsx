@@ -10,11 +10,13 @@ import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { groupTasksByRack } from "@/domain/care/task-groups";
 import type { RoomHeaderItem } from "@/domain/care/today-list-items";
 import type { TaskActions } from "@/hooks/today/use-task-actions";
+import { useLayout } from "@/hooks/ui/use-layout";
 import type { MenuItem } from "@/services/native-controls";
 import { joinTextParts } from "@/utils/join-text";
 
 export function RoomHeader({ item, actions }: { item: RoomHeaderItem; actions: TaskActions }): ReactElement {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const { room, routeNumber, tasks } = item;
   const name = room?.name ?? t("collection.list.unplaced");
   const menuItems: MenuItem[] = [
@@ -31,21 +33,19 @@ export function RoomHeader({ item, actions }: { item: RoomHeaderItem; actions: T
   ];
 
   return (
-    <Row style={styles.header}>
-      <Row isFlexible wraps isSpread style={styles.titleAndButton}>
-        <Text role="heading" variant="label" style={styles.title}>
-          {joinTextParts([room && String(routeNumber), name])}
+    <Row wraps isSpread style={styles.header}>
+      <Text role="heading" variant="label" style={hasLargeText ? styles.stackedTitle : styles.title}>
+        {joinTextParts([room && String(routeNumber), name])}
+      </Text>
+      <Touchable
+        accessibilityLabel={t("today.room.completeLabel", { name })}
+        onPress={() => actions.completeGroup(tasks, name)}
+        style={styles.button}
+      >
+        <Text variant="captionStrong" color="primary">
+          {t("today.room.complete")}
         </Text>
-        <Touchable
-          accessibilityLabel={t("today.room.completeLabel", { name })}
-          onPress={() => actions.completeGroup(tasks, name)}
-          style={styles.button}
-        >
-          <Text variant="captionStrong" color="primary">
-            {t("today.room.complete")}
-          </Text>
-        </Touchable>
-      </Row>
+      </Touchable>
       <MenuButton accessibilityLabel={t("today.task.menu", { name })} items={menuItems} />
     </Row>
   );
@@ -54,11 +54,7 @@ export function RoomHeader({ item, actions }: { item: RoomHeaderItem; actions: T
 const styles = StyleSheet.create({
   // The right padding aligns the menu with those of the rows below, inside their card's border.
   header: { gap: 0, paddingTop: SPACING.sm, paddingRight: SPACING.xs + 1 },
-  titleAndButton: { gap: 0 },
-  title: { flexShrink: 1, paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
-  button: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: "center",
-    paddingRight: SPACING.xs,
-  },
+  title: { flex: 1, paddingRight: SPACING.md, paddingVertical: SPACING.sm },
+  stackedTitle: { width: "100%", paddingTop: SPACING.md },
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingRight: SPACING.xs },
 });

@@ -24,14 +24,29 @@ import { UpcomingTaskRow, UpcomingWeek } from "./upcoming-week";
 
 type TaskListProps = { todayTasks: TodayTasks; filter: TaskFilter; onClearFilter: () => void };
 
+/** A card of the given parts, without those that have nothing to show. */
+function SummaryCard({
+  progress,
+  foodPreparation,
+}: Partial<Pick<TodayTasks, "progress" | "foodPreparation">>): ReactElement | null {
+  const hasProgress = progress && progress.doneCount + progress.remainingCount > 0;
+  const hasFood = foodPreparation && foodPreparation.today.length + foodPreparation.tomorrow.length > 0;
+  if (!hasProgress && !hasFood) return null;
+  return (
+    <RowGroup>
+      {hasProgress && <ProgressSummary progress={progress} />}
+      {hasFood && <FoodPreparationRow preparation={foodPreparation} />}
+    </RowGroup>
+  );
+}
+
 function TaskListHeader({
   todayTasks: { progress, foodPreparation },
   filter,
   onClearFilter,
 }: TaskListProps): ReactElement {
   const { t } = useTranslation();
-  const hasProgress = progress.doneCount + progress.remainingCount > 0;
-  const hasFood = foodPreparation.today.length + foodPreparation.tomorrow.length > 0;
+  const { isTablet } = useLayout();
   return (
     <Column gap="sm">
       {filter !== "all" && (
@@ -43,28 +58,24 @@ function TaskListHeader({
           />
         </Row>
       )}
-      {(hasProgress || hasFood) && (
-        <RowGroup>
-          {hasProgress && <ProgressSummary progress={progress} />}
-          {hasFood && <FoodPreparationRow preparation={foodPreparation} />}
-        </RowGroup>
-      )}
+      <SummaryCard progress={progress} foodPreparation={isTablet ? undefined : foodPreparation} />
       {filter === "all" && <HatchingSection />}
     </Column>
   );
 }
 
-/** The day's summary, the due tasks in route order, and the coming week. */
+/** The day's summary and its tasks in route order, then the coming week. A tablet has the food and the week in a sidebar. */
 export function TaskList(props: TaskListProps): ReactElement {
   const { t } = useTranslation();
   const { todayTasks, filter, onClearFilter } = props;
-  const { today, layout, tasks, upcomingDays, listAnimalsToFeed } = todayTasks;
+  const { today, layout, tasks, foodPreparation, upcomingDays, listAnimalsToFeed } = todayTasks;
   const { isTablet } = useLayout();
   const { actions, exits } = useTaskActions();
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
-  const selectedDay = upcomingDays.find((day) => day.date === selectedDate);
+  const defaultDay = isTablet ? upcomingDays.find((day) => day.tasks.length > 0) : undefined;
+  const selectedDay = upcomingDays.find((day) => day.date === selectedDate) ?? defaultDay;
   const routeItems = buildRouteItems({ today, rooms: layout.rooms, tasks, exits });
-  const weekItems = buildWeekItems(selectedDay?.tasks ?? []);
+  const weekItems = buildWeekItems(selectedDay);
 
   function renderItem({ item }: { item: TodayListItem }): ReactElement {
     switch (item.type) {
@@ -95,7 +106,7 @@ export function TaskList(props: TaskListProps): ReactElement {
     }
   }
 
-  function renderList(items: TodayListItem[], header?: ReactElement): ReactElement {
+  function renderList(items: TodayListItem[], header: ReactElement): ReactElement {
     return (
       <ScreenList
         data={items}
@@ -109,5 +120,10 @@ export function TaskList(props: TaskListProps): ReactElement {
 
   const header = <TaskListHeader {...props} />;
   if (!isTablet) return renderList([...routeItems, ...weekItems], header);
-  return <ScreenColumns sidebar={renderList(weekItems, header)}>{renderList(routeItems)}</ScreenColumns>;
+  const sidebar = renderList(weekItems, <SummaryCard foodPreparation={foodPreparation} />);
+  return (
+    <ScreenColumns sidebar={sidebar} isSidebarTrailing>
+      {renderList(routeItems, header)}
+    </ScreenColumns>
+  );
 }

@@ -18,6 +18,7 @@ import { formatStopName } from "@/domain/collection/route-stop-text";
 import { SCHEDULE_KINDS, type CalendarDate } from "@/domain/records";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { formatDate } from "@/utils/format-date";
+import { joinLabelParts } from "@/utils/join-text";
 
 /** Seven columns share the width of a phone, so their text can grow only a little. */
 const MAX_DAY_FONT_SCALE = 1.2;
@@ -96,15 +97,18 @@ export function UpcomingWeek({ days, selectedDay, onSelectDate }: UpcomingWeekPr
 }
 
 export function UpcomingTaskRow({
-  item: { task, isFirst, isLast },
+  item: { task, date, isFirst, isLast },
 }: {
   item: UpcomingTaskItem;
 }): ReactElement {
+  const title = formatStopName(task);
+  const detail = formatTaskDetail(task);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
-        title={formatStopName(task)}
-        subtitle={formatTaskDetail(task)}
+        title={title}
+        subtitle={detail}
+        accessibilityLabel={joinLabelParts([formatDay(date), title, detail])}
         leading={<CareDisc kind={task.schedule.kind} />}
         onPress={() => router.push(`/enclosures/${task.enclosure.id}`)}
       />

@@ -1,17 +1,17 @@
 import type { CalendarDate, Room } from "../records";
 import { isDue } from "./due-dates";
 import { groupTasksByRoom } from "./task-groups";
-import type { Task } from "./tasks";
+import type { Task, UpcomingDay } from "./tasks";
 
-/** "completed" shows a tick while the row collapses. */
-export type TaskExit = "completed" | "postponed";
+/** "completed" shows a tick while the row collapses. "completedInBulk" shows a tick, and the row keeps its height. */
+export type TaskExit = "completed" | "completedInBulk" | "postponed";
 
 type RowPosition = { task: Task; isFirst: boolean; isLast: boolean };
 
 /** `routeNumber` is the room's 1-based position on the whole route; `tasks` are those still due. */
 export type RoomHeaderItem = { type: "room"; room: Room | null; routeNumber: number; tasks: Task[] };
 export type DueTaskItem = { type: "dueTask"; exit: TaskExit | null } & RowPosition;
-export type UpcomingTaskItem = { type: "upcomingTask" } & RowPosition;
+export type UpcomingTaskItem = { type: "upcomingTask"; date: CalendarDate } & RowPosition;
 
 export type TodayListItem = { key: string } & (
   RoomHeaderItem | DueTaskItem | UpcomingTaskItem | { type: "nothingDue" } | { type: "week" }
@@ -49,14 +49,18 @@ export function buildRouteItems({ today, rooms, tasks, exits }: RouteSource): To
   return routeItems.length > 0 ? routeItems : [{ type: "nothingDue", key: "nothingDue" }];
 }
 
-/** Returns the rows of the coming week, followed by `upcomingTasks`, the tasks of its selected day. */
-export function buildWeekItems(upcomingTasks: Task[]): TodayListItem[] {
+/** Returns the rows of the coming week, followed by the tasks of `selectedDay`. */
+export function buildWeekItems(selectedDay: UpcomingDay | undefined): TodayListItem[] {
+  const weekItem: TodayListItem = { type: "week", key: "week" };
+  if (!selectedDay) return [weekItem];
+  const { date, tasks } = selectedDay;
   return [
-    { type: "week", key: "week" },
-    ...upcomingTasks.map((task, index): TodayListItem => ({
+    weekItem,
+    ...tasks.map((task, index): TodayListItem => ({
       type: "upcomingTask",
       key: `upcoming/${task.schedule.id}`,
-      ...getRowPosition(task, index, upcomingTasks),
+      date,
+      ...getRowPosition(task, index, tasks),
     })),
   ];
 }

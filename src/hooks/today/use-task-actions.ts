@@ -15,6 +15,9 @@ import { formatShortDate } from "@/utils/format-date";
 /** How long a task stays in the list after it has stopped being due, for its exit animation. */
 export const TASK_EXIT_DURATION_MS = 400;
 
+/** The list mounts a further row for each one that collapses, and lays all of them out on every frame. */
+const MAX_COLLAPSING_ROW_COUNT = 8;
+
 export type TaskActions = {
   completeTask: (task: Task) => void;
   refuseTask: (task: Task) => void;
@@ -92,7 +95,7 @@ export function useTaskActions(): { actions: TaskActions; exits: ReadonlyMap<str
         return { message: t("today.toast.skipped", { date: formatNextDue(schedule) }), undo };
       }),
     completeGroup: (tasks, name) =>
-      runTaskWrite(tasks, "completed", () => {
+      runTaskWrite(tasks, tasks.length > MAX_COLLAPSING_ROW_COUNT ? "completedInBulk" : "completed", () => {
         const { schedules, undo } = completeTasks(store, listScheduleIds(tasks));
         const count = schedules.length;
         return count === 0 ? null : { message: t("today.toast.completed", { count, name }), undo };

@@ -8,6 +8,7 @@ import { deleteSchedules } from "@/state/care/schedules";
 import { getRow } from "@/state/database/record-rows";
 import { createTestEnclosure } from "@dev/database/create-test-enclosure";
 import { createTestStore, failWrites } from "@dev/database/create-test-store";
+import { generateCollection } from "@dev/sample-data/generate-collection";
 import { loadSampleCollection } from "@dev/sample-data/load-sample-collection";
 import { pressControl, renderApp, setOnline, typeText } from "@dev/testing/render-app";
 import { setTimeZone } from "@dev/testing/set-time-zone";
@@ -84,6 +85,18 @@ describe("completing", () => {
       "Tall terrarium, Water · Pico",
     ]);
     expect(screen.getByText("2 to go")).toBeOnTheScreen();
+  });
+
+  it("ticks the rows of a large room, and then removes them", async () => {
+    const store = createTestStore("2027-03-03T12:00:00");
+    generateCollection(store, { seed: 1, animalCount: 25, eventCount: 0 });
+    await renderApp("/today", { store });
+    const listTickedRows = () =>
+      screen.queryAllByRole("checkbox", { checked: true, includeHiddenElements: true });
+    await pressControl("Mark all done in Room 1");
+    expect(listTickedRows().length).toBeGreaterThan(8);
+    await advanceTime();
+    expect(listTickedRows()).toEqual([]);
   });
 
   it("completes one rack of a room", async () => {
@@ -190,9 +203,25 @@ describe("listing", () => {
   });
 
   it("lists the tasks of a selected day of the coming week", async () => {
+    const { store } = await renderOneTask({ nextDue: "2027-03-05" });
+    await act(async () => void createTestEnclosure(store, { enclosureName: "Tank", nextDue: "2027-03-06" }));
+    await pressControl("Sat 1 task, Mar 6");
+    expect(screen.getByRole("button", { name: "Sat Mar 6, Tank, Food · Nyx" })).toBeOnTheScreen();
+  });
+
+  // The window of a Jest test has the width of a tablet.
+  it("lists the next day with a task on a tablet, without a tap", async () => {
     await renderOneTask({ nextDue: "2027-03-05" });
-    await pressControl("Fri 1 task, Mar 5");
-    expect(screen.getByRole("button", { name: "Vivarium, Food · Nyx" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Fri Mar 5, Vivarium, Food · Nyx" })).toBeOnTheScreen();
+  });
+
+  it("summarizes the food to prepare as three items and a count", async () => {
+    const store = createTestStore("2027-03-03T12:00:00");
+    for (const itemName of ["Chick", "Cricket", "Mouse", "Rat", "Worm"]) {
+      createTestEnclosure(store, { itemName, nextDue: "2027-03-03" });
+    }
+    await renderApp("/today", { store });
+    expect(screen.getByLabelText(/^To prepare(, 1 × \w+){3} and 2 more$/)).toBeOnTheScreen();
   });
 
   it("leads to Collection on a fresh install", async () => {

@@ -4,9 +4,9 @@ export const today = {
     remaining: "{{count}} to go",
     finished: "All done",
     done: "{{count}} done",
-    overdue: "{{count}} overdue",
-    rooms_one: "{{count}} room",
-    rooms_other: "{{count}} rooms",
+    overdue: "{{count}}\u00A0overdue",
+    rooms_one: "{{count}}\u00A0room",
+    rooms_other: "{{count}}\u00A0rooms",
     label: "Today's progress",
   },
   task: {
@@ -54,7 +54,7 @@ export const today = {
   prepare: {
     title: "To prepare",
     tomorrow: "Tomorrow",
-    portion: "{{count}} × {{name}}",
+    portion: "{{count}}\u00A0×\u00A0{{name}}",
     unnamed: "Unnamed food",
     nothing: "No food due",
     tomorrowSummary: "Tomorrow: {{summary}}",
