@@ -45,7 +45,7 @@ test("a room, an enclosure and a schedule that are added offline survive a reloa
   await page.getByRole("textbox", { name: "Name" }).fill("Study");
   await tapButton(page, "Save");
 
-  await tapButton(page, "Add an enclosure");
+  await tapButton(page, /^Add an enclosure/);
   for (const [name, text] of Object.entries({ Name: "Vivarium", Length: "90", Width: "45", Height: "60" })) {
     await page.getByRole("textbox", { name }).fill(text);
   }

@@ -6,6 +6,8 @@ import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import type { Animal } from "@/domain/records";
 import { joinTextParts } from "@/utils/join-text";
 
+export const ANIMAL_ROW_AVATAR_SIZE = 48;
+
 type AnimalRowProps = Pick<ListRowProps, "control"> & {
   animal: Animal;
   /** A further line, such as the animal's location. */
@@ -19,7 +21,7 @@ export function AnimalRow({ animal, detail, control }: AnimalRowProps): ReactEle
       title={animal.name}
       subtitle={lines.join("\n")}
       accessibilityLabel={[animal.name, ...lines].join(", ")}
-      leading={<AnimalAvatar animal={animal} size={48} />}
+      leading={<AnimalAvatar animal={animal} size={ANIMAL_ROW_AVATAR_SIZE} />}
       control={control}
       onPress={() => router.push(`/animals/${animal.id}`)}
     />

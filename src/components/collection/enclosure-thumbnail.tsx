@@ -10,7 +10,13 @@ import { createStylesHook } from "@/hooks/ui/use-theme";
 
 const DEFAULT_SIZE = 52;
 
-function IconThumbnail({ icon, size = DEFAULT_SIZE }: { icon: IconName; size?: number }): ReactElement {
+export function IconThumbnail({
+  icon,
+  size = DEFAULT_SIZE,
+}: {
+  icon: IconName;
+  size?: number;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.tile, { width: size, height: size }]}>

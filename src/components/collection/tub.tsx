@@ -7,6 +7,8 @@ import { RADIUS, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
 export const TUB_GAP = 6;
+/** At the default text size, a tub narrower than this is drawn with `isNarrow`. */
+export const NARROW_TUB_WIDTH = 92;
 
 type TubProps = {
   name: string;
@@ -38,7 +40,7 @@ export function Tub({ name, caption, isEmpty, isSelected, isNarrow, markers }: T
       </Row>
       {caption ? (
         <Text variant="caption" numberOfLines={1}>
-          {caption}
+          {isNarrow && isEmpty ? "–" : caption}
         </Text>
       ) : null}
       {isNarrow && markers ? <View style={styles.cornerMarker}>{markers}</View> : null}

@@ -49,5 +49,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { alignItems: "flex-start", borderRadius: RADIUS.control, padding: SPACING.md },
-  action: { alignSelf: "flex-start", marginBottom: -SPACING.sm },
+  action: { alignSelf: "flex-start", paddingVertical: SPACING.sm, marginBottom: -SPACING.sm },
 });

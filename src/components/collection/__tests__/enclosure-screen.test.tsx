@@ -26,10 +26,10 @@ describe("comparison with the guide", () => {
     updateAnimal(store, animals[0].id, { speciesId: "python-regius", speciesName: "Ball Python" });
     updateEnclosure(store, enclosure.id, fields);
     await openEnclosure();
-    await screen.findByText("Conditions to hold");
+    await screen.findByText("View guide");
   }
 
-  it("shows the temperature and humidity to hold", async () => {
+  it("shows the target temperature and humidity", async () => {
     await openPythonEnclosure({});
     expect(screen.getByText("26–30 °C")).toBeOnTheScreen();
     expect(screen.getByText("50–60 %")).toBeOnTheScreen();

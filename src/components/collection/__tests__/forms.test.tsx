@@ -122,7 +122,7 @@ describe("enclosure form", () => {
     createRoom(store, { name: "Attic" });
     await renderApp(`/forms/enclosure?id=${enclosure.id}`, { store });
 
-    await pressControl("Stands in: Study");
+    await pressControl("Location: Study");
     await pressControl("Attic");
     await pressControl("Save");
 

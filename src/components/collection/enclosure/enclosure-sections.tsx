@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -12,15 +13,22 @@ import type { EnclosureNode } from "@/domain/collection/layout";
 import type { Animal } from "@/domain/records";
 import { useToday } from "@/hooks/database/use-today";
 
-import { AnimalRow } from "../animal-row";
-import { ScheduleRow } from "./schedule-row";
+import { ANIMAL_ROW_AVATAR_SIZE, AnimalRow } from "../animal-row";
+import { SCHEDULE_ROW_DISC_SIZE, ScheduleRow } from "./schedule-row";
 
-function AddRow({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+/** `leadingWidth` is that of the picture in the rows above, so that the titles align. */
+type AddRowProps = { label: string; leadingWidth: number; onPress: () => void };
+
+function AddRow({ label, leadingWidth, onPress }: AddRowProps): ReactElement {
   return (
     <ListRow
       title={label}
       titleColor="primary"
-      leading={<Icon name="add" color="primary" />}
+      leading={
+        <View style={{ width: leadingWidth, alignItems: "center" }}>
+          <Icon name="add" color="primary" />
+        </View>
+      }
       trailing={null}
       onPress={onPress}
     />
@@ -58,6 +66,7 @@ export function AnimalsSection({ enclosure }: { enclosure: EnclosureNode }): Rea
         ))}
         <AddRow
           label={t("collection.add.animal")}
+          leadingWidth={enclosure.animals.length > 0 ? ANIMAL_ROW_AVATAR_SIZE : SCHEDULE_ROW_DISC_SIZE}
           onPress={() => router.push({ pathname: "/forms/animal", params: { enclosureId: enclosure.id } })}
         />
       </RowGroup>
@@ -78,6 +87,7 @@ export function SchedulesSection({ enclosureId, schedules }: SchedulesSectionPro
         ))}
         <AddRow
           label={t("collection.add.schedule")}
+          leadingWidth={SCHEDULE_ROW_DISC_SIZE}
           onPress={() => router.push({ pathname: "/forms/schedule", params: { enclosureId } })}
         />
       </RowGroup>

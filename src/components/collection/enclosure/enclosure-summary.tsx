@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { getKnownSize } from "@/domain/collection/enclosure-size";
 import type { RouteStop } from "@/domain/collection/layout";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { joinTextParts } from "@/utils/join-text";
 
 import { EnclosureThumbnail } from "../enclosure-thumbnail";
@@ -20,12 +21,13 @@ const MAX_HEADER_NAME_LENGTH = 18;
 export function EnclosureSummary({ stop: { room, rack, enclosure } }: { stop: RouteStop }): ReactElement {
   const { t } = useTranslation();
   const { formatSize } = useMeasurementFormat();
+  const { hasLargeText } = useLayout();
   const size = getKnownSize(enclosure);
   return (
     <Card>
       {enclosure.name.length > MAX_HEADER_NAME_LENGTH && <Text variant="title">{enclosure.name}</Text>}
       <Row gap="lg">
-        <EnclosureThumbnail enclosure={enclosure} size={76} />
+        {!hasLargeText && <EnclosureThumbnail enclosure={enclosure} size={76} />}
         <Column isFlexible gap="xs">
           <Text variant="label">
             {enclosure.type

@@ -21,6 +21,8 @@ import { i18n } from "@/i18n";
 import type { MenuItem } from "@/services/native-controls";
 import { formatShortDate } from "@/utils/format-date";
 
+export const SCHEDULE_ROW_DISC_SIZE = 36;
+
 function getDueStatus(
   schedule: ScheduleWithSnooze,
   today: CalendarDate,
@@ -75,7 +77,7 @@ export function ScheduleRow({
         </Row>
       }
       accessibilityLabel={[title, interval, status.label].join(", ")}
-      leading={<CareDisc kind={kind} />}
+      leading={<CareDisc kind={kind} size={SCHEDULE_ROW_DISC_SIZE} />}
       control={
         <MenuButton accessibilityLabel={t("collection.actionsFor", { name: title })} items={menuItems} />
       }

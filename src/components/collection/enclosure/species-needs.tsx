@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
@@ -18,6 +19,8 @@ import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { openGuide } from "@/utils/navigation";
+
+const CARD_SKELETON_HEIGHT = 236;
 
 type SpeciesNeedsProps = { enclosure: EnclosureNode; species: SpeciesSummary };
 
@@ -59,7 +62,7 @@ function SpeciesNeedsCard({ enclosure, species }: SpeciesNeedsProps): ReactEleme
   };
   return (
     <Card style={styles.card}>
-      <Row isSpread>
+      <Row isSpread wraps={hasLargeText} style={{ rowGap: 0 }}>
         <Text variant="strong" style={styles.name}>
           {species.commonName}
         </Text>
@@ -101,13 +104,21 @@ export function SpeciesNeeds({ enclosure }: { enclosure: EnclosureNode }): React
   const speciesIds = [...new Set(enclosure.animals.flatMap(({ speciesId }) => speciesId ?? []))];
   const speciesList = speciesIds.flatMap((id) => speciesById.get(id) ?? []);
 
-  if (speciesIds.length > 0 && summaries.length === 0 && status !== "loading") {
+  if (speciesIds.length > 0 && summaries.length === 0) {
     return (
-      <Notice
-        icon="offline"
-        message={t("collection.enclosure.guidesUnavailable")}
-        action={{ label: t("common.retry"), onPress: retry }}
-      />
+      <Section title={t("collection.enclosure.conditions")}>
+        {status === "loading" ? (
+          <Skeleton>
+            <SkeletonBlock height={CARD_SKELETON_HEIGHT} />
+          </Skeleton>
+        ) : (
+          <Notice
+            icon="offline"
+            message={t("collection.enclosure.guidesUnavailable")}
+            action={{ label: t("common.retry"), onPress: retry }}
+          />
+        )}
+      </Section>
     );
   }
   if (speciesList.length === 0) return null;

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array";
+import { chunk, unzip } from "es-toolkit/array";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -26,22 +26,19 @@ export function RackPreview(): ReactElement | null {
     first: names[0]!,
     last: names.at(-1)!,
   });
+  const shelves = chunk(names, grid.columnCount).slice(0, MAX_PREVIEW_ROW_COUNT);
   return (
     <Card accessible role="img" aria-label={summary} style={styles.card}>
       <ScrollView horizontal contentContainerStyle={styles.grid}>
-        {chunk(names, grid.columnCount)
-          .slice(0, MAX_PREVIEW_ROW_COUNT)
-          .map((shelf, shelfIndex) => (
-            <View key={shelfIndex} style={styles.shelf}>
-              {shelf.map((name) => (
-                <View key={name} style={styles.cell}>
-                  <CompactTextScope>
-                    <Tub name={name} />
-                  </CompactTextScope>
-                </View>
+        {unzip(shelves).map((columnNames, columnIndex) => (
+          <View key={columnIndex} style={styles.column}>
+            <CompactTextScope>
+              {columnNames.map((name) => (
+                <Tub key={name} name={name} />
               ))}
-            </View>
-          ))}
+            </CompactTextScope>
+          </View>
+        ))}
       </ScrollView>
       <Text variant="caption">{summary}</Text>
     </Card>
@@ -50,7 +47,6 @@ export function RackPreview(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, gap: SPACING.sm },
-  grid: { flexGrow: 1, flexDirection: "column", gap: TUB_GAP },
-  shelf: { flexDirection: "row", gap: TUB_GAP },
-  cell: { flexGrow: 1, minWidth: 48 },
+  grid: { flexGrow: 1, gap: TUB_GAP },
+  column: { flexGrow: 1, gap: TUB_GAP },
 });

@@ -15,12 +15,18 @@ import { EnclosureRow } from "./enclosure-row";
 import { RackCard } from "./rack-card";
 import { EmptyRoomCard, RoomHeader } from "./room-parts";
 
-const MAX_HALF_WIDTH_COLUMN_COUNT = 4;
+/** A rack shares its line on a tablet when each of its columns gets this width. */
+const MIN_HALF_WIDTH_COLUMN_WIDTH = 92;
+
+function getHalfWidth(contentWidth: number): number {
+  return (contentWidth - CARD_GAP) / 2;
+}
 
 /** On a tablet, headers and large racks span both columns. */
-function isFullWidth(item: CollectionListItem): boolean {
-  if (item.type !== "rack") return item.type !== "enclosure" && item.type !== "animal";
-  return item.rack.columnCount > MAX_HALF_WIDTH_COLUMN_COUNT || !item.isFirst || !item.isLast;
+function isFullWidth(item: CollectionListItem, contentWidth: number): boolean {
+  if (item.type !== "rack") return item.type === "roomHeader" || item.type === "unplacedHeader";
+  const columnWidth = getHalfWidth(contentWidth) / item.rack.columnCount;
+  return columnWidth < MIN_HALF_WIDTH_COLUMN_WIDTH || !item.isFirst || !item.isLast;
 }
 
 function CollectionCell({
@@ -54,7 +60,7 @@ function CollectionCell({
         </Cell>
       );
     case "rack": {
-      const width = isTablet && !isFullWidth(item) ? (contentWidth - CARD_GAP) / 2 : contentWidth;
+      const width = isTablet && !isFullWidth(item, contentWidth) ? getHalfWidth(contentWidth) : contentWidth;
       return (
         <Cell endsCard={item.isLast}>
           <RackCard item={item} width={width} careStatuses={careStatuses} />
@@ -77,12 +83,13 @@ function CollectionCell({
 type CollectionListProps = { layout: Layout; careStatuses: CareStatuses; header: ReactElement };
 
 export function CollectionList({ layout, careStatuses, header }: CollectionListProps): ReactElement {
+  const { contentWidth } = useLayout();
   return (
     <CardList
       data={listCollectionItems(layout)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      isFullWidth={isFullWidth}
+      isFullWidth={(item) => isFullWidth(item, contentWidth)}
       ListHeaderComponent={<Cell>{header}</Cell>}
       renderItem={({ item }) => <CollectionCell item={item} careStatuses={careStatuses} />}
     />
@@ -93,6 +100,6 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE + SPACING.sm,
     justifyContent: "center",
-    paddingVertical: SPACING.xs + 2,
+    paddingVertical: SPACING.sm,
   },
 });

@@ -9,23 +9,34 @@ import { getKnownSize } from "@/domain/collection/enclosure-size";
 import type { EnclosureNode } from "@/domain/collection/layout";
 import { formatOccupants } from "@/domain/collection/occupant-text";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { joinTextParts } from "@/utils/join-text";
 
 import { EnclosureThumbnail } from "../enclosure-thumbnail";
 import { CareMarkers, formatCareStatus } from "./care-markers";
 
+const TABLET_THUMBNAIL_SIZE = 112;
+
 type EnclosureRowProps = { enclosure: EnclosureNode; careStatus: CareStatus | undefined };
 
 export function EnclosureRow({ enclosure, careStatus }: EnclosureRowProps): ReactElement {
   const { formatSize } = useMeasurementFormat();
+  const { isTablet, hasLargeText } = useLayout();
   const size = getKnownSize(enclosure);
-  const subtitle = joinTextParts([formatOccupants(enclosure.animals), size && formatSize(size)]);
+  const details = [formatOccupants(enclosure.animals), ...(size ? [formatSize(size)] : [])];
   return (
     <ListRow
       title={enclosure.name}
-      subtitle={subtitle}
-      accessibilityLabel={[enclosure.name, subtitle, ...formatCareStatus(careStatus)].join(", ")}
-      leading={<EnclosureThumbnail enclosure={enclosure} />}
+      subtitle={isTablet || hasLargeText ? details.join("\n") : joinTextParts(details)}
+      accessibilityLabel={[enclosure.name, joinTextParts(details), ...formatCareStatus(careStatus)].join(
+        ", ",
+      )}
+      leading={
+        <EnclosureThumbnail
+          enclosure={enclosure}
+          size={isTablet && !hasLargeText ? TABLET_THUMBNAIL_SIZE : undefined}
+        />
+      }
       trailing={
         <Row gap="xs">
           <CareMarkers status={careStatus} size={16} maxCount={3} />

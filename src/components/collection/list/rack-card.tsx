@@ -9,18 +9,16 @@ import { MenuButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import type { CareStatuses } from "@/domain/collection/care-status";
 import type { RackNode } from "@/domain/collection/layout";
 import type { RackListItem } from "@/domain/collection/list-items";
 import { formatOccupants } from "@/domain/collection/occupant-text";
 import { useContainerMenus } from "@/hooks/collection/use-container-menus";
 
-import { Tub, TUB_GAP } from "../tub";
+import { NARROW_TUB_WIDTH, Tub, TUB_GAP } from "../tub";
 import { CareMarkers, formatCareStatus, hasCareMarkers } from "./care-markers";
 
-const MIN_TUB_WIDTH = 54;
-const NARROW_TUB_WIDTH = 92;
 const CARD_INSET = SPACING.md + 1;
 
 /** The advance of one character of a tub's monospaced name, and the tub's padding and borders around it. */
@@ -32,7 +30,7 @@ const MAX_FITTED_NAME_LENGTH = 8;
 function getMinimumTubWidth({ enclosures }: RackNode): number {
   const longestNameLength = enclosures.reduce((length, { name }) => Math.max(length, name.length), 0);
   return Math.max(
-    MIN_TUB_WIDTH,
+    MIN_TOUCH_SIZE,
     Math.min(longestNameLength, MAX_FITTED_NAME_LENGTH) * NAME_CHARACTER_WIDTH + NAME_INSETS,
   );
 }

@@ -2,16 +2,15 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
-import { Icon } from "@/components/ui/icon";
+import { RowGroup } from "@/components/ui/card";
 import { MenuButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section";
-import { Row } from "@/components/ui/stack";
-import { Text } from "@/components/ui/text";
 import type { CareStatuses } from "@/domain/collection/care-status";
 import type { RoomNode } from "@/domain/collection/layout";
 import { useContainerMenus } from "@/hooks/collection/use-container-menus";
+
+import { IconThumbnail } from "../enclosure-thumbnail";
 
 export function RoomHeader({
   room,
@@ -39,18 +38,17 @@ export function RoomHeader({
 export function EmptyRoomCard({ roomId }: { roomId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Text color="textSecondary">{t("collection.list.emptyRoom")}</Text>
-      <Row wraps style={{ rowGap: 0 }}>
-        {(["enclosure", "rack"] as const).map((type) => (
-          <Chip
-            key={type}
-            label={t(`collection.add.${type}`)}
-            leading={<Icon name={type} size={18} color="primary" />}
-            onPress={() => router.push({ pathname: `/forms/${type}`, params: { roomId } })}
-          />
-        ))}
-      </Row>
-    </Card>
+    <RowGroup>
+      {(["enclosure", "rack"] as const).map((type) => (
+        <ListRow
+          key={type}
+          title={t(`collection.add.${type}`)}
+          titleColor="primary"
+          subtitle={t(`collection.list.emptyRoom.${type}`)}
+          leading={<IconThumbnail icon={type} />}
+          onPress={() => router.push({ pathname: `/forms/${type}`, params: { roomId } })}
+        />
+      ))}
+    </RowGroup>
   );
 }

@@ -1,17 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen/screen";
 import { Row } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
+import { MAX_FORM_WIDTH } from "@/constants/theme";
 import type { EnclosureNode } from "@/domain/collection/layout";
 import { formatOccupants } from "@/domain/collection/occupant-text";
 import type { MoveItem } from "@/hooks/collection/use-reorder";
 import { useLayout } from "@/hooks/ui/use-layout";
 
-import { Tub, TUB_GAP } from "../tub";
+import { NARROW_TUB_WIDTH, Tub, TUB_GAP } from "../tub";
 import { SortableScrollView } from "./sortable-scroll-view";
 
 /** A rack whose tubs would be narrower than this is drawn with fewer columns. */
@@ -31,7 +32,14 @@ export function ReorderGridScreen({
   moveItem,
 }: ReorderGridScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { contentWidth } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const maxContentWidth = Math.max(MAX_FORM_WIDTH, columnCount * (NARROW_TUB_WIDTH + TUB_GAP) * fontScale);
+  const gridWidth = useLayout(maxContentWidth).contentWidth + TUB_GAP;
+  const drawnColumnCount = Math.min(
+    columnCount,
+    Math.floor(gridWidth / (MIN_TUB_WIDTH * fontScale + TUB_GAP)),
+  );
+  const isNarrow = gridWidth / drawnColumnCount - TUB_GAP < NARROW_TUB_WIDTH * fontScale;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedIndex = items.findIndex((item) => item.id === selectedId);
 
@@ -53,11 +61,11 @@ export function ReorderGridScreen({
   );
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={footer} maxContentWidth={maxContentWidth}>
       <SortableScrollView
         hint={t("collection.reorder.gridHint")}
         data={items}
-        columns={Math.min(columnCount, Math.floor((contentWidth + TUB_GAP) / (MIN_TUB_WIDTH + TUB_GAP)))}
+        columns={drawnColumnCount}
         rowGap={TUB_GAP}
         columnGap={TUB_GAP}
         onMove={moveItem}
@@ -73,6 +81,7 @@ export function ReorderGridScreen({
               caption={formatOccupants(animals)}
               isEmpty={animals.length === 0}
               isSelected={id === selectedId}
+              isNarrow={isNarrow}
             />
           </Touchable>
         )}

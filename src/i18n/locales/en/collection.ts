@@ -39,7 +39,7 @@ export const collection = {
   },
   list: {
     unplaced: "Unplaced",
-    emptyRoom: "Nothing stands in this room yet.",
+    emptyRoom: { enclosure: "A single vivarium or tank", rack: "Rows of tubs, numbered for you" },
     emptyRack: "No tubs yet",
     tubsInUse: "{{usedCount}} of {{totalCount}} in use",
     due: "{{kind}} due",
@@ -120,7 +120,7 @@ export const collection = {
     editEnclosure: "Edit enclosure",
     enclosurePlaceholder: "e.g. Desert vivarium",
     room: "Room",
-    location: "Stands in",
+    location: "Location",
     sizeHint: "Optional. With a size, Scute tells you when it is below an animal's minimum.",
     sizeIncomplete: "Enter all three, or leave all blank.",
     type: "Type",
@@ -195,7 +195,7 @@ export const collection = {
     deletedElsewhere:
       "This enclosure was deleted on another device, and its schedules with it. It stays here because an animal lives in it.",
     keep: "Keep this enclosure",
-    conditions: "Conditions to hold",
+    conditions: "Target conditions",
     day: "Day",
     night: "Night",
     basking: "Basking, at most",
