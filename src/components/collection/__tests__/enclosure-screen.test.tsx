@@ -29,6 +29,14 @@ describe("comparison with the guide", () => {
     await screen.findByText("View guide");
   }
 
+  it("shows a skeleton while the guides load", async () => {
+    const { store, enclosure, animals } = createFixture();
+    updateAnimal(store, animals[0].id, { speciesId: "python-regius" });
+    const routes = { "GET /species/summaries": () => new Promise(() => {}) };
+    await renderApp(`/enclosures/${enclosure.id}`, { store, routes });
+    expect(await screen.findByRole("progressbar")).toBeOnTheScreen();
+  });
+
   it("shows the target temperature and humidity", async () => {
     await openPythonEnclosure({});
     expect(screen.getByText("26–30 °C")).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonBlock, SkeletonText } from "@/components/ui/skeleton";
 import { Column, Row } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
@@ -19,8 +19,6 @@ import { useCatalog } from "@/hooks/guides/use-catalog";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { openGuide } from "@/utils/navigation";
-
-const CARD_SKELETON_HEIGHT = 236;
 
 type SpeciesNeedsProps = { enclosure: EnclosureNode; species: SpeciesSummary };
 
@@ -109,7 +107,10 @@ export function SpeciesNeeds({ enclosure }: { enclosure: EnclosureNode }): React
       <Section title={t("collection.enclosure.conditions")}>
         {status === "loading" ? (
           <Skeleton>
-            <SkeletonBlock height={CARD_SKELETON_HEIGHT} />
+            <Card>
+              <SkeletonText widths={["40%", "85%", "70%", "85%", "70%"]} />
+              <SkeletonBlock height={60} />
+            </Card>
           </Skeleton>
         ) : (
           <Notice
