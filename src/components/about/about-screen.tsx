@@ -68,9 +68,11 @@ export function AboutScreen(): ReactElement {
             </RowGroup>
             <CreditSection group="artwork" footnote={t("about.artworkFootnote")} />
             <CreditSection group="weather" />
-            <CreditSection group="identification" />
           </Column>
-          <CreditSection group="speciesData" footnote={t("about.speciesDataFootnote")} />
+          <Column gap="lg">
+            <CreditSection group="identification" />
+            <CreditSection group="speciesData" footnote={t("about.speciesDataFootnote")} />
+          </Column>
         </TabletColumns>
       </ScreenScrollView>
     </Screen>

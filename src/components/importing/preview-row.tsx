@@ -17,6 +17,8 @@ import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
 import { joinTextParts } from "@/utils/join-text";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 const SEVERITY_STYLES: Record<Severity, { icon: IconName; tone: Tone }> = {
   error: { icon: "error", tone: "danger" },
   warning: { icon: "warning", tone: "warning" },
@@ -54,7 +56,7 @@ function AnimalFacts({ animal }: { animal: SheetAnimal }): ReactElement {
     joinTextParts([
       t(`animals.sexes.${sex}`),
       hatchDate && formatPartialDate(hatchDate, hatchDatePrecision),
-      weightGrams !== null && formatWeight(weightGrams),
+      weightGrams !== null && formatWeight(weightGrams).replace(" ", NO_BREAK_SPACE),
       status !== "active" && t(`animals.statuses.${status}`),
     ]),
     animal.enclosure && joinTextParts([animal.room, animal.rack, animal.enclosure]),

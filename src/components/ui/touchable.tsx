@@ -17,7 +17,7 @@ export function Touchable({ role = "button", style, ...props }: TouchableProps):
       style={({ pressed }) => [
         style,
         pressed && { opacity: PRESSED_OPACITY },
-        props.disabled && { opacity: DISABLED_OPACITY },
+        props.disabled && !props["aria-busy"] && { opacity: DISABLED_OPACITY },
       ]}
       {...props}
     />
