@@ -11,6 +11,7 @@ import { CardSegment } from "../card";
 import { Icon } from "../icon";
 import { IconButton } from "../icon-button";
 import { ListRow, type ListRowProps } from "../list-row";
+import { SceneDisc } from "../scene-disc";
 import { SearchField, type SearchFieldProps } from "../search-field";
 import { Column, Row } from "../stack";
 import { CompactTextScope, Text } from "../text";
@@ -74,9 +75,12 @@ export function PickerSheet({
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom: insets.bottom + SPACING.xl }}
             ListEmptyComponent={
-              <Text color="textSecondary" isCentered style={styles.emptyMessage}>
-                {emptyMessage}
-              </Text>
+              <Column gap="lg" style={styles.emptyState}>
+                <SceneDisc scene={{ habitat: "desert", silhouette: "gecko" }} size={96} />
+                <Text color="textSecondary" isCentered>
+                  {emptyMessage}
+                </Text>
+              </Column>
             }
             renderItem={({ item: { key: _key, isSelected = false, onSelect, ...row }, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
@@ -103,5 +107,5 @@ const useStyles = createStylesHook((colors) => ({
   sheet: { backgroundColor: colors.background },
   content: { alignSelf: "center", width: "100%", maxWidth: MAX_FORM_WIDTH, paddingHorizontal: SPACING.lg },
   title: { flex: 1 },
-  emptyMessage: { padding: SPACING.xxl },
+  emptyState: { padding: SPACING.xxl },
 }));
