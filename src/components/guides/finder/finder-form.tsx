@@ -44,12 +44,13 @@ export function FinderForm({ finder }: { finder: Finder }): ReactElement {
       />
       <InputGroup gap="sm">
         {DIMENSION_NAMES.map((dimension) => (
-          <Column key={dimension} isFlexible={!hasLargeText}>
+          <Column key={dimension} gap="xs" isFlexible={!hasLargeText}>
             <DimensionInput finder={finder} dimension={dimension} />
+            {hasLargeText && <FieldErrorText error={errors[dimension]} />}
           </Column>
         ))}
       </InputGroup>
-      <FieldErrorText error={errors.lengthCm ?? errors.widthCm ?? errors.heightCm} />
+      {!hasLargeText && <FieldErrorText error={errors.lengthCm ?? errors.widthCm ?? errors.heightCm} />}
       <ChipGroup
         accessibilityLabel={t("guides.finder.type")}
         options={ENCLOSURE_TYPES.map((value) => ({ value, label: t(`guides.enclosureTypes.${value}`) }))}

@@ -162,5 +162,5 @@ function NoResults({ browser: { group, setGroup, setQuery } }: { browser: Specie
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
   cell: { flexGrow: 1, paddingBottom: GRID_GAP },
-  skeletonLabel: { paddingTop: SPACING.lg },
+  skeletonLabel: { paddingTop: SPACING.sm },
 });

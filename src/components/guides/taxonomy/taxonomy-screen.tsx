@@ -15,6 +15,7 @@ import { Column, Row, TabletColumns } from "@/components/ui/stack";
 import { SPACING } from "@/constants/theme";
 import type { TaxonEntry } from "@/domain/guides/taxonomy";
 import { useTaxonomy } from "@/hooks/guides/use-taxonomy";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { joinLabelParts, joinTextParts } from "@/utils/join-text";
 
 import { ImageCard, ImageCardSkeleton } from "../image-card";
@@ -33,6 +34,7 @@ type TaxonomyScreenProps = {
 export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactElement {
   const { t } = useTranslation();
   const { path, children, species, status, retry } = useTaxonomy(taxonId);
+  const { isWide } = useLayout();
   const rows: (TaxonEntry | SpeciesSummary)[] = [...children, ...species];
   const rank = children[0]?.taxon.rank ?? "species";
   const taxon = path.at(-1);
@@ -49,6 +51,7 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
     <Screen title={title}>
       <CardList
         data={rows}
+        isFullWidth={() => !isWide && (rank === "class" || rank === "order")}
         keyExtractor={(row) => ("taxon" in row ? row.taxon.id : row.id)}
         ListHeaderComponent={
           status === "ready" ? (
@@ -70,7 +73,7 @@ export function TaxonomyScreen({ taxonId, depth }: TaxonomyScreenProps): ReactEl
             <Cell>
               <Skeleton>
                 <SkeletonText widths={[80]} />
-                <TabletColumns>
+                <TabletColumns isLandscapeOnly>
                   <ImageCardSkeleton aspectRatio={CARD_ASPECT_RATIO} />
                   <ImageCardSkeleton aspectRatio={CARD_ASPECT_RATIO} />
                 </TabletColumns>

@@ -21,7 +21,7 @@ type HeroProps = PropsWithChildren<{ isCompact?: boolean; heading?: ReactNode }>
  */
 export function Hero({ isCompact, heading, children }: HeroProps): ReactElement {
   const { background } = useColors();
-  const { contentWidth, horizontalMargin, isTablet, isWide } = useLayout();
+  const { contentWidth, horizontalMargin, isWide } = useLayout();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   if (isWide) {
@@ -33,8 +33,7 @@ export function Hero({ isCompact, heading, children }: HeroProps): ReactElement 
     );
   }
 
-  const height =
-    insets.top + Math.min(window.width * 0.78, window.height * (isCompact && !isTablet ? 0.27 : 0.42));
+  const height = insets.top + Math.min(window.width * 0.78, window.height * (isCompact ? 0.27 : 0.42));
   return (
     <>
       <View style={{ height, marginHorizontal: -horizontalMargin, marginBottom: -SPACING.lg }}>

@@ -208,8 +208,8 @@ export const guides = {
       order_other: "{{count}} orders",
       family_one: "{{count}} family",
       family_other: "{{count}} families",
-      species_one: "{{count}} species",
-      species_other: "{{count}} species",
+      species_one: "{{count}}\u00A0species",
+      species_other: "{{count}}\u00A0species",
     },
   },
 } as const;
