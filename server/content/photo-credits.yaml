@@ -36,6 +36,7 @@ aldabrachelys-gigantea:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Aldabra_giant_tortoise_(Aldabrachelys_gigantea)_-_Alibel_Tortoise_Park_-_Mahe_-_Seychelles_-_01.jpg
 ambystoma-maculatum:
   author: Ryan Somma
+  cropPosition: left
   license: CC BY-SA 2.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/2.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Ambystoma_maculatum_(2).jpg
@@ -56,6 +57,7 @@ ambystoma-opacum:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Illinois_1514_-_Flickr_-_GregTheBusker.jpg
 ambystoma-tigrinum:
   author: David LaMagna
+  cropPosition: left
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/photos/348335251
@@ -106,6 +108,7 @@ basiliscus-plumifrons:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Plumedbasiliskcele4.jpg
 boa-constrictor:
   author: Arnaud Aury
+  cropPosition: left
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Boa_constrictor_Gallion_Guyane.jpg
@@ -176,6 +179,7 @@ calumma-parsonii:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Parson%27s_chameleon_(Calumma_parsonii_cristifer)_female_Andasibe_2.jpg
 carettochelys-insculpta:
   author: zr217
+  cropPosition: right
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/260796410
@@ -201,11 +205,13 @@ ceratophrys-ornata:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Argentine_Horned_Frog_(Ceratophrys_ornata)1.JPG
 chalcides-ocellatus:
   author: Kikku33
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Ocellated_Skink_-_Xa%C4%A7met_l-art.jpg
 chamaeleo-calyptratus:
   author: H. Zell
+  cropPosition: right
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Chamaeleo_calyptratus_01.jpg
@@ -216,6 +222,7 @@ chelodina-longicollis:
   sourceUrl: https://www.inaturalist.org/observations/239609744
 chelodina-oblonga:
   author: Cal Wood
+  cropPosition: left
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/258885509
@@ -281,11 +288,13 @@ coelognathus-flavolineatus:
   sourceUrl: https://www.inaturalist.org/photos/103394963
 coelognathus-radiatus:
   author: Drishtant Bidari
+  cropPosition: top
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Aggression_on_display.jpg
 coleonyx-variegatus:
   author: Joshua Tree National Park
+  cropPosition: right
   license: Public domain
   licenseUrl: https://creativecommons.org/publicdomain/mark/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Desert_banded_gecko_(Coleonyx_variegatus_variegatus)_(14473609293).jpg
@@ -301,6 +310,7 @@ correlophus-ciliatus:
   sourceUrl: https://www.inaturalist.org/observations/21630200
 corucia-zebrata:
   author: Victor Cavelier
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Corucia_zebrata_alfredschmidti.jpg
@@ -321,6 +331,7 @@ cuora-amboinensis:
   sourceUrl: https://www.inaturalist.org/observations/177443925
 cuora-flavomarginata:
   author: H. Zell
+  cropPosition: left
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Cuora_flavomarginata_-_Karlsruhe_Zoo_01.jpg
@@ -331,6 +342,7 @@ cuora-galbinifrons:
   sourceUrl: https://commons.wikimedia.org/wiki/File:%C5%BDelva_%C5%BEluto%C4%8Del%C3%A1_7327.jpg
 cuora-mouhotii:
   author: Rohit Naniwadekar
+  cropPosition: right
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Cuora_mouhotii_46248661.jpg
@@ -341,6 +353,7 @@ cyclemys-dentata:
   sourceUrl: https://www.inaturalist.org/observations/377500046
 cyclura-cornuta:
   author: Diego Delso
+  cropPosition: right
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Iguana_cornuda_(Cyclura_cornuta),_Tierpark_Hellabrunn,_M%C3%BAnich,_Alemania,_2012-06-17,_DD_03.JPG
@@ -411,6 +424,7 @@ elaphe-quatuorlineata:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Kravosas.jpg
 elaphe-schrenckii:
   author: Hectonichus
+  cropPosition: left
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Colubridae_-_Elaphe_schrenckii.JPG
@@ -421,11 +435,13 @@ elaphe-taeniura:
   sourceUrl: https://www.inaturalist.org/photos/751097646
 emydura-subglobosa:
   author: Petra Karstedt
+  cropPosition: right
   license: CC BY-SA 2.0 DE
   licenseUrl: https://creativecommons.org/licenses/by-sa/2.0/de/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Rotbauchspitzkopfschildkroete-07.jpg
 emys-orbicularis:
   author: George Chernilevsky
+  cropPosition: top
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Emys_orbicularis_2020_G1.jpg
@@ -456,6 +472,7 @@ eryx-colubrinus:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Eryx_colubrinus_albino_morph.jpg
 eublepharis-macularius:
   author: George Chernilevsky
+  cropPosition: right
   license: Public domain
   licenseUrl: https://creativecommons.org/publicdomain/mark/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Eublepharis_macularius_2009_G6.jpg
@@ -486,6 +503,7 @@ furcifer-lateralis:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Furcifer_lateralis_(15720845659).jpg
 furcifer-oustaleti:
   author: Marco Schmidt [1]
+  cropPosition: right
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Chamaeleon_Ankarana_MS6264.jpg
@@ -496,6 +514,7 @@ furcifer-pardalis:
   sourceUrl: https://www.inaturalist.org/photos/251406927
 gambelia-wislizenii:
   author: Arches National Park from Moab, Utah
+  cropPosition: left
   license: Public domain
   licenseUrl: https://creativecommons.org/publicdomain/mark/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Long_Nose_leopard_lizard_(Gambelia_wislizenii)_(27733066565).jpg
@@ -506,6 +525,7 @@ gekko-gecko:
   sourceUrl: https://commons.wikimedia.org/wiki/File:1_month_old_Tokay_gecko.jpg
 gekko-vittatus:
   author: Brian Gratwicke
+  cropPosition: bottom
   license: CC BY 2.0
   licenseUrl: https://creativecommons.org/licenses/by/2.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Lined_Gecko_(also_called_Skunk_Gecko)_Gekko_vittatus.jpg
@@ -541,6 +561,7 @@ graptemys-geographica:
   sourceUrl: https://www.inaturalist.org/observations/236382885
 graptemys-nigrinoda:
   author: OpenCage
+  cropPosition: right
   license: CC BY-SA 2.5
   licenseUrl: https://creativecommons.org/licenses/by-sa/2.5/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Graptemys_nigrinoda_by_OpenCage.jpg
@@ -551,6 +572,7 @@ graptemys-pseudogeographica:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Falsche_Landkarten-H%C3%B6ckerschildkr%C3%B6te_(Graptemys_pseudogeographica),_Vorderansicht.jpg
 hemitheconyx-caudicinctus:
   author: User:Kevronichebroni
+  cropPosition: left
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Fat-Tailed_Gecko_Sleeping.jpeg
@@ -566,11 +588,13 @@ heterodon-platirhinos:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Eastern_Hognose_Snake_(Heterodon_platirhinos)_(17130316660).jpg
 hoplobatrachus-rugulosus:
   author: Arvin Diesmos, National Museum of the Philippines , nationalmuseum.gov.ph
+  cropPosition: right
   license: Public domain
   licenseUrl: https://creativecommons.org/publicdomain/mark/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Hoplobatrachus_rugulosus_2.jpg
 hydrodynastes-gigas:
   author: Bernard DUPONT from FRANCE
+  cropPosition: left
   license: CC BY-SA 2.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/2.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Brazilian_False_Water_Cobra_(Hydrodynastes_gigas)_on_the_road_..._(28245677790).jpg
@@ -586,6 +610,7 @@ hyla-cinerea:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Green_treefrog.jpg
 hymenochirus-boettgeri:
   author: James Gathany
+  cropPosition: right
   license: Public domain
   licenseUrl: https://creativecommons.org/publicdomain/mark/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:African_dwarf_frog.jpg
@@ -601,6 +626,7 @@ hyperolius-marmoratus:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Painted_Reed_Frog_(Hyperolius_marmoratus)_(16598269218).jpg
 ichthyosaura-alpestris:
   author: Holger Krisp
+  cropPosition: left
   license: CC BY 3.0
   licenseUrl: https://creativecommons.org/licenses/by/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Bergmolch_Ichthyosaura_alpestris.jpg
@@ -611,6 +637,7 @@ iguana-iguana:
   sourceUrl: https://commons.wikimedia.org/wiki/File:A_refei%C3%A7ao_do_iguana.jpg
 incilius-alvarius:
   author: Rstanton13
+  cropPosition: left
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Incilius_alvarius_Stanton_1.JPG
@@ -651,11 +678,13 @@ kinosternon-scorpioides:
   sourceUrl: https://www.inaturalist.org/observations/63998380
 kinosternon-subrubrum:
   author: stephen
+  cropPosition: right
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/8efc6d03-803a-4574-b8fb-9b7880decfaf
 lacerta-agilis:
   author: Kamilya Medeubaeva
+  cropPosition: top
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/275472082
@@ -736,11 +765,13 @@ lygodactylus-williamsi:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Z%C3%BCrich_Zoo_Tanzania_blue_gecko_(15727077154).jpg
 malaclemys-terrapin:
   author: Simon Tonge
+  cropPosition: right
   license: CC0 1.0
   licenseUrl: https://creativecommons.org/publicdomain/zero/1.0/
   sourceUrl: https://www.inaturalist.org/observations/9822014
 malacochersus-tornieri:
   author: Photograph by Mike Peel ( www.mikepeel.net).
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Frankfurt_Zoo_-_Pancake_Tortoise.jpg
@@ -801,6 +832,7 @@ morelia-bredli:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Centralian_carpet_python_(Morelia_bredli)_Sydney_Zoo_2023-01-02.jpg
 morelia-spilota:
   author: LA Dawson
+  cropPosition: left
   license: CC BY 2.5
   licenseUrl: https://creativecommons.org/licenses/by/2.5/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Morelia_spilota.jpg
@@ -846,6 +878,7 @@ oophaga-pumilio:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Oophaga_pumilio_33426838.jpg
 opheodrys-aestivus:
   author: Asklēpiós
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Opheodrys_aestivus_-_rough_green_snake.jpg
@@ -866,6 +899,7 @@ pantherophis-alleghaniensis:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Complex_Pantherophis_alleghaniensis_-_Eastern_%26_Gray_Ratsnake_Complex_02.jpg
 pantherophis-bairdi:
   author: Benjamin Genter
+  cropPosition: right
   license: CC0 1.0
   licenseUrl: https://creativecommons.org/publicdomain/zero/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Baird%27s_Ratsnake_(Pantherophis_bairdi).jpg
@@ -931,6 +965,7 @@ pelusios-nanus:
   sourceUrl: https://www.inaturalist.org/observations/148640915
 phelsuma-grandis:
   author: Charles J. Sharp
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Madagascar_giant_day_gecko_(Phelsuma_grandis)_Nosy_Komba.jpg
@@ -946,6 +981,7 @@ phelsuma-laticauda:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Gecko_on_a_hala_leaf_(a0004938)_-_panoramio.jpg
 phelsuma-lineata:
   author: Heinonlein
+  cropPosition: top
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Gestreepte_daggekko,_Ranomafana.JPG
@@ -956,6 +992,7 @@ phelsuma-madagascariensis:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Phelsuma_madagascariensis01.jpg
 phelsuma-quadriocellata:
   author: Brian Gratwicke
+  cropPosition: bottom
   license: CC BY 2.0
   licenseUrl: https://creativecommons.org/licenses/by/2.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Phelsuma_quadriocellata,_Peacock_day_gecko1.jpg
@@ -991,6 +1028,7 @@ phyllomedusa-bicolor:
   sourceUrl: https://commons.wikimedia.org/wiki/File:%D0%98%D1%81%D0%BF%D1%83%D0%B3.jpg
 physignathus-cocincinus:
   author: Rushenb
+  cropPosition: right
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Chinese_Water_Dragon_(Physignathus_cocincinus)_-_Khao_Yai_National_Park_-_3.jpg
@@ -1001,6 +1039,7 @@ pipa-pipa:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Pipa_pipa_1.jpg
 pituophis-catenifer:
   author: Awkonradi
+  cropPosition: left
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Pituophis_catenifer_catenifer.jpg
@@ -1016,6 +1055,7 @@ plestiodon-fasciatus:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Common_Five-lined_Skink_-_Plestiodon_fasciatus,_Jackson_Miles_Abbott_Wetlands,_Fort_Belvoir,_Virginia,_July_23,_2023_(53215483108).jpg
 plethodon-glutinosus:
   author: Chris Stahl
+  cropPosition: bottom
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/317118620
@@ -1036,6 +1076,7 @@ pogona-henrylawsoni:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Pogona_henrylawsoni_175778664.jpg
 pogona-vitticeps:
   author: George Chernilevsky
+  cropPosition: left
   license: Public domain
   licenseUrl: https://creativecommons.org/publicdomain/mark/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Pogona_vitticeps_close-up_2009_G1.jpg
@@ -1101,11 +1142,13 @@ rana-temporaria:
   sourceUrl: https://www.inaturalist.org/photos/443082312
 ranitomeya-imitator:
   author: Gabsch
+  cropPosition: top
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:R._imitator_Chazuta.jpg
 rhacodactylus-auriculatus:
   author: Eveha
+  cropPosition: right
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Rhacodactylus_auriculatus_14.11.2013.JPG
@@ -1126,6 +1169,7 @@ rhacophorus-reinwardtii:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Katak_Terbang_Jawa.jpg
 rhinella-marina:
   author: Allie_Caulfield from Germany
+  cropPosition: right
   license: CC BY 2.0
   licenseUrl: https://creativecommons.org/licenses/by/2.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Bufo_marinus_4.jpg
@@ -1136,6 +1180,7 @@ rhinoclemmys-pulcherrima:
   sourceUrl: https://www.inaturalist.org/observations/83fdcba2-c49b-4fa0-bd6b-3dd89eaf55c2
 salamandra-salamandra:
   author: carnifex
+  cropPosition: right
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/photos/186013159
@@ -1151,11 +1196,13 @@ sceloporus-magister:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Sceloporus_magister_Phoenix.jpg
 sceloporus-occidentalis:
   author: Gail A Baker
+  cropPosition: left
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/53737880
 shinisaurus-crocodilurus:
   author: Wilfried Berns
+  cropPosition: left
   license: CC BY-SA 2.0 DE
   licenseUrl: https://creativecommons.org/licenses/by-sa/2.0/de/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Chin-krokodilschwanzechse-01.jpg
@@ -1176,6 +1223,7 @@ stenodactylus-sthenodactylus:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Gekkonidae-_Stenodactylus_sthenodactylus_(Elegant_Short-fingered_Gecko)_-_46801777655.jpg
 sternotherus-carinatus:
   author: RJ Baltierra
+  cropPosition: left
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/87663730
@@ -1196,11 +1244,13 @@ stigmochelys-pardalis:
   sourceUrl: https://commons.wikimedia.org/wiki/File:DSC09769_-_Leopard_Tortoise_(37223996175).jpg
 strophurus-williamsi:
   author: Kym Nicolson
+  cropPosition: top
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Strophurus_williamsi_63130740.jpg
 tarentola-mauritanica:
   author: Salix
+  cropPosition: top
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Gecko_in_Lisbon.JPG
@@ -1211,6 +1261,7 @@ taricha-granulosa:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Taricha_granulosa_(Rough-skinned_newt).JPG
 teratoscincus-scincus:
   author: Sander van der Wel from Netherlands
+  cropPosition: right
   license: CC BY-SA 2.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/2.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Beautiful_eye_(4356605978)_(2).jpg
@@ -1221,6 +1272,7 @@ terrapene-carolina:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Eastern_Box_Turtle_-_Terrapene_carolina_carolina,_Prince_William_Forest_Park,_Triangle,_Virginia,_April_22,_2019_(53128548282).jpg
 terrapene-ornata:
   author: Catherine C. Galley
+  cropPosition: left
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/93671651
@@ -1251,6 +1303,7 @@ testudo-marginata:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Klokschildpad_-_Marginated_Tortoise_-_Testudo_marginata.jpg
 thamnophis-marcianus:
   author: U.S. Customs and Border Protection
+  cropPosition: right
   license: Public domain
   licenseUrl: https://creativecommons.org/publicdomain/mark/1.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Hurricane_Harvey_(2017)170827-H-NI589-601_(36452753110).jpg
@@ -1286,6 +1339,7 @@ tiliqua-rugosa:
   sourceUrl: https://commons.wikimedia.org/wiki/File:ShingleBack.jpg
 tiliqua-scincoides:
   author: Stefan3345
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Tiliqua_scincoides_intermedia,_Northern_Blue-Tongued_Skink_(captive_bred_specimen).JPG
@@ -1316,6 +1370,7 @@ trioceros-hoehnelii:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Trioceros_hoehnelii_114532820.jpg
 trioceros-jacksonii:
   author: AMMuench
+  cropPosition: left
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Male_Jackson%27s_Chameleon_-_Big_Island_Hawaii_June_12_2025.jpg
@@ -1331,11 +1386,13 @@ triturus-cristatus:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Kammmolchmaennchen.jpg
 triturus-marmoratus:
   author: Maxwell Lamb
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:A_Marbled_Newt_by_the_Rio_Ma%C3%A7%C3%A3s.jpg
 uromastyx-acanthinura:
   author: NasserHalaweh
+  cropPosition: right
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Agamidae_Uromastyx_acanthinura_1.jpg
@@ -1346,21 +1403,25 @@ uromastyx-aegyptia:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Leptiens_Uromastyx.JPG
 uromastyx-dispar:
   author: Bjoertvedt
+  cropPosition: left
   license: CC BY-SA 4.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/4.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Uromastyx_dispar_maliensis_Mali_spiny-tailed_lizard_LoroParque_IMG_6862.JPG
 uromastyx-geyri:
   author: Manfred Werner - Tsui
+  cropPosition: top
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Blumeng%C3%A4rten_Hirschstetten_2016-02-21_Dornschwanzagame_(Uromastyx_geyri)_a.jpg
 uromastyx-ocellata:
   author: Postdlf
+  cropPosition: right
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Uromastyx_ocellata_at_the_Denver_Zoo-2012_03_12_0719.jpg
 uromastyx-ornata:
   author: Quartl
+  cropPosition: right
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Uromastyx_ocellata_qtl1.jpg
@@ -1396,6 +1457,7 @@ uta-stansburiana:
   sourceUrl: https://www.inaturalist.org/observations/49094505
 varanus-exanthematicus:
   author: Daniel Bennett
+  cropPosition: left
   license: CC BY-SA 3.0
   licenseUrl: https://creativecommons.org/licenses/by-sa/3.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Varanus_exanthematicus_in_the_wild.jpg
@@ -1426,6 +1488,7 @@ xenopus-laevis:
   sourceUrl: https://commons.wikimedia.org/wiki/File:Xenopus_laevis_01.jpg
 zamenis-longissimus:
   author: Philipp Pavelka
+  cropPosition: right
   license: CC BY 4.0
   licenseUrl: https://creativecommons.org/licenses/by/4.0/
   sourceUrl: https://www.inaturalist.org/observations/25489275

@@ -1,10 +1,10 @@
-import { groupBy } from "es-toolkit";
+import { groupBy, omit } from "es-toolkit";
 import type { Provenance, Source, SpeciesGroup } from "../species/schemas.ts";
 import type { Guide } from "../species/tables.ts";
 import { formatTaxonId } from "./build-taxa.ts";
 import { findTopicText, type CatalogEntry } from "./catalog.ts";
 import { listSourceReferences } from "./citations.ts";
-import type { Citation, SourcesFile, TextTopic } from "./file-schemas.ts";
+import type { Citation, PhotoCreditsFile, SourcesFile, TextTopic } from "./file-schemas.ts";
 
 const ESTIMATE: Provenance = { sourceType: "estimate", sourceNumber: null, note: null };
 
@@ -66,7 +66,7 @@ function buildText(entry: CatalogEntry, topic: TextTopic): string {
 export function buildGuide(
   entry: CatalogEntry,
   sources: SourcesFile,
-  photoCredit: Guide["photoCredit"],
+  photo: PhotoCreditsFile[string] | null,
 ): Guide {
   const { species, family } = entry;
   const { temperature, humidity, enclosure, uvb, range } = species;
@@ -110,7 +110,8 @@ export function buildGuide(
     rangeLat: range.lat,
     rangeLon: range.lon,
     rangeLabel: range.label,
-    photoCredit,
+    photoCredit: photo && omit(photo, ["cropPosition"]),
+    cropPosition: photo?.cropPosition,
     ...buildCitations(entry, sources),
   };
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 import {
   activityPeriodSchema,
   citesAppendixSchema,
+  cropPositionSchema,
   enclosureTypeSchema,
   habitatSchema,
   lifestyleSchema,
@@ -118,7 +119,10 @@ export const sourcesFileSchema = z.record(
   }),
 );
 
-export const photoCreditsFileSchema = z.record(speciesIdSchema, photoCreditSchema.strict());
+export const photoCreditsFileSchema = z.record(
+  speciesIdSchema,
+  photoCreditSchema.extend({ cropPosition: cropPositionSchema.optional() }).strict(),
+);
 
 export type Citation = z.infer<typeof citationSchema>;
 export type FamilyFile = z.infer<typeof familyFileSchema>;

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { inArray, notInArray, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
+import { chunk, pick } from "es-toolkit";
 import { ADVISORY_LOCK_KEYS } from "../database/advisory-locks.ts";
 import type { Database } from "../database/connection.ts";
 import { buildOverwriteSet } from "../database/upsert.ts";
@@ -79,8 +79,8 @@ export function importCatalog(
     await transaction.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCK_KEYS.contentImport})`);
     const speciesIds = new Set(catalog.entries.map(({ species }) => species.id));
     const storedGuides = await readStoredGuides(transaction);
-    const creditedIds = Object.keys(catalog.photoCredits).filter((id) => speciesIds.has(id));
-    const filePhotoIds = await importPhotos(transaction, assetDirectory, creditedIds);
+    const credits = pick(catalog.photoCredits, [...speciesIds]);
+    const filePhotoIds = await importPhotos(transaction, assetDirectory, credits);
 
     const taxa = buildTaxa(catalog.entries);
     await transaction

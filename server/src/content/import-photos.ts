@@ -1,4 +1,4 @@
-import { hash } from "node:crypto";
+import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { availableParallelism } from "node:os";
@@ -9,24 +9,27 @@ import type { Database } from "../database/connection.ts";
 import { encodeFullPhoto, encodeThumbnail } from "../media/photo-encoding.ts";
 import { speciesPhotosTable } from "../media/tables.ts";
 import { OperatorError } from "../operator-error.ts";
+import type { CropPosition } from "../species/schemas.ts";
 import { speciesTable } from "../species/tables.ts";
+import type { PhotoCreditsFile } from "./file-schemas.ts";
 
 async function encodePhotoSizes(
   image: Buffer,
   photoPath: string,
+  cropPosition: CropPosition | undefined,
 ): Promise<{ full: Buffer; thumbnail: Buffer }> {
   try {
-    return { full: await encodeFullPhoto(image), thumbnail: await encodeThumbnail(image) };
+    return { full: await encodeFullPhoto(image), thumbnail: await encodeThumbnail(image, cropPosition) };
   } catch (error) {
     throw new OperatorError(`Cannot decode ${photoPath} (${(error as Error).message}).`, { cause: error });
   }
 }
 
-/** Stores the photo files of `speciesIds` that the database lacks. Returns each file's photo id by species id. */
+/** Stores the photo files of `credits` that the database lacks. Returns each file's photo id by species id. */
 export async function importPhotos(
   database: Database,
   assetDirectory: string,
-  speciesIds: string[],
+  credits: PhotoCreditsFile,
 ): Promise<Map<string, string>> {
   const storedRows = await database.select({ id: speciesPhotosTable.id }).from(speciesPhotosTable);
   const storedPhotoIds = new Set(storedRows.map(({ id }) => id));
@@ -39,17 +42,23 @@ export async function importPhotos(
     const photoPath = getPhotoPath(assetDirectory, speciesId);
     if (!existsSync(photoPath)) return;
     const image = await readFile(photoPath);
-    const id = hash("sha256", image).slice(0, 16);
+    const cropPosition = credits[speciesId]?.cropPosition;
+    // Clients cache a photo by its id, so another crop needs another id.
+    const id = createHash("sha256")
+      .update(image)
+      .update(cropPosition ?? "")
+      .digest("hex")
+      .slice(0, 16);
     photoIdsBySpeciesId.set(speciesId, id);
     if (storedPhotoIds.has(id)) return;
     storedPhotoIds.add(id);
-    const sizes = await encodePhotoSizes(image, photoPath);
+    const sizes = await encodePhotoSizes(image, photoPath, cropPosition);
     await limitQueries(() => database.insert(speciesPhotosTable).values({ id, ...sizes }));
   }
 
   // Waits for every task, because an insert that ran after the rollback would be committed.
   const results = await Promise.allSettled(
-    speciesIds.map((speciesId) => limitDecoding(importPhoto, speciesId)),
+    Object.keys(credits).map((speciesId) => limitDecoding(importPhoto, speciesId)),
   );
   const failure = results.find((result) => result.status === "rejected");
   if (failure) throw failure.reason;

@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import type { CropPosition } from "../species/schemas.ts";
 
 const FULL_EDGE_PX = 1280;
 /** The shape of the app's species cards, and close to that of most photos, so little is cropped. */
@@ -17,11 +18,11 @@ export async function encodeFullPhoto(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Crops the center, where photographers put the animal. Sharp's attention strategy prefers bright scenery. */
-export function encodeThumbnail(image: Buffer): Promise<Buffer> {
+/** Crops at `position`, or at the center. Sharp's attention strategy prefers bright scenery. */
+export function encodeThumbnail(image: Buffer, position?: CropPosition): Promise<Buffer> {
   return sharp(image)
     .autoOrient()
-    .resize(THUMBNAIL_SIZE_PX)
+    .resize({ ...THUMBNAIL_SIZE_PX, position })
     .webp({ quality: WEBP_QUALITY, effort: 2 })
     .toBuffer();
 }

@@ -87,6 +87,11 @@ export const photoCreditSchema = z
   })
   .meta({ id: "PhotoCredit", description: "Every photo is resized, and its thumbnail may be cropped." });
 
+export const cropPositionSchema = z.enum(["top", "bottom", "left", "right"]).meta({
+  id: "CropPosition",
+  description: "The edge of the photo that a crop keeps, to show the animal's head. Without it, the center.",
+});
+
 export const speciesSummarySchema = z
   .object({
     id: speciesIdSchema,
@@ -113,6 +118,7 @@ export const speciesSummarySchema = z
     reproductiveMode: reproductiveModeSchema,
     incubationDays: z.int().nullable(),
     thumbnailUrl: z.url().nullable(),
+    cropPosition: cropPositionSchema.optional(),
     updatedAt: z.iso.datetime(),
   })
   .meta({ id: "SpeciesSummary" });
@@ -181,6 +187,7 @@ export const speciesSearchQuerySchema = z.object({
 });
 
 export type CareTopic = z.infer<typeof careTopicSchema>;
+export type CropPosition = z.infer<typeof cropPositionSchema>;
 export type PhotoCredit = z.infer<typeof photoCreditSchema>;
 export type Provenance = z.infer<typeof provenanceSchema>;
 export type Source = z.infer<typeof sourceSchema>;

@@ -17,7 +17,5 @@ export function AnimalAvatar({
 }: AnimalAvatarProps): ReactElement {
   const species = useSpeciesSummary(animal.speciesId);
   const photoUri = usePhotoUri(animal.photoId);
-  return (
-    <SpeciesThumbnail species={species} photoUrl={photoUri ?? undefined} size={size} isRound={isRound} />
-  );
+  return <SpeciesThumbnail species={species} ownPhotoUri={photoUri} size={size} isRound={isRound} />;
 }

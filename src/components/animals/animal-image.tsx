@@ -21,5 +21,12 @@ export function AnimalImage({ animal, style }: AnimalImageProps): ReactElement {
     ...createGuideQuery(apiClient, animal.speciesId ?? ""),
     enabled: false,
   });
-  return <SpeciesImage species={species} photoUrl={photoUri ?? guide?.photoUrl ?? undefined} style={style} />;
+  return (
+    <SpeciesImage
+      species={species}
+      ownPhotoUri={photoUri}
+      photoUrl={guide?.photoUrl ?? undefined}
+      style={style}
+    />
+  );
 }

@@ -14,6 +14,8 @@ type SpeciesImageProps = {
   species: SpeciesSummary | undefined;
   /** Defaults to the species' thumbnail. */
   photoUrl?: string | null;
+  /** The keeper's photo, which replaces the species' and is cropped at its center. */
+  ownPhotoUri?: string | null;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -21,17 +23,20 @@ type SpeciesImageProps = {
 export function SpeciesImage({
   species,
   photoUrl = species?.thumbnailUrl,
+  ownPhotoUri,
   style = StyleSheet.absoluteFill,
 }: SpeciesImageProps): ReactElement {
+  const source = ownPhotoUri ?? photoUrl;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <HabitatScene {...(species ? getSpeciesScene(species) : UNKNOWN_SPECIES_SCENE)} />
-      {photoUrl ? (
+      {source ? (
         <Image
-          source={photoUrl}
-          recyclingKey={photoUrl}
+          source={source}
+          recyclingKey={source}
           alt=""
           contentFit="cover"
+          contentPosition={ownPhotoUri ? undefined : species?.cropPosition}
           transition={150}
           style={StyleSheet.absoluteFill}
         />

@@ -132,6 +132,23 @@ describe("importing photos", () => {
     expect(await sharp(response.body).metadata()).toMatchObject({ format: "webp", width, height });
   });
 
+  it("crops the thumbnail at the credit's cropPosition", async () => {
+    const { database, assetDirectory, getGuide } = await createAppWithPhoto();
+    const redOnTheRight = createImage("blue").extend({ right: 4000, background: "red" });
+    await writePhotoFile(assetDirectory, "python-regius", await redOnTheRight.toBuffer());
+    await importContent(database, { photoCredits, assetDirectory });
+
+    await importContent(database, {
+      photoCredits: { "python-regius": { ...PHOTO_CREDIT, cropPosition: "left" } },
+      assetDirectory,
+    });
+
+    const guide = await getGuide();
+    const { dominant } = await sharp((await supertest(guide.thumbnailUrl).get("")).body).stats();
+    expect(dominant.b).toBeGreaterThan(dominant.r);
+    expect(guide.cropPosition).toBe("left");
+  });
+
   it("gives a guide no credit without its photo", async () => {
     const { api, database } = await createTestApp();
     await importContent(database, { photoCredits });
