@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { Column } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
 import type { LabelContent } from "@/domain/labels/label-content";
 import type { LabelGroupRow } from "@/domain/labels/label-list";
 import type { LabelStock } from "@/domain/labels/label-stock";
+import { useLayout } from "@/hooks/ui/use-layout";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { joinLabelParts } from "@/utils/join-text";
 
@@ -30,10 +32,12 @@ type GroupRowProps = { group: LabelGroupRow; selectedIds: ReadonlySet<string>; o
 export function GroupRow({ group, selectedIds, onToggle }: GroupRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const name = group.name ?? t("collection.list.unplaced");
   const totalCount = group.enclosureIds.length;
   const selectedCount = group.enclosureIds.filter((id) => selectedIds.has(id)).length;
   const isSelected = selectedCount === totalCount || (selectedCount > 0 && "mixed");
+  const countText = <Text variant="caption">{t("labels.selectedOf", { selectedCount, totalCount })}</Text>;
   return (
     <Touchable
       role="checkbox"
@@ -43,12 +47,13 @@ export function GroupRow({ group, selectedIds, onToggle }: GroupRowProps): React
       style={[styles.row, group.type === "room" && styles.roomRow]}
     >
       <SelectionMark isSelected={isSelected} />
-      <Text variant={group.type === "room" ? "title" : "label"} numberOfLines={2} style={styles.groupName}>
-        {name}
-      </Text>
-      <Text variant="caption" style={styles.groupCount}>
-        {t("labels.selectedOf", { selectedCount, totalCount })}
-      </Text>
+      <Column isFlexible>
+        <Text variant={group.type === "room" ? "title" : "label"} numberOfLines={2}>
+          {name}
+        </Text>
+        {hasLargeText && countText}
+      </Column>
+      {!hasLargeText && countText}
     </Touchable>
   );
 }
@@ -84,8 +89,6 @@ const useStyles = createStylesHook((colors) => ({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.md },
   roomRow: { marginTop: SPACING.md, paddingVertical: SPACING.xs },
   labelRow: { paddingVertical: SPACING.md / 2 },
-  groupName: { flex: 1 },
-  groupCount: { flexShrink: 0 },
   preview: {
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH,

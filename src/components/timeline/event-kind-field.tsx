@@ -43,7 +43,7 @@ export function EventKindField({ control, kinds }: EventKindFieldProps): ReactEl
               variant="captionStrong"
               numberOfLines={1}
               adjustsFontSizeToFit
-              color={kind === field.value ? "onPrimary" : "text"}
+              color={kind === field.value ? "primary" : "text"}
             >
               {t(`animals.eventKinds.${kind}`)}
             </Text>
@@ -67,5 +67,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   wideTile: { flexBasis: "40%" },
-  selectedTile: { borderColor: colors.primary, backgroundColor: colors.primary },
+  selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

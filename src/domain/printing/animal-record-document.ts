@@ -129,10 +129,13 @@ function renderHistory({ weights, recentEvents }: AnimalRecord, { formatWeight }
     .slice(-RECORD_ROW_COUNT)
     .reverse()
     .map(({ at, grams }) => ({ at, content: html`<p class="figure">${formatWeight(grams)}</p>` }));
-  const eventRows = recentEvents.map(({ at, kind, text, itemName }) => ({
-    at,
-    content: html`<p><b>${i18n.t(`animals.eventKinds.${kind}`)}</b> ${text ?? itemName}</p>`,
-  }));
+  const eventRows = recentEvents.map(({ at, kind, text, itemName }) => {
+    const detail = text ?? itemName;
+    return {
+      at,
+      content: html`<p><b>${i18n.t(`animals.eventKinds.${kind}`)}</b>${detail && ` · ${detail}`}</p>`,
+    };
+  });
   return html`<div class="history">
     <section class="weights">
       <h2>${i18n.t("printing.record.weights")}</h2>

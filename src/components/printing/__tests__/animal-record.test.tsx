@@ -39,5 +39,5 @@ it("prints a note with markup as text", async () => {
   const store = createTestStore();
   const animal = createAnimal(store, { name: "Pip" });
   logAnimalEvent(store, animal.id, { kind: "note", text: "<b>Mites</b> & shed" });
-  expect(await shareRecord(store, animal)).toContain("Note &lt;b&gt;Mites&lt;/b&gt; &amp; shed");
+  expect(await shareRecord(store, animal)).toContain("Note · &lt;b&gt;Mites&lt;/b&gt; &amp; shed");
 });

@@ -12,7 +12,7 @@ export const printing = {
     startDate: "First day",
     endDate: "Last day",
     note: "Note for the sitter",
-    notePlaceholder: "Your phone number, your vet, where the food is kept",
+    notePlaceholder: "Your number, your vet, where the food is",
     taskCount_one: "{{count}} task falls on these days.",
     taskCount_other: "{{count, number}} tasks fall on these days.",
     nothingDue: "Nothing is due on these days. Choose other dates, or add a schedule to an enclosure.",
