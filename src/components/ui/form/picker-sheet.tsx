@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Platform } from "react-native";
@@ -15,6 +14,7 @@ import { SceneDisc } from "../scene-disc";
 import { SearchField, type SearchFieldProps } from "../search-field";
 import { Column, Row } from "../stack";
 import { CompactTextScope, Text } from "../text";
+import { VirtualList } from "../virtual-list";
 
 export type PickerOption = Pick<ListRowProps, "title" | "subtitle" | "isSubtitleItalic" | "leading"> & {
   key: string;
@@ -66,13 +66,12 @@ export function PickerSheet({
             </CompactTextScope>
           </Row>
           {search && <SearchField {...search} />}
-          <FlashList
+          <VirtualList
             data={options}
             keyExtractor={(option) => option.key}
             keyboardShouldPersistTaps="handled"
             automaticallyAdjustKeyboardInsets
             keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom: insets.bottom + SPACING.xl }}
             ListEmptyComponent={
               <Column gap="lg" style={styles.emptyState}>

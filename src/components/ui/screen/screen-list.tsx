@@ -1,13 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 
+import { VirtualList, type VirtualListProps } from "../virtual-list";
 import { useScreenScrollProps } from "./screen-context";
 
-export function ScreenList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
-  // FlashList would otherwise follow the first visible row to its new index when a filter changes the data.
-  return (
-    <FlashList {...useScreenScrollProps()} maintainVisibleContentPosition={{ disabled: true }} {...props} />
-  );
+export function ScreenList<Item>(props: VirtualListProps<Item>): ReactElement {
+  return <VirtualList {...useScreenScrollProps()} {...props} />;
 }
