@@ -412,11 +412,6 @@ egernia-cunninghami:
   license: CC BY 2.0
   licenseUrl: https://creativecommons.org/licenses/by/2.0/
   sourceUrl: https://commons.wikimedia.org/wiki/File:Cunningham_Skink_family_(Egernia_cunninghami)_(8656349891).jpg
-elaphe-carinata:
-  author: Manis Lin
-  license: CC0 1.0
-  licenseUrl: https://creativecommons.org/publicdomain/zero/1.0/
-  sourceUrl: https://commons.wikimedia.org/wiki/File:Elaphe_carinata_250944274.jpg
 elaphe-quatuorlineata:
   author: Fraxinus
   license: CC BY-SA 4.0
