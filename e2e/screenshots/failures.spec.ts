@@ -56,7 +56,7 @@ test("guide that loads slowly, without weather", async ({ page, context }) => {
   await context.route(`${API_URL}/species/correlophus-ciliatus`, (route) =>
     guideRequest.promise.then(() => route.continue()),
   );
-  await page.goto("/species/correlophus-ciliatus");
+  await page.goto("/(tabs)/(guides)/species/correlophus-ciliatus");
   await expect(page.getByRole("progressbar")).toBeVisible();
   await captureScreen(page, "guide-loading");
 
@@ -67,7 +67,7 @@ test("guide that loads slowly, without weather", async ({ page, context }) => {
 
 test("guide that fails to load", async ({ page, context }) => {
   await context.route(`${API_URL}/species/python-regius`, (route) => route.abort());
-  await page.goto("/species/python-regius");
+  await page.goto("/(tabs)/(guides)/species/python-regius");
   await expect(getVisibleText(page, /^This guide did not load/)).toBeVisible();
   await captureScreen(page, "guide-failed");
 });
@@ -76,7 +76,7 @@ test("finder and taxonomy without a catalog", async ({ page, context }) => {
   for (const name of ["finder", "taxonomy"]) {
     const failure = Promise.withResolvers<void>();
     await context.route(`${API_URL}/**`, (route) => failure.promise.then(() => route.abort()));
-    await page.goto(`/${name}`);
+    await page.goto(`/(tabs)/(guides)/${name}`);
     await expect(page.getByRole("progressbar").filter({ visible: true })).toBeVisible();
     await captureScreen(page, `${name}-loading`);
 

@@ -67,25 +67,25 @@ test("guide", async ({ page, context }) => {
 });
 
 test("guide with cautions", async ({ page }) => {
-  await page.goto("/species/varanus-salvadorii");
+  await page.goto("/(tabs)/(guides)/species/varanus-salvadorii");
   await expect(getVisibleText(page, "Basking")).toBeVisible();
   await captureScreen(page, "guide-cautions");
 });
 
 test("guide with a long name", async ({ page }) => {
-  await page.goto("/species/kinyongia-multituberculata");
+  await page.goto("/(tabs)/(guides)/species/kinyongia-multituberculata");
   await expect(getVisibleText(page, "Basking")).toBeVisible();
   await captureScreen(page, "guide-long-name");
 });
 
 test("guide not found", async ({ page }) => {
-  await page.goto("/species/draco-imaginarius");
+  await page.goto("/(tabs)/(guides)/species/draco-imaginarius");
   await expect(getVisibleText(page, "Guide not found")).toBeVisible();
   await captureScreen(page, "guide-not-found");
 });
 
 test("about these guides", async ({ page }) => {
-  await page.goto("/about-guides");
+  await page.goto("/(tabs)/(guides)/about-guides");
   await expect(getVisibleText(page, /^Across \d+ guides/)).toBeVisible();
   await captureScreen(page, "about-guides");
 
@@ -114,7 +114,7 @@ test("finder", async ({ page }) => {
 });
 
 test("taxonomy", async ({ page }) => {
-  await page.goto("/taxonomy");
+  await page.goto("/(tabs)/(guides)/taxonomy");
   await expect(getVisibleText(page, "2 classes")).toBeVisible();
   await captureScreen(page, "taxonomy-classes");
 
