@@ -36,6 +36,17 @@ module.exports = defineConfig([
     files: ["src/**/*.{ts,tsx}", "index.tsx"],
     ignores: ["**/__tests__/**"],
     rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "^es-toolkit(/[a-z]+)?$",
+              message: "Import the function's own module: tree shaking keeps everything behind this index.",
+            },
+          ],
+        },
+      ],
       "import/no-restricted-paths": [
         "error",
         {

@@ -1,4 +1,4 @@
-import { round } from "es-toolkit/math";
+import { round } from "es-toolkit/math/round";
 import { z } from "zod";
 
 import { i18n } from "@/i18n";

@@ -1,5 +1,5 @@
 import { captureException, type ErrorEvent, type Exception, init } from "@sentry/react-native";
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 
 import { consoleCrashReporter, type CrashReporter } from "./crash-reporter";
 

@@ -1,4 +1,4 @@
-import { pickBy } from "es-toolkit/object";
+import { pickBy } from "es-toolkit/object/pickBy";
 
 /** Returns the fields of `values` that differ from `initialValues`, so that a save keeps what sync changed. */
 export function pickChangedFields<Values extends object>(

@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit/promise";
+import { delay } from "es-toolkit/promise/delay";
 
 /** The time that an operation runs before it lets the event loop handle taps and draw. */
 const TIME_SLICE_MS = 16;

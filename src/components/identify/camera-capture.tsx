@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import { CameraView } from "expo-camera";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";

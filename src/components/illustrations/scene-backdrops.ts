@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 
 import type { ActivityPeriod, Habitat } from "@/api/generated-types";
 import type { SeededRandom } from "@/utils/seeded-random";

@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit/function";
+import { memoize } from "es-toolkit/function/memoize";
 
 import type { ActivityPeriod, Habitat } from "@/api/generated-types";
 import { createSeededRandom, hashText } from "@/utils/seeded-random";

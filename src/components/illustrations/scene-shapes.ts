@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 
 // Every closed shape runs clockwise, so that overlapping shapes merge in one non-zero path.
 

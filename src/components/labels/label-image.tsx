@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 import { useRef, type ReactElement } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { router } from "expo-router";
 import { memo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,6 @@
-import { orderBy, partition, sortBy } from "es-toolkit/array";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { partition } from "es-toolkit/array/partition";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 import type { Clutch } from "../records";
 import { isActiveClutch } from "./clutch-state";

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 
 import { addCalendarDays, countCalendarDays, getLaterDate } from "../calendar-date";
 import type { CalendarDate, CareEventKind, Schedule, ScheduleKind } from "../records";

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from "../calendar-date";
 import { SCHEDULE_KINDS, type ScheduleKind } from "../records";

@@ -1,4 +1,5 @@
-import { groupBy, uniqBy } from "es-toolkit/array";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import type { Rack, Room } from "../records";
 import type { Task } from "./tasks";

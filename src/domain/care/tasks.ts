@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array";
+import { groupBy } from "es-toolkit/array/groupBy";
 
 import { addCalendarDays } from "../calendar-date";
 import { type Layout, listRouteStops, type RouteStop } from "../collection/layout";

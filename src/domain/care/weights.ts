@@ -1,4 +1,4 @@
-import { round } from "es-toolkit/math";
+import { round } from "es-toolkit/math/round";
 
 import type { Instant } from "../records";
 import { convertFromGrams, type WeightUnit } from "../units";

@@ -1,5 +1,6 @@
-import { groupBy, uniq } from "es-toolkit/array";
-import { mapValues } from "es-toolkit/object";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { uniq } from "es-toolkit/array/uniq";
+import { mapValues } from "es-toolkit/object/mapValues";
 
 import { countOverdueDays, isDue, isPaused, type ScheduleWithSnooze } from "../care/due-dates";
 import { compareSchedules } from "../care/tasks";

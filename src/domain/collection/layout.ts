@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array";
+import { groupBy } from "es-toolkit/array/groupBy";
 
 import type { Animal, Enclosure, Rack, Room } from "../records";
 import { compareRoutePositions } from "./route-order";

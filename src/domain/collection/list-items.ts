@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 
 import type { Animal } from "../records";
 import type { EnclosureNode, Layout, RackNode, RoomItem, RoomNode } from "./layout";

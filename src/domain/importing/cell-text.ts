@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit/string";
+import { deburr } from "es-toolkit/string/deburr";
 
 /** The apostrophe that Scute's export puts before text that a spreadsheet would evaluate. */
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@\t\n])/;

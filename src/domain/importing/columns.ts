@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 
 import { indexSpellings, normalizeKeyword } from "./cell-text";
 import { findWeightUnit } from "./weight-cell";

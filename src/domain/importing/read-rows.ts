@@ -1,5 +1,6 @@
-import { dropRightWhile, maxBy } from "es-toolkit/array";
-import { escapeRegExp } from "es-toolkit/string";
+import { dropRightWhile } from "es-toolkit/array/dropRightWhile";
+import { maxBy } from "es-toolkit/array/maxBy";
+import { escapeRegExp } from "es-toolkit/string/escapeRegExp";
 import Papa from "papaparse";
 
 import { i18n } from "@/i18n";

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 
 import { DECIMAL_SEPARATORS, type DecimalSeparator } from "../decimal-input";
 import { MAX_NAME_LENGTH } from "../input-rules";

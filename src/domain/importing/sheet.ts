@@ -1,4 +1,5 @@
-import { countBy, maxBy } from "es-toolkit/array";
+import { countBy } from "es-toolkit/array/countBy";
+import { maxBy } from "es-toolkit/array/maxBy";
 
 import { i18n } from "@/i18n";
 

@@ -1,4 +1,4 @@
-import { round } from "es-toolkit/math";
+import { round } from "es-toolkit/math/round";
 
 import { MAX_WEIGHT_GRAMS } from "../care/weights";
 import { DECIMAL_SEPARATORS, parseDecimal, type DecimalSeparator } from "../decimal-input";

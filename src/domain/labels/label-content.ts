@@ -1,4 +1,5 @@
-import { uniq, uniqBy } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import type { SpeciesSummary } from "@/api/generated-types";
 import { formatNameList } from "@/utils/join-text";

@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array";
+import { groupBy } from "es-toolkit/array/groupBy";
 
 import type { RouteStop } from "../collection/layout";
 import { createLabelContent, type LabelContent, type SpeciesNames } from "./label-content";

@@ -1,5 +1,5 @@
-import { uniq } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
+import { uniq } from "es-toolkit/array/uniq";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import { i18n } from "@/i18n";
 import { formatDate, formatShortDate } from "@/utils/format-date";

@@ -1,5 +1,6 @@
-import { chunk, groupBy } from "es-toolkit/array";
-import { range } from "es-toolkit/math";
+import { chunk } from "es-toolkit/array/chunk";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { range } from "es-toolkit/math/range";
 import { z } from "zod";
 
 import { i18n } from "@/i18n";

@@ -1,4 +1,4 @@
-import { escape } from "es-toolkit/string";
+import { escape } from "es-toolkit/string/escape";
 
 /** Markup that `html` inserts unchanged. */
 export type Html = { readonly markup: string };

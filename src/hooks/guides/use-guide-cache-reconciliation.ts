@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect } from "react";
 
 import { useCollectionStore } from "@/hooks/database/use-collection-store";

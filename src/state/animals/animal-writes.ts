@@ -1,5 +1,5 @@
 import { max } from "drizzle-orm";
-import { omitBy } from "es-toolkit/object";
+import { omitBy } from "es-toolkit/object/omitBy";
 
 import { ROUTE_INDEX_GAP } from "@/domain/collection/route-order";
 import type { Animal, RecordData, Schedule } from "@/domain/records";

@@ -1,6 +1,6 @@
 import { gt } from "drizzle-orm";
-import { intersection } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
+import { intersection } from "es-toolkit/array/intersection";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import type { RecordType } from "@/domain/records";
 import type { OutputFile } from "@/services/files";

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, isNull, sql } from "drizzle-orm";
-import { chunk, sortBy } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
+import { sortBy } from "es-toolkit/array/sortBy";
 import Papa from "papaparse";
 
 import { toCalendarDate, toClockTime } from "@/domain/calendar-date";

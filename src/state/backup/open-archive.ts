@@ -1,6 +1,6 @@
-import { minBy } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
-import { attempt } from "es-toolkit/util";
+import { minBy } from "es-toolkit/array/minBy";
+import { sumBy } from "es-toolkit/math/sumBy";
+import { attempt } from "es-toolkit/util/attempt";
 import { strFromU8 } from "fflate";
 
 import type { SyncRecord } from "@/api/generated-types";

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 
 import type { Instant, RecordType } from "@/domain/records";
 

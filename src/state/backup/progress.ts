@@ -1,4 +1,4 @@
-import { AbortError } from "es-toolkit/error";
+import { AbortError } from "es-toolkit/error/AbortError";
 
 import { createTimeSlicer } from "@/utils/time-slice";
 

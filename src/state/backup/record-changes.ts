@@ -1,5 +1,5 @@
-import { uniq } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
+import { uniq } from "es-toolkit/array/uniq";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import type { SyncRecord } from "@/api/generated-types";
 

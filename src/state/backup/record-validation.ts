@@ -1,5 +1,5 @@
-import { memoize } from "es-toolkit/function";
-import { upperFirst } from "es-toolkit/string";
+import { memoize } from "es-toolkit/function/memoize";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { z } from "zod";
 
 import type { SyncRecord } from "@/api/generated-types";

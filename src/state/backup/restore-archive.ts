@@ -1,4 +1,5 @@
-import { chunk, difference } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
+import { difference } from "es-toolkit/array/difference";
 
 import type { CollectionStore } from "../database/collection-store";
 import { BATCH_SIZE } from "./archive-format";

@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { Mutex } from "es-toolkit/promise";
+import { Mutex } from "es-toolkit/promise/mutex";
 
 import type { SyncRecord } from "@/api/generated-types";
 import { countRows } from "@/state/database/record-rows";

@@ -1,5 +1,5 @@
-import { debounce } from "es-toolkit/function";
-import { sumBy } from "es-toolkit/math";
+import { debounce } from "es-toolkit/function/debounce";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { AppState } from "react-native";
 
 import { planReminders, type Reminder } from "@/domain/care/reminders";

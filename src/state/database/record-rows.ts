@@ -1,7 +1,7 @@
 import { count, eq, getTableColumns, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
-import { chunk } from "es-toolkit/array";
-import { mapValues } from "es-toolkit/object";
+import { chunk } from "es-toolkit/array/chunk";
+import { mapValues } from "es-toolkit/object/mapValues";
 
 import type { RecordType } from "@/domain/records";
 

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
-import { orderBy, uniqBy } from "es-toolkit/array";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import type { SearchEntry } from "@/domain/records";
 import { MAX_SEARCH_QUERY_LENGTH, normalizeSearchText } from "@/domain/search-text";

@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { difference } from "es-toolkit/array";
+import { difference } from "es-toolkit/array/difference";
 
 import type { PhotoStorage } from "@/services/photo-storage";
 

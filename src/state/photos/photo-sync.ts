@@ -1,4 +1,5 @@
-import { difference, intersection } from "es-toolkit/array";
+import { difference } from "es-toolkit/array/difference";
+import { intersection } from "es-toolkit/array/intersection";
 
 import { getProblemCode } from "@/api/account-api";
 import { getResponseStatus } from "@/api/client";

@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array";
+import { groupBy } from "es-toolkit/array/groupBy";
 
 import type { SyncRecord } from "@/api/generated-types";
 import type { RecordType } from "@/domain/records";

@@ -1,5 +1,5 @@
 import { count, eq, type SQL, sql } from "drizzle-orm";
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import type { SyncRecord, SyncRejection } from "@/api/generated-types";
 import type { RecordType } from "@/domain/records";

@@ -1,4 +1,5 @@
-import { chunk, unzip } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
+import { unzip } from "es-toolkit/array/unzip";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
