@@ -29,6 +29,8 @@ test("the Finder lists a species only when the enclosure meets its minimum", asy
   await page.setViewportSize({ width: 390, height: 3000 });
   await page.goto("/guides");
   await tapButton(page, /^Enclosure finder/);
+  // The Guides screen has the same chips, and stays visible until the Finder has rendered.
+  await expect(page.getByRole("button", { name: /^Sort order/ })).toBeVisible();
   await page.getByRole("radio", { name: "Geckos" }).tap();
   await tapButton(page, /^Sort order/);
   await page.getByRole("menuitem", { name: "Closest fit first" }).tap();
