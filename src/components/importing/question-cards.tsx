@@ -51,6 +51,7 @@ function QuestionCard<Convention extends string, Value>({
         }))}
         value={answer}
         onChange={onAnswer}
+        isOnCard
       />
     </Card>
   );

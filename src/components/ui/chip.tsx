@@ -15,9 +15,11 @@ type ChipProps = {
   isSelected?: boolean;
   role?: Role;
   leading?: ReactNode;
+  /** Strengthens the outline and fill, because the default fill is the card's own color. */
+  isOnCard?: boolean;
 };
 
-export function Chip({ label, onPress, isSelected, role, leading }: ChipProps): ReactElement {
+export function Chip({ label, onPress, isSelected, role, leading, isOnCard }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -27,7 +29,7 @@ export function Chip({ label, onPress, isSelected, role, leading }: ChipProps): 
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View style={[styles.chip, isOnCard && styles.chipOnCard, isSelected && styles.selectedChip]}>
         {leading}
         <Text variant="captionStrong" color={isSelected ? "onPrimary" : "text"} style={styles.label}>
           {label}
@@ -52,7 +54,8 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  isOnCard,
+}: ChoiceProps<Value> & Pick<ChipProps, "isOnCard">): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.group}>
@@ -61,6 +64,7 @@ export function ChipGroup<Value>({
           key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
+          isOnCard={isOnCard}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -103,6 +107,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  chipOnCard: { backgroundColor: colors.surfaceInset, borderColor: colors.textSecondary },
   selectedChip: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
 }));
