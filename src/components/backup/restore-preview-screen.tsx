@@ -100,10 +100,7 @@ export function RestorePreviewScreen({
                   <ListRow
                     leading={<IconDisc name="undo" accent="shed" />}
                     title={reviveLabel}
-                    subtitle={t("backup.preview.deletedSince", {
-                      count: deletedCount,
-                      total: formatNumber(deletedCount),
-                    })}
+                    subtitle={t("backup.preview.deletedSince", { total: formatNumber(deletedCount) })}
                     control={
                       <Switch
                         accessibilityLabel={reviveLabel}

@@ -43,7 +43,7 @@ export const about = {
       },
       deletion: {
         title: "Deleting it",
-        text: "Delete account in Settings removes all of that from the server. Signing out offers to erase this device’s copy.",
+        text: "“Delete account” in Settings removes all of that from the server. Signing out offers to erase this device’s copy.",
       },
       guides: {
         title: "Guides",

@@ -18,7 +18,7 @@ export const account = {
     neverSynced: "Not synced yet",
     pendingCount_one: "{{formattedCount}} change waiting",
     pendingCount_other: "{{formattedCount}} changes waiting",
-    offline: "You are offline. Keep working: Scute syncs when you are back.",
+    offline: "You are offline. Keep working: Scute syncs when you are back online.",
     unreachable: "The server cannot be reached. Keep working: Scute tries again by itself.",
     unexpected:
       "The sync could not finish on this device. Check that it has free storage; Scute tries again by itself.",

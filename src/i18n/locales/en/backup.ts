@@ -99,8 +99,7 @@ export const backup = {
     },
     deletedTitle: "Deleted records",
     revive: "Bring back deleted records",
-    deletedSince_one: "{{total}} record was deleted since.",
-    deletedSince_other: "{{total}} records were deleted since.",
+    deletedSince: "{{total}} deleted since this backup",
     changesTitle: "What happens to the records",
     changes: {
       added: { title: "Added", text: "Not on this device yet" },
