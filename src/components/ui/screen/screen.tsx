@@ -17,6 +17,8 @@ import { ScreenScrollContext, type ScreenScrollProps } from "./screen-context";
 import { ToastBar } from "./toast-bar";
 
 const HERO_COLLAPSE_OFFSET = 180;
+/** In a wide window, the heading starts directly below the header. */
+const WIDE_HERO_COLLAPSE_OFFSET = 16;
 const Header = Platform.OS === "ios" ? NavigationBar : AppBar;
 
 type ScreenProps = PropsWithChildren<{
@@ -43,7 +45,7 @@ export function Screen({
   const showToast = useShowToast();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { horizontalMargin } = useLayout(maxContentWidth);
+  const { horizontalMargin, isWide } = useLayout(maxContentWidth);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -53,6 +55,7 @@ export function Screen({
   }, [variant, showToast]);
 
   const isHero = variant === "hero";
+  const collapseOffset = isWide ? WIDE_HERO_COLLAPSE_OFFSET : HERO_COLLAPSE_OFFSET;
   // Android's tab bar takes the bottom inset for the screens inside it; on iOS they extend under the bar.
   const bottomInset = Platform.OS === "ios" || variant === "sheet" ? insets.bottom : 0;
   // Only a large title or a search bar needs the system's insets, under which a growing child overflows.
@@ -73,7 +76,7 @@ export function Screen({
     keyboardDismissMode: Platform.select({ ios: "interactive", android: "on-drag" }),
     scrollEventThrottle: 32,
     onScroll: isHero
-      ? (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > HERO_COLLAPSE_OFFSET)
+      ? (event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)
       : undefined,
   };
 
