@@ -9,6 +9,7 @@ const MEASUREMENT_PATTERN = new RegExp(
 /** The words around a temperature difference: "lower nights by 3 °C", "a 5 °C drop", "2 °C cooler". */
 const DIFFERENCE_PREFIX_PATTERN = /\b(by|(drop|fall|rise|difference) of) (about |around |at least |only )?$/;
 const DIFFERENCE_SUFFIX_PATTERN = /^ (cooler|colder|warmer|lower|higher|more|less|drop)\b/;
+const UNIT_SPACE_PATTERN = /(\d) (°[CF]|mm|cm|m|g|kg|in(?=\)))(?![a-z])/g;
 
 function convertNumbers(figures: string, convert: (value: number) => number): string {
   return figures.replace(new RegExp(NUMBER, "g"), (figure) => String(convert(Number(figure))));
@@ -28,4 +29,9 @@ export function addConvertedUnits(text: string, units: Units): string {
     const zeroPoint = isDifference ? convertFromCelsius(0, "fahrenheit") : 0;
     return `${match} (${convertNumbers(figures, (value) => Math.round(convertFromCelsius(value, "fahrenheit") - zeroPoint))} °F)`;
   });
+}
+
+/** Returns `text` with the keeper's units added, and a no-break space between each figure and its unit. */
+export function formatGuideText(text: string, units: Units): string {
+  return addConvertedUnits(text, units).replace(UNIT_SPACE_PATTERN, "$1\u00A0$2");
 }

@@ -16,7 +16,7 @@ import { Section } from "@/components/ui/section";
 import { SkeletonBlock } from "@/components/ui/skeleton";
 import { Column, Row, TabletColumns } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
-import { addConvertedUnits } from "@/domain/guides/guide-text";
+import { formatGuideText } from "@/domain/guides/guide-text";
 import { useSpeciesSummary } from "@/hooks/guides/use-catalog";
 import { useGuide } from "@/hooks/guides/use-guide";
 import { useUnits } from "@/hooks/settings/use-units";
@@ -138,7 +138,7 @@ function GuideBody({ guide }: { guide: Species }): ReactElement {
         <Column gap="xl">
           <Column gap="md">
             {guide.cautions.length > 0 && (
-              <Notice tone="warning" message={addConvertedUnits(guide.cautions.join("\n\n"), units)} />
+              <Notice tone="warning" message={formatGuideText(guide.cautions.join("\n\n"), units)} />
             )}
             <TemperatureCard guide={guide} />
             <HumidityCard guide={guide} />

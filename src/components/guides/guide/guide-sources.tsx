@@ -86,6 +86,7 @@ export function GuideSources({
       <Column gap="lg">
         {furtherReading.length > 0 && (
           <Section
+            variant="title"
             title={t("guides.sources.furtherReading")}
             footnote={t("guides.sources.furtherReadingNote")}
           >

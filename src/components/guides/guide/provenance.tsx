@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Provenance, SourceType } from "@/api/generated-types";
 import { Badge, type Tone } from "@/components/ui/badge";
 import { Text, type TextProps } from "@/components/ui/text";
-import { addConvertedUnits } from "@/domain/guides/guide-text";
+import { formatGuideText } from "@/domain/guides/guide-text";
 import { useUnits } from "@/hooks/settings/use-units";
 
 export const SOURCE_TYPE_TONES: Record<SourceType, Tone> = {
@@ -49,5 +49,5 @@ export function ProvenanceNote({
 
 /** Text from a guide, with its metric figures also given in the keeper's units. */
 export function GuideText({ text, ...props }: TextProps & { text: string }): ReactElement {
-  return <Text {...props}>{addConvertedUnits(text, useUnits())}</Text>;
+  return <Text {...props}>{formatGuideText(text, useUnits())}</Text>;
 }

@@ -1,4 +1,4 @@
-import { addConvertedUnits } from "../guide-text";
+import { addConvertedUnits, formatGuideText } from "../guide-text";
 
 const US_UNITS = { temperature: "fahrenheit", length: "in", weight: "oz" };
 
@@ -15,4 +15,10 @@ it.each([
 it("leaves text unchanged for metric units", () => {
   const text = "30 cm of soil at 28 °C.";
   expect(addConvertedUnits(text, { temperature: "celsius", length: "cm", weight: "g" })).toBe(text);
+});
+
+it("joins a figure to its unit with a no-break space", () => {
+  expect(formatGuideText("At 700 g, give 2 mice and 30 cm of soil.", US_UNITS)).toBe(
+    "At 700\u00A0g, give 2 mice and 30\u00A0cm (11.8\u00A0in) of soil.",
+  );
 });
