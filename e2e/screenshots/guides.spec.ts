@@ -99,7 +99,7 @@ test("finder", async ({ page }) => {
   await captureScreen(page, "finder");
 
   await page.getByLabel("Length").fill("28");
-  await getVisibleText(page, "Almost, but too small").evaluate((element) =>
+  await getVisibleText(page, "Enclosure slightly too small").evaluate((element) =>
     element.scrollIntoView({ block: "center" }),
   );
   await captureScreen(page, "finder-near-misses");

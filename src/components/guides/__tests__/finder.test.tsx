@@ -30,7 +30,7 @@ it("lists a near miss apart", async () => {
 
   await enterSize("85", "45", "45");
 
-  expect(await screen.findByText("Almost, but too small")).toBeOnTheScreen();
+  expect(await screen.findByText("Enclosure slightly too small")).toBeOnTheScreen();
   expect(screen.getByLabelText("Leopard Gecko, Needs 90×45×45 cm, Too small")).toBeOnTheScreen();
 });
 

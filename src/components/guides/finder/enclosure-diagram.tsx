@@ -60,7 +60,7 @@ export function EnclosureDiagram({ size, type, labels }: EnclosureDiagramProps):
           <SvgText x={length / 2} y={18} textAnchor="middle">
             {labels.lengthCm}
           </SvgText>
-          <SvgText x={length + depthX / 2 + 12} y={8 - depthY / 2}>
+          <SvgText x={length + depthX / 2 + 14} y={12 - depthY / 2}>
             {labels.widthCm}
           </SvgText>
           <SvgText x={-8} y={4 - height / 2} textAnchor="end">

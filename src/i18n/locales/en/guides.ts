@@ -185,7 +185,7 @@ export const guides = {
     },
     matchCount_one: "{{count}} species fits",
     matchCount_other: "{{count}} species fit",
-    nearMisses: "Almost, but too small",
+    nearMisses: "Enclosure slightly too small",
     sortOrder: "Sort order",
     orders: { mostRoom: "Most room first", closestFit: "Closest fit first" },
     needs: "Needs {{size}}",

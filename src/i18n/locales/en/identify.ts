@@ -51,7 +51,7 @@ export const identify = {
       "A suggested species is venomous. Keep your distance, and get medical help at once after a bite.",
     caution: "Suggestions can be wrong. Never handle an animal because of one.",
     snakeCaution:
-      "Suggestions can be wrong, and venomous snakes resemble other species. Never handle an animal because of one.",
+      "Suggestions can be wrong, and venomous snakes resemble other species. Never handle an animal because of a suggestion.",
     labels: { likely: "Likely", possible: "Possible", long_shot: "Long shot" },
     groups: {
       geckos: "Looks like a gecko",
