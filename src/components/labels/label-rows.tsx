@@ -62,11 +62,19 @@ type LabelRowProps = {
   label: LabelContent;
   stock: LabelStock;
   width: number;
+  isEndAligned: boolean;
   isSelected: boolean;
   onToggle: () => void;
 };
 
-export function LabelRow({ label, stock, width, isSelected, onToggle }: LabelRowProps): ReactElement {
+export function LabelRow({
+  label,
+  stock,
+  width,
+  isEndAligned,
+  isSelected,
+  onToggle,
+}: LabelRowProps): ReactElement {
   const styles = useStyles();
   const previewWidth = Math.min(MAX_PREVIEW_WIDTH, width - MARK_SIZE - SPACING.md - 2 * BORDER_WIDTH);
   return (
@@ -75,7 +83,7 @@ export function LabelRow({ label, stock, width, isSelected, onToggle }: LabelRow
       aria-checked={isSelected}
       accessibilityLabel={joinLabelParts([label.title, label.speciesNames])}
       onPress={onToggle}
-      style={[styles.row, styles.labelRow]}
+      style={[styles.row, styles.labelRow, isEndAligned && styles.endAlignedRow]}
     >
       <SelectionMark isSelected={isSelected} />
       <View style={[styles.preview, isSelected && styles.selectedPreview]}>
@@ -89,6 +97,7 @@ const useStyles = createStylesHook((colors) => ({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.md },
   roomRow: { marginTop: SPACING.md, paddingVertical: SPACING.xs },
   labelRow: { paddingVertical: SPACING.md / 2 },
+  endAlignedRow: { justifyContent: "flex-end" },
   preview: {
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH,

@@ -11,7 +11,7 @@ import { ScreenList } from "@/components/ui/screen/screen-list";
 import { ScreenScrollView } from "@/components/ui/screen/screen-scroll-view";
 import { Row } from "@/components/ui/stack";
 import { COLUMN_GAP, SPACING } from "@/constants/theme";
-import type { LabelListRow } from "@/domain/labels/label-list";
+import { getColumnIndex, type LabelListRow } from "@/domain/labels/label-list";
 import { useLabelExport } from "@/hooks/labels/use-label-export";
 import { useLabelSelection } from "@/hooks/labels/use-label-selection";
 import { useLabelSheet } from "@/hooks/labels/use-label-sheet";
@@ -22,6 +22,7 @@ import { GroupRow, LabelRow } from "./label-rows";
 import { SheetOptions } from "./sheet-options";
 
 const MIN_ROW_WIDTH = 300;
+const LABEL_GAP = SPACING.lg;
 
 function EmptyLabelsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -54,9 +55,10 @@ export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactEl
 
   const listWidth = isTablet ? contentWidth - sidebarWidth - COLUMN_GAP : contentWidth;
   const columnCount = isTablet && listWidth >= 2 * MIN_ROW_WIDTH ? 2 : 1;
+  const labelWidth = (listWidth - (columnCount - 1) * LABEL_GAP) / columnCount;
   const selectedCount = selectedLabels.length;
 
-  function renderRow({ item }: { item: LabelListRow }): ReactElement {
+  function renderRow({ item, index }: { item: LabelListRow; index: number }): ReactElement {
     if (item.type !== "label") {
       return (
         <GroupRow
@@ -70,7 +72,8 @@ export function LabelsScreen({ enclosureId }: { enclosureId?: string }): ReactEl
       <LabelRow
         label={item.label}
         stock={sheet.stock}
-        width={columnCount > 1 ? listWidth / columnCount - SPACING.lg : listWidth}
+        width={labelWidth}
+        isEndAligned={getColumnIndex(rows, index, columnCount) > 0}
         isSelected={selectedIds.has(item.label.enclosureId)}
         onToggle={() => toggleEnclosures([item.label.enclosureId])}
       />

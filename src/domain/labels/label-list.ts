@@ -37,6 +37,12 @@ export function listLabelRows(
   ]);
 }
 
+/** Returns the column of the label at `rowIndex`, in a grid whose headings span all columns. */
+export function getColumnIndex(rows: readonly LabelListRow[], rowIndex: number, columnCount: number): number {
+  const headingIndex = rows.slice(0, rowIndex).findLastIndex((row) => row.type !== "label");
+  return (rowIndex - headingIndex - 1) % columnCount;
+}
+
 /** Deselects `ids` when all of them are selected, and otherwise selects them. */
 export function toggleSelection(selectedIds: ReadonlySet<string>, ids: readonly string[]): Set<string> {
   const nextIds = new Set(selectedIds);

@@ -1,4 +1,5 @@
 import { createLabelContent } from "../label-content";
+import { getColumnIndex } from "../label-list";
 import { createLabelPayload, parseLabelPayload, typedLabelCodeRule } from "../label-payload";
 import { getLabelStock, paginateLabels } from "../label-stock";
 
@@ -64,4 +65,9 @@ describe("label payload", () => {
 
 it("reads a typed code with spaces, lower case and look-alike letters", () => {
   expect(typedLabelCodeRule.parse(" 7k3mq-ol i2d ")).toBe("7K3MQ0112D");
+});
+
+it("starts the labels after a heading in the first column", () => {
+  const rows = ["room", "label", "label", "label", "rack", "label"].map((type) => ({ type }));
+  expect([1, 2, 3, 5].map((rowIndex) => getColumnIndex(rows, rowIndex, 2))).toEqual([0, 1, 0, 0]);
 });
