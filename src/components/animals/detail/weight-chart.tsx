@@ -116,7 +116,12 @@ export function WeightChart({ weights }: { weights: WeightPoint[] }): ReactEleme
 
   return (
     <Row accessible role="img" aria-label={summary} style={styles.chart}>
-      {lowestWeight !== highestWeight && (
+      {lowestWeight === highestWeight ? (
+        // A constant weight is plotted on the second rule from the top.
+        <View style={{ paddingTop: height / SECTION_COUNT }}>
+          <AxisLabel text={highestWeight} />
+        </View>
+      ) : (
         <View>
           <View style={{ height: height / (1 + BASELINE_OFFSET) }}>
             <AxisLabel text={highestWeight} />
