@@ -21,3 +21,8 @@ export function formatNameList(names: readonly string[]): string {
   const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
   return names.slice(0, MAX_LISTED_NAME_COUNT).join(", ") + (omittedCount > 0 ? ` +${omittedCount}` : "");
 }
+
+/** Replaces each space in `text` with a no-break space, so that a date or a quantity wraps as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00A0");
+}

@@ -15,9 +15,7 @@ import type { SheetAnimal } from "@/domain/importing/parse-animals";
 import { formatProblem, PROBLEM_SEVERITIES, type Severity } from "@/domain/importing/problems";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
-import { joinTextParts } from "@/utils/join-text";
-
-const NO_BREAK_SPACE = "\u00A0";
+import { joinTextParts, preventLineBreaks } from "@/utils/join-text";
 
 const SEVERITY_STYLES: Record<Severity, { icon: IconName; tone: Tone }> = {
   error: { icon: "error", tone: "danger" },
@@ -56,7 +54,7 @@ function AnimalFacts({ animal }: { animal: SheetAnimal }): ReactElement {
     joinTextParts([
       t(`animals.sexes.${sex}`),
       hatchDate && formatPartialDate(hatchDate, hatchDatePrecision),
-      weightGrams !== null && formatWeight(weightGrams).replace(" ", NO_BREAK_SPACE),
+      weightGrams !== null && preventLineBreaks(formatWeight(weightGrams)),
       status !== "active" && t(`animals.statuses.${status}`),
     ]),
     animal.enclosure && joinTextParts([animal.room, animal.rack, animal.enclosure]),

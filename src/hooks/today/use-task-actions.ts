@@ -11,6 +11,7 @@ import { useWriteFeedback, type WriteReport } from "@/hooks/ui/use-write-feedbac
 import { completeTasks, skipTask, snoozeTask } from "@/state/care/task-actions";
 import { getToday } from "@/state/database/store-clock";
 import { formatShortDate } from "@/utils/format-date";
+import { preventLineBreaks } from "@/utils/join-text";
 
 /** How long a task stays in the list after it has stopped being due, for its exit animation. */
 export const TASK_EXIT_DURATION_MS = 400;
@@ -66,7 +67,7 @@ export function useTaskActions(): { actions: TaskActions; exits: ReadonlyMap<str
   }
 
   function formatNextDue(schedule: Schedule): string {
-    return formatShortDate(schedule.nextDue, getToday(store));
+    return preventLineBreaks(formatShortDate(schedule.nextDue, getToday(store)));
   }
 
   function completeOneTask(task: Task, isRefused: boolean): void {

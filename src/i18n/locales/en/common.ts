@@ -6,7 +6,7 @@ export const common = {
     identify: "Identify",
     settings: "Settings",
   },
-  andMore: "and {{count}} more",
+  andMore: "and\u00A0{{count}}\u00A0more",
   back: "Back",
   cancel: "Cancel",
   clear: "Clear",
