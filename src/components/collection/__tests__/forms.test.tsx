@@ -151,7 +151,7 @@ describe("schedule form", () => {
     await typeText("Food (optional)", "Small rat");
     await pressControl("Water");
     await pressControl("3 days");
-    expect(screen.getByText("Goes to 2 enclosures. 1 is empty and is skipped.")).toBeOnTheScreen();
+    expect(screen.getByText("Covers 2 enclosures. Skips 1 that is empty.")).toBeOnTheScreen();
     await pressControl("Save");
 
     const expectedSchedule = { intervalDays: 3, nextDue: "2027-03-03", itemName: null };
@@ -171,7 +171,7 @@ describe("schedule form", () => {
     await pressControl("Save");
 
     expect(await screen.findByRole("alert")).toHaveTextContent(
-      "No enclosure here needs this schedule. 1 has it already.",
+      "No enclosure here needs this schedule. Skips 1 that already has it.",
     );
     expect(listSchedules(store)).toHaveLength(1);
   });

@@ -44,8 +44,7 @@ export const today = {
   },
   empty: {
     title: "Nothing due",
-    noEnclosures:
-      "Add a room and an enclosure, give it a schedule, and its care shows here in the order you walk.",
+    noEnclosures: "Add an enclosure and give it a schedule. Its tasks then show here, room by room.",
     openCollection: "Set up your collection",
     noSchedules: "Add a schedule for water, food or supplements, and each task shows here on its day.",
     allDone: "No more care is due today.",
