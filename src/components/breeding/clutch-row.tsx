@@ -15,6 +15,7 @@ import { getIncubationProgress, isNearHatch } from "@/domain/breeding/incubation
 import type { CalendarDate, ClutchState } from "@/domain/records";
 import { openClutch } from "@/hooks/breeding/clutch-navigation";
 import type { ClutchWithParents } from "@/state/breeding/clutch-queries";
+import { joinLabelParts } from "@/utils/join-text";
 
 const STATE_TONES: Record<ClutchState, Tone> = {
   mated: "neutral",
@@ -46,7 +47,7 @@ export function ClutchRow({ clutch, today, showsSpecies, discSize }: ClutchRowPr
     <ListRow
       title={title}
       subtitle={lines.join("\n")}
-      accessibilityLabel={[title, ...lines, status].join(", ")}
+      accessibilityLabel={joinLabelParts([title, ...lines, status])}
       leading={
         female ? (
           <AnimalAvatar animal={female} size={52} />

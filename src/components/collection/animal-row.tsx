@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { AnimalAvatar } from "@/components/animals/animal-avatar";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import type { Animal } from "@/domain/records";
-import { joinTextParts } from "@/utils/join-text";
+import { joinLabelParts, joinTextParts } from "@/utils/join-text";
 
 export const ANIMAL_ROW_AVATAR_SIZE = 48;
 
@@ -20,7 +20,7 @@ export function AnimalRow({ animal, detail, control }: AnimalRowProps): ReactEle
     <ListRow
       title={animal.name}
       subtitle={lines.join("\n")}
-      accessibilityLabel={[animal.name, ...lines].join(", ")}
+      accessibilityLabel={joinLabelParts([animal.name, ...lines])}
       leading={<AnimalAvatar animal={animal} size={ANIMAL_ROW_AVATAR_SIZE} />}
       control={control}
       onPress={() => router.push(`/animals/${animal.id}`)}

@@ -11,7 +11,7 @@ import type { CalendarDate } from "@/domain/records";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import type { TimelineEvent } from "@/state/care/event-queries";
 import { formatShortDate } from "@/utils/format-date";
-import { joinTextParts } from "@/utils/join-text";
+import { joinLabelParts, joinTextParts } from "@/utils/join-text";
 
 /** A longer note is read in full on its form. */
 const NOTE_PREVIEW_LENGTH = 240;
@@ -40,7 +40,7 @@ export function TimelineRow({ event, today, showsAnimalName }: TimelineRowProps)
     <ListRow
       title={title}
       subtitle={joinTextParts(details)}
-      accessibilityLabel={[title, ...details, dateText].join(", ")}
+      accessibilityLabel={joinLabelParts([title, ...details, dateText])}
       leading={<CareDisc kind={event.kind} />}
       value={
         <Text variant="figureSmall" color="textSecondary">

@@ -20,6 +20,7 @@ import { useScheduleActions } from "@/hooks/collection/use-schedule-actions";
 import { i18n } from "@/i18n";
 import type { MenuItem } from "@/services/native-controls";
 import { formatShortDate } from "@/utils/format-date";
+import { joinLabelParts } from "@/utils/join-text";
 
 export const SCHEDULE_ROW_DISC_SIZE = 36;
 
@@ -76,7 +77,7 @@ export function ScheduleRow({
           </Text>
         </Row>
       }
-      accessibilityLabel={[title, interval, status.label].join(", ")}
+      accessibilityLabel={joinLabelParts([title, interval, status.label])}
       leading={<CareDisc kind={kind} size={SCHEDULE_ROW_DISC_SIZE} />}
       control={
         <MenuButton accessibilityLabel={t("collection.actionsFor", { name: title })} items={menuItems} />

@@ -10,7 +10,7 @@ import type { EnclosureNode } from "@/domain/collection/layout";
 import { formatOccupants } from "@/domain/collection/occupant-text";
 import { useMeasurementFormat } from "@/hooks/settings/use-measurement-format";
 import { useLayout } from "@/hooks/ui/use-layout";
-import { joinTextParts } from "@/utils/join-text";
+import { joinLabelParts, joinTextParts } from "@/utils/join-text";
 
 import { EnclosureThumbnail } from "../enclosure-thumbnail";
 import { CareMarkers, formatCareStatus } from "./care-markers";
@@ -28,9 +28,11 @@ export function EnclosureRow({ enclosure, careStatus }: EnclosureRowProps): Reac
     <ListRow
       title={enclosure.name}
       subtitle={isTablet || hasLargeText ? details.join("\n") : joinTextParts(details)}
-      accessibilityLabel={[enclosure.name, joinTextParts(details), ...formatCareStatus(careStatus)].join(
-        ", ",
-      )}
+      accessibilityLabel={joinLabelParts([
+        enclosure.name,
+        joinTextParts(details),
+        ...formatCareStatus(careStatus),
+      ])}
       leading={
         <EnclosureThumbnail
           enclosure={enclosure}

@@ -15,6 +15,7 @@ import type { RackNode } from "@/domain/collection/layout";
 import type { RackListItem } from "@/domain/collection/list-items";
 import { formatOccupants } from "@/domain/collection/occupant-text";
 import { useContainerMenus } from "@/hooks/collection/use-container-menus";
+import { joinLabelParts } from "@/utils/join-text";
 
 import { NARROW_TUB_WIDTH, Tub, TUB_GAP } from "../tub";
 import { CareMarkers, formatCareStatus, hasCareMarkers } from "./care-markers";
@@ -81,12 +82,12 @@ export function RackCard({
           {shelf.map(({ id, name, animals }, columnIndex) => (
             <Touchable
               key={columnIndex}
-              accessibilityLabel={[
+              accessibilityLabel={joinLabelParts([
                 rack.name,
                 name,
                 formatOccupants(animals),
                 ...formatCareStatus(careStatuses[id]),
-              ].join(", ")}
+              ])}
               onPress={() => router.push(`/enclosures/${id}`)}
               style={{ width: tubWidth }}
             >
